@@ -1,0 +1,46 @@
+import { z } from 'zod'
+import { LIMITS } from '../limits'
+import { charCount, requiredLine } from '../text'
+
+const email = requiredLine('Email', LIMITS.email)
+  .toLowerCase()
+  .regex(/^[^\s@,;<>"]+@[^\s@,;<>"]+$/, 'Enter an email address, like name@school.org.')
+
+const password = z
+  .string('Password must be text.')
+  .min(1, 'Password is required.')
+  .refine(
+    (text) => charCount(text) <= LIMITS.password,
+    `Password can have at most ${LIMITS.password} characters.`,
+  )
+
+const newPassword = password.refine(
+  (text) => charCount(text) >= LIMITS.passwordMin,
+  `Use at least ${LIMITS.passwordMin} characters.`,
+)
+
+export const signUpInput = z.object({
+  displayName: requiredLine('Your name', LIMITS.teacherName),
+  email,
+  password: newPassword,
+})
+export const signInInput = z.object({ email, password })
+export const resetRequestInput = z.object({ email })
+export const newPasswordInput = z.object({ token: z.string().max(100), password: newPassword })
+export const codeInput = z.object({ code: z.string().max(64) })
+
+export const tokenAnswer = z.object({ token: z.string() })
+export const resetAnswer = z.object({ delivery: z.enum(['email', 'outbox']) })
+export const accountAnswer = z.object({
+  id: z.string(),
+  email: z.string(),
+  displayName: z.string(),
+  createdAt: z.string(),
+})
+export const studentSessionAnswer = tokenAnswer.extend({
+  studentId: z.string(),
+  displayName: z.string(),
+  namesake: z.number(),
+  className: z.string(),
+})
+export const siteAnswer = z.object({ publicUrl: z.string().nullable(), demo: z.boolean() })

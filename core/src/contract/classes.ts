@@ -1,0 +1,66 @@
+import { z } from 'zod'
+import { LIMITS } from '../limits'
+import { boundedList, lineText, requiredLine } from '../text'
+
+export const OLD_ENCODING =
+  'Some letters could not be read because the file is in an older encoding. Save it as "CSV UTF-8".'
+
+export const classInput = z.object({
+  name: requiredLine('Class name', LIMITS.className),
+  termLabel: lineText('Term', LIMITS.termLabel).nullish(),
+})
+export const classChange = classInput.extend({ archived: z.boolean() }).partial()
+
+export const studentInput = z.object({
+  displayName: requiredLine('Name', LIMITS.studentName).refine(
+    (name) => !name.includes('\ufffd'),
+    OLD_ENCODING,
+  ),
+  externalId: lineText('Student ID', LIMITS.externalId)
+    .refine((id) => !id.includes('@'), 'Student ID cannot be an email address.')
+    .nullish(),
+})
+export const studentChange = studentInput.extend({ codeActive: z.boolean() }).partial()
+
+export const addStudentsInput = z.object({
+  /** Each row is checked against `studentInput` on its own, so one bad row skips only itself. */
+  students: boundedList(
+    z.object({ displayName: z.string(), externalId: z.string().nullish() }),
+    LIMITS.studentsPerRequest,
+    `Send at most ${LIMITS.studentsPerRequest} students at a time.`,
+  ),
+  /** Sending the same request id again adds nobody twice. */
+  requestId: z.guid().optional(),
+})
+
+export const named = { displayName: z.string(), namesake: z.number() }
+
+export const classAnswer = z.object({
+  id: z.string(),
+  teacherId: z.string(),
+  name: z.string(),
+  termLabel: z.string().nullable(),
+  createdAt: z.string(),
+  archived: z.boolean(),
+  studentCount: z.number(),
+  openPeriod: z.object({ id: z.string(), title: z.string() }).nullable(),
+})
+
+export const studentAnswer = z.object({
+  id: z.string(),
+  classId: z.string(),
+  ...named,
+  externalId: z.string().nullable(),
+  accessCode: z.string(),
+  codeActive: z.boolean(),
+  createdAt: z.string(),
+})
+
+export const addStudentsAnswer = z.object({
+  added: z.array(studentAnswer),
+  skipped: z.number(),
+  reasons: z.array(z.object({ index: z.number(), reason: z.string() })),
+})
+
+export type SchoolClass = z.output<typeof classAnswer>
+export type Student = z.output<typeof studentAnswer>

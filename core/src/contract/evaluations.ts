@@ -1,0 +1,34 @@
+import { z } from 'zod'
+import { LIMITS } from '../limits'
+import { paragraphText } from '../text'
+import { named } from './classes'
+import { periodState } from './periods'
+import { rubricView } from './rubrics'
+
+export const commentText = paragraphText('A comment', LIMITS.comment)
+
+export const submissionInput = z.object({
+  targetStudentId: z.guid('Choose a classmate.'),
+  scores: z.record(z.string(), z.number('Each score must be a number.')),
+  comment: commentText.nullish(),
+})
+
+const studentPeriod = z.object({
+  id: z.string(),
+  title: z.string(),
+  state: periodState,
+  closesAt: z.string().nullable(),
+})
+
+export const myPeriodsAnswer = z.array(
+  studentPeriod.extend({ done: z.number(), total: z.number() }),
+)
+
+export const myPeriodAnswer = studentPeriod.extend({
+  commentsClosed: z.boolean(),
+  rubric: rubricView,
+  targets: z.array(z.object({ id: z.string(), ...named, done: z.boolean() })),
+})
+
+export type MyPeriod = z.output<typeof myPeriodAnswer>
+export type Classmate = MyPeriod['targets'][number]

@@ -1,0 +1,79 @@
+import { z } from 'zod'
+import { LIMITS, MIN_EVALUATORS } from '../limits'
+import { requiredLine } from '../text'
+import { named } from './classes'
+
+const PEERS_RULE = `Use a whole number from ${MIN_EVALUATORS} to ${LIMITS.classSize - 1}.`
+
+export const periodState = z.enum(['draft', 'open', 'closed', 'released'])
+
+export const periodInput = z.object({
+  rubricId: z.guid('Choose a rubric.'),
+  title: requiredLine('Title', LIMITS.periodTitle),
+  allowSelf: z.boolean().optional(),
+  closesAt: z.iso
+    .datetime({ offset: true, error: 'Give the close time as a full date and time.' })
+    .refine((instant) => /^2\d{3}-/.test(instant), 'Check the year of the close time.')
+    .nullish(),
+  /** How many classmates each student rates. Left out, everyone rates everyone. */
+  peersEach: z
+    .int(PEERS_RULE)
+    .min(MIN_EVALUATORS, PEERS_RULE)
+    .max(LIMITS.classSize - 1, PEERS_RULE)
+    .nullish(),
+})
+export const periodChange = periodInput.partial()
+
+export const periodAnswer = z.object({
+  id: z.string(),
+  classId: z.string(),
+  rubricId: z.string(),
+  title: z.string(),
+  allowSelf: z.boolean(),
+  peersEach: z.number().nullable(),
+  state: periodState,
+  closesAt: z.string().nullable(),
+  createdAt: z.string(),
+  startedAt: z.string().nullable(),
+  closedAt: z.string().nullable(),
+  releasedAt: z.string().nullable(),
+  /** Comment review has been opened since the period last closed. */
+  reviewed: z.boolean(),
+  /** Scores have been shown, so the period can no longer be reopened. */
+  revealed: z.boolean(),
+  /** Comment review has been opened at some time, so new submissions carry scores only. */
+  commentsClosed: z.boolean(),
+})
+
+const totals = { received: z.number(), expected: z.number() }
+
+export const periodListAnswer = z.array(periodAnswer.extend(totals))
+
+export const progressAnswer = z.object({
+  state: periodState,
+  ...totals,
+  period: periodAnswer,
+  className: z.string(),
+  activeStudents: z.number(),
+  /** The title of another open period in the class. */
+  otherOpen: z.string().nullable(),
+  hiddenComments: z.number(),
+  students: z.array(
+    z.object({
+      id: z.string(),
+      ...named,
+      active: z.boolean(),
+      signedIn: z.boolean(),
+      given: z.number(),
+      assigned: z.number(),
+      /** Ratings from classmates so far, and those still to come. A self-rating is in neither. */
+      received: z.number(),
+      awaited: z.number(),
+    }),
+  ),
+})
+
+export type PeriodState = z.output<typeof periodState>
+export type Period = z.output<typeof periodAnswer>
+export type Progress = z.output<typeof progressAnswer>
+export type StudentProgress = Progress['students'][number]

@@ -1,0 +1,67 @@
+import { z } from 'zod'
+import { named } from './classes'
+import { periodAnswer } from './periods'
+import { rubricView } from './rubrics'
+
+const commentStatus = z.enum(['approved', 'hidden'])
+
+export const commentChange = z.object({ status: commentStatus })
+export const reviewAnswer = z.array(
+  z.object({
+    id: z.string(),
+    targetStudentId: z.string(),
+    text: z.string(),
+    status: commentStatus,
+  }),
+)
+
+/** Means and total are null when withheld or not yet shown. */
+const outcome = z.object({
+  evaluatorCount: z.number(),
+  withheld: z.boolean(),
+  criterionMeans: z.record(z.string(), z.number()).nullable(),
+  weightedTotal: z.number().nullable(),
+})
+
+export const reportAnswer = z.object({
+  period: periodAnswer,
+  className: z.string(),
+  rubric: rubricView,
+  received: z.number(),
+  expected: z.number(),
+  rows: z.array(
+    outcome.extend({ studentId: z.string(), ...named, externalId: z.string().nullable() }),
+  ),
+})
+
+export const sheetsInput = z.object({ studentId: z.guid().optional() })
+export const sheetsAnswer = z.array(
+  z.object({
+    studentId: z.string(),
+    comments: z.array(z.string()),
+    /** Released periods in which the student was not withheld, oldest first. */
+    history: z.array(
+      z.object({
+        periodId: z.string(),
+        title: z.string(),
+        scaleMin: z.number(),
+        scaleMax: z.number(),
+        weightedTotal: z.number(),
+      }),
+    ),
+  }),
+)
+
+export const myResultsAnswer = outcome.extend({
+  title: z.string(),
+  allowSelf: z.boolean(),
+  rubric: rubricView,
+  comments: z.array(z.string()),
+})
+
+export type CommentStatus = z.output<typeof commentStatus>
+export type ReviewComment = z.output<typeof reviewAnswer>[number]
+export type Outcome = z.output<typeof outcome>
+export type Report = z.output<typeof reportAnswer>
+export type ReportRow = Report['rows'][number]
+export type StudentSheet = z.output<typeof sheetsAnswer>[number]

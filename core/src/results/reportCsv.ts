@@ -1,0 +1,58 @@
+import type { Report, ReportRow } from '../contract/results'
+import { writeCsv } from '../csv/write'
+import { MIN_EVALUATORS } from '../limits'
+import { shownName } from '../names'
+import { percentOf, twoPlaces } from './decimal'
+import { figureOf } from './summary'
+
+export const CSV_LAYOUTS = ['standard', 'semicolon', 'gradebook'] as const
+export type CsvLayout = (typeof CSV_LAYOUTS)[number]
+
+export const WITHHELD_MARK = `withheld (<${MIN_EVALUATORS})`
+
+type Column = [heading: string, cell: (row: ReportRow) => string]
+
+const statusOf = (row: ReportRow): string =>
+  row.withheld ? WITHHELD_MARK : row.weightedTotal === null ? 'not shown yet' : 'scored'
+
+function columnsFor({ rubric, rows, period, className }: Report, layout: CsvLayout): Column[] {
+  // A missing figure is an empty cell: a 0 would be a mark, and a word stops a grade import.
+  const figure = (value: number | null): string =>
+    value === null ? '' : twoPlaces(value).replace('.', layout === 'semicolon' ? ',' : '.')
+  const id = (row: ReportRow): string => row.externalId ?? ''
+  const name = (row: ReportRow): string => (row.externalId ? row.displayName : shownName(row))
+  const total = (row: ReportRow): string => figure(row.weightedTotal)
+
+  if (layout === 'gradebook') {
+    return [
+      ['Student', name],
+      ['ID', id],
+      ['Section', () => className],
+      [period.title, total],
+    ]
+  }
+  return [
+    ['Name', name],
+    ...(rows.some(id) ? [['Student ID', id] satisfies Column] : []),
+    ['Evaluator count', (row) => String(row.evaluatorCount)],
+    ['Status', statusOf],
+    ...rubric.criteria.map((c): Column => [c.title, (row) => figure(figureOf(row, c.id))]),
+    ['Weighted total', total],
+    [
+      'Percent of maximum',
+      ({ weightedTotal }) =>
+        figure(weightedTotal === null ? null : percentOf(weightedTotal, rubric.scaleMax)),
+    ],
+  ]
+}
+
+export function reportCsv(report: Report, layout: CsvLayout = 'standard'): string {
+  const columns = columnsFor(report, layout)
+  return writeCsv(
+    [
+      columns.map(([heading]) => heading),
+      ...report.rows.map((row) => columns.map(([, cell]) => cell(row))),
+    ],
+    layout === 'semicolon' ? ';' : ',',
+  )
+}

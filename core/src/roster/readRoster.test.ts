@@ -1,0 +1,123 @@
+import { readFileSync } from 'node:fs'
+import fc from 'fast-check'
+import { describe, expect, it } from 'vitest'
+import { planImport } from './planImport'
+import { readRoster } from './readRoster'
+import expected from './samples/expected.json'
+
+const read = (text) => readRoster(new TextEncoder().encode(text))
+const kept = (result) => result.rows.filter((row) => !row.skipped)
+const names = (text) => kept(read(text)).map((row) => row.displayName)
+
+describe('sample files', () => {
+  it.each(Object.entries(expected))('%s', (file, want) => {
+    const result = readRoster(readFileSync(new URL(`samples/${file}`, import.meta.url)))
+    if (want.problem) return expect(result.problem).toMatch(/Add a first row with "name"/)
+    const skipped = result.rows.filter((row) => row.skipped)
+    expect(kept(result).map((row) => row.displayName)).toEqual(want.names)
+    expect(kept(result).flatMap((row) => row.externalId ?? [])).toEqual(want.ids ?? [])
+    expect(skipped).toHaveLength(want.skipped ?? 0)
+    if (want.reasonMentions) expect(skipped[0].skipped).toContain(want.reasonMentions)
+    expect(JSON.stringify(result)).not.toContain('@')
+  })
+})
+
+describe('the same roster, saved differently', () => {
+  it.each([
+    ['old Mac line endings', 'name\rInes Vale\rBram Oy\r'],
+    ['a shouted header', 'STUDENT_NAME\nInes Vale\nBram Oy'],
+    ['trailing separators', 'name;;\nInes Vale;;\nBram Oy;;\n'],
+    ['trailing separators and no header', 'Ines Vale,\nBram Oy,\n'],
+    ['an empty first column', ',name\n,Ines Vale\n,Bram Oy\n'],
+    ['a separator hint', 'sep=;\nid;name\n1;Ines Vale\n2;Bram Oy\n'],
+    ['pipes', 'id|name\n1|Ines Vale\n2|Bram Oy\n'],
+    ['spaces before quotes', 'id, name\n1, "Ines Vale"\n2, "Bram Oy"\n'],
+    ['a title that looks like a header', 'Students\n\nName\nInes Vale\nBram Oy\n'],
+    ['a role column', 'Name,Role\nInes Vale,Student\nBram Oy,Student\n'],
+    ['a title with commas', '8B, Science, 2027\nname;id\nInes Vale;1\nBram Oy;2\n'],
+    ['name beside surname', 'Name,Surname\nInes,Vale\nBram,Oy\n'],
+    ['first name beside the full name', 'First name,Name\nInes,Ines Vale\nBram,Bram Oy\n'],
+    ['French headings', 'Nom;Prénom\nVale;Ines\nOy;Bram\n'],
+    ['odd spaces', 'name\nInes\u00a0 Vale\n"Bram\nOy"\n'],
+    ['an unannounced email', 'name\nInes Vale,ines@example.org\nBram Oy,bram@example.org\n'],
+  ])('%s', (_, text) => expect(names(text)).toEqual(['Ines Vale', 'Bram Oy']))
+})
+
+it('reports blank rows by line, but not one final line ending', () => {
+  expect(read('name\nA\n\nB\n\n').rows.map((row) => [row.line, !!row.skipped])).toEqual([
+    [2, false],
+    [3, true],
+    [4, false],
+    [5, true],
+  ])
+})
+
+it('never takes an email as a name or an ID', () => {
+  expect(kept(read('name,id\nInes,ines@example.org\nbram@example.org,7'))).toEqual([
+    { line: 2, displayName: 'Ines' },
+  ])
+})
+
+it('does not shift columns when a name has an unquoted comma', () => {
+  expect(read('name,id\nVale, Ines,41').rows[0].skipped).toMatch(/quotation marks/)
+})
+
+it('counts length in characters', () => {
+  expect(names(`name\n${'𠮷'.repeat(60)}\n${'𠮷'.repeat(61)}`)).toEqual(['𠮷'.repeat(60)])
+})
+
+it.each([
+  ['', /empty/],
+  ['name\n', /no students/],
+  ['PK\x03\x04\0', /not a CSV/],
+  ['name\n"Ines\nBram', /Line 2 .* never closed/],
+  ['name\n"Ines\n"Bram"\n', /Line 2 .* never closed/],
+  ['name,name\nInes,Ms Lund', /Two columns/],
+  ['a'.repeat(2 * 1024 * 1024 + 1), /2 MB/],
+])('names the cause when a file cannot be read (%#)', (text, cause) => {
+  expect(read(text).problem).toMatch(cause)
+})
+
+it('skips rows past the cap, counting students already in the class', () => {
+  const { rows } = read(Array.from({ length: 203 }, (_, i) => `S ${i}`).join('\n'))
+  expect(rows.slice(199).map((row) => /200/.test(row.skipped))).toEqual([false, true, true, true])
+  expect(planImport(rows, [{ displayName: 'X' }]).filter((row) => !row.skipped)).toHaveLength(199)
+})
+
+it('flags duplicates and keeps them', () => {
+  const plan = planImport(read('name\nines\nBram\nBram').rows, [{ displayName: 'Ines' }])
+  expect(plan.map((row) => [row.duplicate, row.skipped])).toEqual([
+    ['class', undefined],
+    [undefined, undefined],
+    ['file', undefined],
+  ])
+})
+
+it('gives rows or a message for any bytes', () => {
+  const pieces = fc.constantFrom(
+    'name',
+    'id',
+    'surname',
+    ',',
+    ';',
+    '\t',
+    '"',
+    '\n',
+    '\r',
+    ' ',
+    'é',
+    '@',
+  )
+  const texty = fc
+    .array(pieces, { maxLength: 40 })
+    .map((parts) => new TextEncoder().encode(parts.join('')))
+  fc.assert(
+    fc.property(fc.oneof(fc.uint8Array({ maxLength: 200 }), texty), (bytes) => {
+      const result = readRoster(bytes)
+      expect((result.problem ?? result.rows).length).toBeGreaterThan(0)
+      for (const row of result.rows ? kept(result) : [])
+        expect(row.displayName).toMatch(/^[^\ufffd\n]{1,60}$/u)
+    }),
+    { numRuns: 3000 },
+  )
+})
