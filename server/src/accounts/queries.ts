@@ -1,0 +1,116 @@
+import { sql as raw } from 'kysely'
+import type { Sql } from '../db/store'
+import type { Tables } from '../db/tables'
+
+type Teacher = Tables['teachers']
+
+export const insertTeacher = (sql: Sql, teacher: Teacher): Promise<{ id: string } | undefined> =>
+  sql
+    .insertInto('teachers')
+    .values(teacher)
+    .onConflict((conflict) => conflict.column('email').doNothing())
+    .returning('id')
+    .executeTakeFirst()
+
+export const findTeacher = (
+  sql: Sql,
+  by: 'id' | 'email',
+  value: string,
+): Promise<Teacher | undefined> =>
+  sql
+    .selectFrom('teachers')
+    .selectAll()
+    .where(by, '=', value)
+    .where('deletionRequestedAt', 'is', null)
+    .executeTakeFirst()
+
+export async function updateTeacher(sql: Sql, id: string, change: Partial<Teacher>): Promise<void> {
+  await sql.updateTable('teachers').set(change).where('id', '=', id).execute()
+}
+
+type TeacherTokenTable = 'teacher_sessions' | 'password_resets'
+
+export async function insertToken<T extends TeacherTokenTable | 'student_sessions'>(
+  sql: Sql,
+  table: T,
+  row: Tables[T],
+): Promise<void> {
+  await sql
+    .insertInto(table as 'teacher_sessions')
+    .values(row as Tables['teacher_sessions'])
+    .execute()
+}
+
+export async function deleteSession(
+  sql: Sql,
+  table: 'teacher_sessions' | 'student_sessions',
+  tokenHash: string,
+): Promise<void> {
+  await sql.deleteFrom(table).where('tokenHash', '=', tokenHash).execute()
+}
+
+export async function deleteTeacherTokens(sql: Sql, teacherId: string): Promise<void> {
+  await sql.deleteFrom('teacher_sessions').where('teacherId', '=', teacherId).execute()
+  await sql.deleteFrom('password_resets').where('teacherId', '=', teacherId).execute()
+}
+
+export const findTeacherToken = (
+  sql: Sql,
+  table: TeacherTokenTable,
+  tokenHash: string,
+  now: string,
+): Promise<{ teacherId: string } | undefined> =>
+  sql
+    .selectFrom(sql.dynamic.table(table).as('token'))
+    .innerJoin('teachers', 'teachers.id', 'token.teacherId')
+    .select('token.teacherId')
+    .where('token.tokenHash', '=', tokenHash)
+    .where('token.expiresAt', '>', now)
+    .where('teachers.deletionRequestedAt', 'is', null)
+    .executeTakeFirst()
+
+export const countAttempt = (
+  sql: Sql,
+  key: string,
+  now: string,
+  expiresAt: string,
+): Promise<Tables['throttles']> => {
+  const lapsed = raw`throttles."expiresAt" <= ${now}`
+  return sql
+    .insertInto('throttles')
+    .values({ key, attempts: 1, expiresAt })
+    .onConflict((conflict) =>
+      conflict.column('key').doUpdateSet({
+        attempts: raw`case when ${lapsed} then 1 else throttles.attempts + 1 end`,
+        expiresAt: raw`case when ${lapsed} then ${expiresAt} else throttles."expiresAt" end`,
+      }),
+    )
+    .returningAll()
+    .executeTakeFirstOrThrow()
+}
+
+export async function refundAttempt(sql: Sql, key: string): Promise<void> {
+  await sql
+    .updateTable('throttles')
+    .set((eb) => ({ attempts: eb('attempts', '-', 1) }))
+    .where('key', '=', key)
+    .execute()
+}
+
+export async function deleteExpired(sql: Sql, now: string): Promise<void> {
+  const tables = ['teacher_sessions', 'student_sessions', 'password_resets', 'throttles'] as const
+  for (const table of tables) await sql.deleteFrom(table).where('expiresAt', '<=', now).execute()
+}
+
+/** Foreign keys take everything else. Classes go first because their periods hold the rubrics. */
+export async function purgeDeletedAccounts(sql: Sql): Promise<void> {
+  const leaving = await sql
+    .selectFrom('teachers')
+    .select('id')
+    .where('deletionRequestedAt', 'is not', null)
+    .execute()
+  for (const { id } of leaving) {
+    await sql.deleteFrom('classes').where('teacherId', '=', id).execute()
+    await sql.deleteFrom('teachers').where('id', '=', id).execute()
+  }
+}

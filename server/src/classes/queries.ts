@@ -1,0 +1,65 @@
+import type { SchoolClass } from '@classround/core'
+import type { Sql } from '../db/store'
+import type { Tables } from '../db/tables'
+
+type ClassRow = Tables['classes']
+
+export const findClass = (sql: Sql, teacherId: string, id: string): Promise<ClassRow | undefined> =>
+  sql
+    .selectFrom('classes')
+    .selectAll()
+    .where('id', '=', id)
+    .where('teacherId', '=', teacherId)
+    .executeTakeFirst()
+
+export async function selectClasses(
+  sql: Sql,
+  teacherId: string,
+  now: string,
+  id?: string,
+): Promise<SchoolClass[]> {
+  const rows = await sql
+    .selectFrom('classes')
+    .leftJoin('periods', (join) =>
+      join
+        .onRef('periods.classId', '=', 'classes.id')
+        .on((eb) =>
+          eb('periods.state', '=', 'open').and(
+            eb('periods.closesAt', 'is', null).or('periods.closesAt', '>', now),
+          ),
+        ),
+    )
+    .selectAll('classes')
+    .select(['periods.id as openId', 'periods.title as openTitle'])
+    .select((eb) =>
+      eb
+        .selectFrom('students')
+        .select(eb.fn.countAll<number>().as('count'))
+        .whereRef('students.classId', '=', 'classes.id')
+        .as('studentCount'),
+    )
+    .where('classes.teacherId', '=', teacherId)
+    .$if(id !== undefined, (query) => query.where('classes.id', '=', id!))
+    .execute()
+  return rows.map(({ openId, openTitle, ...row }) => ({
+    ...row,
+    archived: !!row.archived,
+    studentCount: row.studentCount ?? 0,
+    openPeriod: openId && openTitle ? { id: openId, title: openTitle } : null,
+  }))
+}
+
+export async function insertClass(sql: Sql, row: ClassRow): Promise<void> {
+  await sql.insertInto('classes').values(row).execute()
+}
+
+export async function saveClass(
+  sql: Sql,
+  { id, name, termLabel, archived }: ClassRow,
+): Promise<void> {
+  await sql.updateTable('classes').set({ name, termLabel, archived }).where('id', '=', id).execute()
+}
+
+export async function removeClass(sql: Sql, id: string): Promise<void> {
+  await sql.deleteFrom('classes').where('id', '=', id).execute()
+}

@@ -1,0 +1,64 @@
+import { parseArgs } from 'node:util'
+import { version } from '../../package.json'
+import { backUp } from './commands/backup'
+import { serveDemo } from './commands/demo'
+import { serve, type Running } from './commands/serve'
+import { readConfig } from './config'
+import { SetupError } from './context'
+
+const HELP = `Classround: anonymous classroom peer evaluation
+
+Usage:
+  classround                 Serve the API and the web app
+  classround demo [--lan]    Serve a throwaway sample class; --lan lets phones nearby open it
+  classround backup <file>   Copy the SQLite database, even while the server runs
+  classround --help | --version
+
+Settings, from the environment:
+  PORT, HOST          Where to listen (3000, 127.0.0.1)
+  DATA_DIR            Folder for app.sqlite and the mail outbox (./data)
+  DATABASE_URL        Use PostgreSQL instead of SQLite
+  PUBLIC_URL          The address people open, for code cards and reset links
+  TLS_CERT, TLS_KEY   PEM files, to serve HTTPS
+  TLS_PROXY           Addresses of an HTTPS proxy in front, instead of the two above
+  SMTP_URL, MAIL_FROM Mail server and sender for password resets`
+
+const SHUTDOWN_LIMIT_MS = 20_000
+
+function runUntilSignalled({ url, stop }: Running): void {
+  let stopping: Promise<void> | undefined
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => {
+      setTimeout(() => process.exit(1), SHUTDOWN_LIMIT_MS).unref()
+      stopping ??= stop()
+    })
+  }
+  console.log(`Classround is running at ${url}`)
+}
+
+async function main(): Promise<void> {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: {
+      help: { type: 'boolean', short: 'h' },
+      version: { type: 'boolean', short: 'v' },
+      lan: { type: 'boolean' },
+    },
+  })
+  const [command = 'serve', file] = positionals
+  if (values.help) return console.log(HELP)
+  if (values.version) return console.log(version)
+  if (command === 'demo') return runUntilSignalled(await serveDemo(process.env, !!values.lan))
+  if (values.lan)
+    throw new SetupError('--lan is only for the demo. Real data needs HTTPS: see --help.')
+  if (command === 'serve') return runUntilSignalled(await serve(readConfig(process.env)))
+  if (command !== 'backup') throw new SetupError(`Unknown command "${command}". See --help.`)
+  if (!file) throw new SetupError('Name the file to write: classround backup <file>')
+  backUp(readConfig(process.env), file)
+  console.log(`Backed up to ${file}`)
+}
+
+main().catch((error: Error) => {
+  console.error(`classround: ${error.message}`)
+  process.exit(1)
+})

@@ -1,0 +1,106 @@
+import { readFileSync } from 'node:fs'
+import { resolve } from 'node:path'
+import { createSecureContext } from 'node:tls'
+import ipaddr from 'ipaddr.js'
+import { z } from 'zod'
+import { isLoopback } from './addresses'
+import { SetupError } from './context'
+import type { HttpOptions } from './http/buildServer'
+
+export interface Config extends Pick<HttpOptions, 'tls' | 'proxies'> {
+  port: number
+  host: string
+  dataDir: string
+  databaseUrl?: string
+  smtpUrl?: string
+  mailFrom: string
+  publicUrl: string | null
+}
+
+const PORT_RULE = 'must be a whole number from 0 to 65535'
+const PUBLIC_RULE = 'must be an https address with no path, like https://peer.school.example'
+
+const isSafeOrigin = (text: string): boolean => {
+  const url = URL.parse(text)
+  return (
+    !!url &&
+    url.href === `${url.origin}/` &&
+    (url.protocol === 'https:' || isLoopback(url.hostname))
+  )
+}
+
+const settings = z.object({
+  PORT: z
+    .string()
+    .regex(/^\d+$/, PORT_RULE)
+    .transform(Number)
+    .pipe(z.number().max(65535, PORT_RULE))
+    .default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z.string().default('data'),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+    .optional(),
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' })
+    .optional(),
+  MAIL_FROM: z.string().includes('@', 'must be an email address').optional(),
+  PUBLIC_URL: z.string().refine(isSafeOrigin, PUBLIC_RULE).optional(),
+  TLS_CERT: z.string().optional(),
+  TLS_KEY: z.string().optional(),
+  TLS_PROXY: z
+    .string()
+    .transform((list) => list.split(',').map((entry) => entry.trim()))
+    .refine(
+      (list) =>
+        list.every(
+          (entry) => /[.:]/.test(entry) && (ipaddr.isValid(entry) || ipaddr.isValidCIDR(entry)),
+        ),
+      "must list the proxy's addresses or ranges, like 127.0.0.1 or 10.0.0.0/24",
+    )
+    .optional(),
+})
+
+function readTls(certFile?: string, keyFile?: string): Config['tls'] {
+  if (!certFile && !keyFile) return undefined
+  if (!certFile || !keyFile) throw new SetupError('Set both TLS_CERT and TLS_KEY, or neither.')
+  try {
+    const tls = { cert: readFileSync(certFile), key: readFileSync(keyFile) }
+    createSecureContext(tls)
+    return tls
+  } catch (error) {
+    throw new SetupError(
+      `TLS_CERT and TLS_KEY must be a matching pair of PEM files: ${(error as Error).message}`,
+    )
+  }
+}
+
+export function readConfig(environment: NodeJS.ProcessEnv): Config {
+  const parsed = settings.safeParse(
+    Object.fromEntries(Object.entries(environment).filter(([, value]) => value)),
+  )
+  if (!parsed.success) {
+    const [issue] = parsed.error.issues
+    throw new SetupError(`${String(issue?.path[0])} ${issue?.message}.`)
+  }
+  const env = parsed.data
+  const tls = readTls(env.TLS_CERT, env.TLS_KEY)
+  if (!isLoopback(env.HOST) && !tls && !env.TLS_PROXY) {
+    throw new SetupError(
+      `HOST=${env.HOST} would serve plain HTTP to the network. Set TLS_CERT and TLS_KEY, or TLS_PROXY if an HTTPS proxy is in front.`,
+    )
+  }
+  const publicUrl = env.PUBLIC_URL ? new URL(env.PUBLIC_URL) : null
+  return {
+    port: env.PORT,
+    host: env.HOST,
+    dataDir: resolve(env.DATA_DIR),
+    databaseUrl: env.DATABASE_URL,
+    smtpUrl: env.SMTP_URL,
+    mailFrom: env.MAIL_FROM ?? `Classround <no-reply@${publicUrl?.hostname ?? 'localhost'}>`,
+    publicUrl: publicUrl?.origin ?? null,
+    tls,
+    proxies: env.TLS_PROXY,
+  }
+}

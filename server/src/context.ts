@@ -1,0 +1,50 @@
+import type { Mailer } from './accounts/mailer'
+import type { Store } from './db/store'
+
+/** What every service may use. */
+export interface Context {
+  store: Store
+  now: () => number
+  mailer: Mailer
+  /** The address that people open, when the operator has set one. */
+  publicUrl: string | null
+  /** Where the server listens; links fall back to it. Never taken from a request. */
+  ownUrl: () => string
+  demo: boolean
+  /** Takes fixed text only: never a body, token, code, name or address. */
+  log: (line: string) => void
+}
+
+export interface Visitor extends Context {
+  address: string
+}
+
+export interface TeacherCaller extends Context {
+  teacherId: string
+  tokenHash: string
+}
+
+export interface StudentCaller extends Context {
+  studentId: string
+  classId: string
+  tokenHash: string
+}
+
+export const MINUTE = 60_000
+export const HOUR = 60 * MINUTE
+export const DAY = 24 * HOUR
+
+export const instant = (time: number): string => new Date(time).toISOString()
+
+/** An error's kind and stack, without its message: databases quote row values in theirs. */
+export function describeFault(error: unknown): string {
+  if (!(error instanceof Error)) return 'unknown error'
+  const stack = error.stack ?? ''
+  const frames = stack
+    .slice(stack.indexOf(error.message) + error.message.length)
+    .match(/^ +at .*/gm)
+  return [`${error.name} ${'code' in error ? error.code : ''}`, ...(frames ?? [])].join('\n')
+}
+
+/** A reason not to start, printed to the operator as one line. */
+export class SetupError extends Error {}

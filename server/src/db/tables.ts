@@ -1,0 +1,129 @@
+import type { CommentStatus, PeriodState } from '@classround/core'
+
+// Both databases hold the same shapes: instants are ISO text, flags are 0 or 1, lists are JSON.
+export type Flag = 0 | 1
+export const flag = (value: boolean): Flag => (value ? 1 : 0)
+
+interface Token {
+  tokenHash: string
+  createdAt: string
+  expiresAt: string
+}
+
+interface Pair {
+  periodId: string
+  giverStudentId: string
+  targetStudentId: string
+}
+
+export interface Tables {
+  teachers: {
+    id: string
+    email: string
+    displayName: string
+    passwordHash: string
+    createdAt: string
+    deletionRequestedAt: string | null
+  }
+  teacher_sessions: Token & { teacherId: string }
+  password_resets: Token & { teacherId: string }
+  throttles: { key: string; attempts: number; expiresAt: string }
+  classes: {
+    id: string
+    teacherId: string
+    name: string
+    termLabel: string | null
+    createdAt: string
+    archived: Flag
+  }
+  students: {
+    id: string
+    classId: string
+    displayName: string
+    namesake: number
+    externalId: string | null
+    accessCode: string
+    codeActive: Flag
+    codeUsed: Flag
+    /** The request and row that added the student, so that a retry finds them again. */
+    requestKey: string | null
+    createdAt: string
+  }
+  /** Every code a student has had. Replaced ones stay, so that they are never reissued. */
+  issued_codes: { code: string; studentId: string }
+  student_sessions: Token & { studentId: string }
+  rubrics: {
+    id: string
+    teacherId: string
+    name: string
+    scaleMin: number
+    scaleMax: number
+    scaleLabels: string | null
+    locked: Flag
+    version: number
+    updatedAt: string
+  }
+  criteria: {
+    rubricId: string
+    id: string
+    position: number
+    title: string
+    description: string | null
+    weight: number
+    levels: string | null
+  }
+  periods: {
+    id: string
+    classId: string
+    rubricId: string
+    title: string
+    allowSelf: Flag
+    peersEach: number | null
+    state: PeriodState
+    closesAt: string | null
+    createdAt: string
+    startedAt: string | null
+    closedAt: string | null
+    releasedAt: string | null
+    reviewed: Flag
+    revealed: Flag
+    commentsClosed: Flag
+  }
+  /** Running counts for each student in a period, so that the monitor reads one row each. */
+  participants: {
+    periodId: string
+    studentId: string
+    active: Flag
+    given: number
+    assigned: number
+    received: number
+    awaited: number
+    selfRated: Flag
+  }
+  pending_ratings: Pair
+  /** Who has rated whom. It has no time or sequence, and is never joined to submissions. */
+  giver_ledger: Pair
+  submissions: {
+    periodId: string
+    targetStudentId: string
+    id: string
+    submittedAt: string
+    /** One score for each criterion, in the order of the locked rubric. */
+    scores: string
+    comment: string | null
+    commentStatus: CommentStatus
+    /** Set when comment review first opens. A comment without it never leaves the server. */
+    listed: Flag
+  }
+  result_snapshots: {
+    periodId: string
+    studentId: string
+    evaluatorCount: number
+    withheld: Flag
+    criterionMeans: string | null
+    weightedTotal: number | null
+  }
+}
+
+export const toJson = (list: unknown[] | null): string | null => list && JSON.stringify(list)
+export const fromJson = <T>(text: string | null): T[] | null => (text ? JSON.parse(text) : null)

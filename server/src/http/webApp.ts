@@ -1,0 +1,25 @@
+import fastifyStatic from '@fastify/static'
+import type { FastifyInstance } from 'fastify'
+
+const APP_PATHS = ['/', '/teacher', '/teacher/*', '/student', '/student/*']
+/** Files in these folders have a content hash in their names. */
+const HASHED = /^\/(_expo|assets)\//
+
+export async function serveWebApp(server: FastifyInstance, root: string): Promise<void> {
+  await server.register(fastifyStatic, {
+    root,
+    preCompressed: true,
+    wildcard: false,
+    index: false,
+    cacheControl: false,
+  })
+  server.addHook('onRequest', async (request, reply) => {
+    void reply.header(
+      'cache-control',
+      HASHED.test(request.url) ? 'public, max-age=31536000, immutable' : 'no-cache',
+    )
+  })
+  for (const path of APP_PATHS) {
+    server.get(path, { schema: { hide: true } }, (_request, reply) => reply.sendFile('index.html'))
+  }
+}

@@ -1,0 +1,93 @@
+import { asOf, type Period } from '@classround/core'
+import type { Sql } from '../db/store'
+import { flag, type Tables } from '../db/tables'
+
+/** Every period is read through here, so a passed close time always shows as closed. */
+const fromRow = (row: Tables['periods'], now: number): Period =>
+  asOf(
+    {
+      ...row,
+      allowSelf: !!row.allowSelf,
+      reviewed: !!row.reviewed,
+      revealed: !!row.revealed,
+      commentsClosed: !!row.commentsClosed,
+    },
+    now,
+  )
+
+export async function findOwnPeriod(
+  sql: Sql,
+  teacherId: string,
+  id: string,
+  now: number,
+): Promise<{ period: Period; className: string } | undefined> {
+  const found = await sql
+    .selectFrom('periods')
+    .innerJoin('classes', 'classes.id', 'periods.classId')
+    .selectAll('periods')
+    .select('classes.name as className')
+    .where('periods.id', '=', id)
+    .where('classes.teacherId', '=', teacherId)
+    .executeTakeFirst()
+  if (!found) return undefined
+  const { className, ...row } = found
+  return { period: fromRow(row, now), className }
+}
+
+/** A period in which the student takes or took part. */
+export async function findJoinedPeriod(
+  sql: Sql,
+  studentId: string,
+  id: string,
+  now: number,
+): Promise<Period | undefined> {
+  const row = await sql
+    .selectFrom('participants')
+    .innerJoin('periods', 'periods.id', 'participants.periodId')
+    .selectAll('periods')
+    .where('participants.periodId', '=', id)
+    .where('participants.studentId', '=', studentId)
+    .executeTakeFirst()
+  return row && fromRow(row, now)
+}
+
+/** Newest first. */
+export async function selectPeriods(sql: Sql, classId: string, now: number): Promise<Period[]> {
+  const rows = await sql
+    .selectFrom('periods')
+    .selectAll()
+    .where('classId', '=', classId)
+    .orderBy('createdAt', 'desc')
+    .execute()
+  return rows.map((row) => fromRow(row, now))
+}
+
+export async function savePeriod(sql: Sql, period: Period): Promise<Period> {
+  const { id, ...row } = {
+    ...period,
+    allowSelf: flag(period.allowSelf),
+    reviewed: flag(period.reviewed),
+    revealed: flag(period.revealed),
+    commentsClosed: flag(period.commentsClosed),
+  }
+  await sql
+    .insertInto('periods')
+    .values({ ...row, id })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
+    .execute()
+  return period
+}
+
+export async function removePeriod(sql: Sql, id: string): Promise<void> {
+  await sql.deleteFrom('periods').where('id', '=', id).execute()
+}
+
+/** Stores what the clock has already decided. */
+export async function closeDuePeriods(sql: Sql, now: string, classId?: string): Promise<void> {
+  await sql
+    .updateTable('periods')
+    .set((eb) => ({ state: 'closed', closedAt: eb.ref('closesAt') }))
+    .where((eb) => eb('state', '=', 'open').and('closesAt', '<=', now))
+    .$if(classId !== undefined, (query) => query.where('classId', '=', classId!))
+    .execute()
+}

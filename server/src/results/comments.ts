@@ -1,0 +1,32 @@
+import { notFound, type Body, type ReviewComment } from '@classround/core'
+import type { TeacherCaller } from '../context'
+import { actOnPeriod } from '../periods/access'
+import { findOwnPeriod, savePeriod } from '../periods/queries'
+import * as queries from './commentQueries'
+
+export const openReview = (caller: TeacherCaller, id: string): Promise<ReviewComment[]> =>
+  actOnPeriod(caller, id, 'review', async (tx, period) => {
+    // Only the first review lists comments. If a student reaches three raters after a reopen, the
+    // latecomers wrote none, so any comment about them would point to one or two known classmates.
+    if (!period.commentsClosed) await queries.listComments(tx, id)
+    await savePeriod(tx, { ...period, reviewed: true, commentsClosed: true })
+    return queries.selectComments(tx, id)
+  })
+
+export const approveAll = (caller: TeacherCaller, id: string): Promise<void> =>
+  actOnPeriod(caller, id, 'review', (tx) => queries.approveComments(tx, id))
+
+export async function moderateComment(
+  caller: TeacherCaller,
+  id: string,
+  { status }: Body<'moderateComment'>,
+): Promise<void> {
+  const { sql } = caller.store
+  const comment = await queries.findComment(sql, id)
+  if (!comment || !(await findOwnPeriod(sql, caller.teacherId, comment.periodId, caller.now()))) {
+    throw notFound('comment')
+  }
+  await actOnPeriod(caller, comment.periodId, 'review', (tx) =>
+    queries.setCommentStatus(tx, id, status),
+  )
+}

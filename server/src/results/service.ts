@@ -1,0 +1,71 @@
+import { ApiError, byName, notFound } from '@classround/core'
+import type { Answer, Body, Report, ReviewComment, StudentSheet } from '@classround/core'
+import type { StudentCaller, TeacherCaller } from '../context'
+import { groupBy } from '../db/store'
+import { joinedPeriod, ownPeriod } from '../periods/access'
+import { selectParticipants, selectTotals } from '../periods/participationQueries'
+import { rubricOfPeriod } from '../rubrics/service'
+import { selectComments } from './commentQueries'
+import { selectHistory, selectSnapshots } from './queries'
+import { outcomeOf } from './snapshots'
+
+const approvedText = (comments: ReviewComment[] = []): string[] =>
+  comments.filter(({ status }) => status === 'approved').map(({ text }) => text)
+
+export async function getReport(caller: TeacherCaller, id: string): Promise<Report> {
+  const { sql } = caller.store
+  const { period, className } = await ownPeriod(caller, id)
+  const rubric = await rubricOfPeriod(sql, period.rubricId)
+  const participants = await selectParticipants(sql, id)
+  const snapshots = groupBy(await selectSnapshots(sql, id), (row) => row.studentId)
+  return {
+    ...(await selectTotals(sql, [id]))(id),
+    period,
+    className,
+    rubric,
+    rows: participants.sort(byName).map((row) => ({
+      ...row,
+      ...outcomeOf(rubric, row.received, snapshots.get(row.studentId)?.[0]),
+    })),
+  }
+}
+
+/** What a student's page has beyond the report: for one student, or for all of them. */
+export async function getSheets(
+  caller: TeacherCaller,
+  id: string,
+  { studentId }: Body<'getSheets'>,
+): Promise<StudentSheet[]> {
+  const { sql } = caller.store
+  const { period } = await ownPeriod(caller, id)
+  if (!period.revealed) throw new ApiError('wrong_state', 'Scores have not been shown yet.')
+  const snapshots = await selectSnapshots(sql, id, studentId)
+  if (studentId && snapshots.length === 0) throw notFound('student')
+  const comments = groupBy(await selectComments(sql, id, studentId), (row) => row.targetStudentId)
+  const history = groupBy(
+    await selectHistory(sql, period.classId, studentId),
+    (row) => row.studentId,
+  )
+  return snapshots.map((snapshot) => ({
+    studentId: snapshot.studentId,
+    comments: approvedText(comments.get(snapshot.studentId)),
+    history: history.get(snapshot.studentId) ?? [],
+  }))
+}
+
+export async function myResults(caller: StudentCaller, id: string): Promise<Answer<'myResults'>> {
+  const { sql } = caller.store
+  const period = await joinedPeriod(caller, id)
+  if (period.state !== 'released') {
+    throw new ApiError('wrong_state', 'Your teacher has not released these results yet.')
+  }
+  const rubric = await rubricOfPeriod(sql, period.rubricId)
+  const [snapshot] = await selectSnapshots(sql, id, caller.studentId)
+  return {
+    ...outcomeOf(rubric, snapshot?.evaluatorCount ?? 0, snapshot),
+    title: period.title,
+    allowSelf: period.allowSelf,
+    rubric,
+    comments: approvedText(await selectComments(sql, id, caller.studentId)),
+  }
+}

@@ -1,0 +1,42 @@
+import { criterionMeans, isWithheld, weightedTotal } from '@classround/core'
+import type { Outcome, Period, RubricView } from '@classround/core'
+import type { Sql } from '../db/store'
+import { flag, fromJson, toJson } from '../db/tables'
+import { selectParticipants } from '../periods/participationQueries'
+import { rubricOfPeriod } from '../rubrics/service'
+import { insertSnapshots, selectScores, type Snapshot } from './queries'
+
+/** The only place that reads scores. It runs once, when they can no longer change. */
+export async function takeSnapshots(tx: Sql, period: Period): Promise<void> {
+  const weights = (await rubricOfPeriod(tx, period.rubricId)).criteria.map(({ weight }) => weight)
+  const snapshots: Snapshot[] = []
+  for (const { periodId, studentId, received } of await selectParticipants(tx, period.id)) {
+    const withheld = isWithheld(received)
+    const means = withheld ? null : criterionMeans(await selectScores(tx, periodId, studentId))
+    snapshots.push({
+      periodId,
+      studentId,
+      evaluatorCount: received,
+      withheld: flag(withheld),
+      criterionMeans: toJson(means),
+      weightedTotal: means && weightedTotal(means, weights),
+    })
+  }
+  await insertSnapshots(tx, snapshots)
+}
+
+/** A student's result; without a snapshot, their count alone. */
+export function outcomeOf(
+  rubric: RubricView,
+  evaluatorCount: number,
+  snapshot?: Snapshot,
+): Outcome {
+  const means = fromJson<number>(snapshot?.criterionMeans ?? null)
+  return {
+    evaluatorCount,
+    withheld: isWithheld(evaluatorCount),
+    criterionMeans:
+      means && Object.fromEntries(rubric.criteria.map(({ id }, index) => [id, means[index]!])),
+    weightedTotal: snapshot?.weightedTotal ?? null,
+  }
+}

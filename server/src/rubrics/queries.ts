@@ -1,0 +1,94 @@
+import { nullIfBlank, type Rubric, type RubricContent } from '@classround/core'
+import { groupBy, type Sql } from '../db/store'
+import { fromJson, toJson, type Tables } from '../db/tables'
+
+export type StoredRubric = Omit<Rubric, 'usedBy'>
+
+/** One statement, so that a rubric and its criteria are always read from the same version. */
+export async function selectRubrics(
+  sql: Sql,
+  by: 'id' | 'teacherId',
+  value: string,
+): Promise<StoredRubric[]> {
+  const rows = await sql
+    .selectFrom('rubrics')
+    .innerJoin('criteria', 'criteria.rubricId', 'rubrics.id')
+    .selectAll('rubrics')
+    .select(['criteria.id as criterionId', 'position', 'title', 'description', 'weight', 'levels'])
+    .where(`rubrics.${by}`, '=', value)
+    .orderBy('position')
+    .execute()
+  return [...groupBy(rows, (row) => row.id).values()].map((group) => {
+    const { id, teacherId, name, scaleMin, scaleMax, scaleLabels, locked, version, updatedAt } =
+      group[0]!
+    return {
+      ...{ id, teacherId, name, scaleMin, scaleMax, version, updatedAt },
+      scaleLabels: fromJson<string>(scaleLabels),
+      locked: !!locked,
+      criteria: group.map(({ criterionId, position, title, description, weight, levels }) => ({
+        ...{ id: criterionId, position, title, description, weight },
+        levels: fromJson<string>(levels),
+      })),
+    }
+  })
+}
+
+export const selectUses = (
+  sql: Sql,
+  teacherId: string,
+): Promise<(Rubric['usedBy'][number] & { rubricId: string })[]> =>
+  sql
+    .selectFrom('classes')
+    .innerJoin('periods', 'periods.classId', 'classes.id')
+    .select([
+      'periods.rubricId',
+      'periods.id as periodId',
+      'periods.title',
+      'classes.name as className',
+    ])
+    .where('classes.teacherId', '=', teacherId)
+    .orderBy('periods.createdAt')
+    .execute()
+
+/** Creates the rubric, or replaces it and all its criteria. */
+export async function saveRubric(
+  sql: Sql,
+  identity: Pick<Tables['rubrics'], 'id' | 'teacherId' | 'version' | 'updatedAt'>,
+  { name, scaleMin, scaleMax, scaleLabels, criteria }: RubricContent,
+): Promise<void> {
+  const { id, ...row } = {
+    ...identity,
+    name,
+    scaleMin,
+    scaleMax,
+    scaleLabels: toJson(nullIfBlank(scaleLabels)),
+  }
+  await sql
+    .insertInto('rubrics')
+    .values({ ...row, id, locked: 0 })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
+    .execute()
+  await sql.deleteFrom('criteria').where('rubricId', '=', id).execute()
+  await sql
+    .insertInto('criteria')
+    .values(
+      criteria.map((criterion, position) => ({
+        rubricId: id,
+        id: criterion.id,
+        position,
+        title: criterion.title,
+        description: criterion.description || null,
+        weight: criterion.weight,
+        levels: toJson(nullIfBlank(criterion.levels)),
+      })),
+    )
+    .execute()
+}
+
+export async function markLocked(sql: Sql, id: string): Promise<void> {
+  await sql.updateTable('rubrics').set({ locked: 1 }).where('id', '=', id).execute()
+}
+
+export async function removeRubric(sql: Sql, id: string): Promise<void> {
+  await sql.deleteFrom('rubrics').where('id', '=', id).execute()
+}

@@ -1,0 +1,116 @@
+import { randomUUID } from 'node:crypto'
+import { ApiError, clipText, compareText, LIMITS, notFound } from '@classround/core'
+import type { Rubric, RubricContent, RubricView } from '@classround/core'
+import { instant, type TeacherCaller } from '../context'
+import type { Sql } from '../db/store'
+import * as queries from './queries'
+
+const COPY_SUFFIX = ' (copy)'
+const REMEMBERED_RUBRICS = 500
+const lockedRubrics = new Map<string, RubricView>()
+
+/** A period's rubric, for a caller who may see that period. Locked ones never change. */
+export async function rubricOfPeriod(sql: Sql, rubricId: string): Promise<RubricView> {
+  const remembered = lockedRubrics.get(rubricId)
+  if (remembered) return remembered
+  const [rubric] = await queries.selectRubrics(sql, 'id', rubricId)
+  if (!rubric) throw notFound('rubric')
+  if (lockedRubrics.size >= REMEMBERED_RUBRICS) lockedRubrics.clear()
+  if (rubric.locked) lockedRubrics.set(rubricId, rubric)
+  return rubric
+}
+
+async function withUses(
+  sql: Sql,
+  teacherId: string,
+  rubrics: queries.StoredRubric[],
+): Promise<Rubric[]> {
+  const uses = await queries.selectUses(sql, teacherId)
+  return rubrics.map((rubric) => ({
+    ...rubric,
+    usedBy: uses.filter((use) => use.rubricId === rubric.id),
+  }))
+}
+
+async function ownRubric({ teacherId }: TeacherCaller, sql: Sql, id: string): Promise<Rubric> {
+  const found = await queries.selectRubrics(sql, 'id', id)
+  const [rubric] = await withUses(sql, teacherId, found)
+  if (rubric?.teacherId !== teacherId) throw notFound('rubric')
+  return rubric
+}
+
+/** One of the caller's rubrics, kept from being edited, locked or deleted until `tx` ends. */
+export async function holdRubric(caller: TeacherCaller, tx: Sql, id: string): Promise<Rubric> {
+  await caller.store.lock(tx, { key: `rubric:${caller.teacherId}:${id}` })
+  return ownRubric(caller, tx, id)
+}
+
+async function save(
+  caller: TeacherCaller,
+  tx: Sql,
+  id: string,
+  version: number,
+  content: RubricContent,
+): Promise<Rubric> {
+  const { teacherId, now } = caller
+  await queries.saveRubric(tx, { id, teacherId, version, updatedAt: instant(now()) }, content)
+  return ownRubric(caller, tx, id)
+}
+
+export async function listRubrics({ store, teacherId }: TeacherCaller): Promise<Rubric[]> {
+  const rubrics = await queries.selectRubrics(store.sql, 'teacherId', teacherId)
+  return withUses(
+    store.sql,
+    teacherId,
+    rubrics.sort((a, b) => compareText(a.name, b.name)),
+  )
+}
+
+export const getRubric = (caller: TeacherCaller, id: string): Promise<Rubric> =>
+  ownRubric(caller, caller.store.sql, id)
+
+export const createRubric = (caller: TeacherCaller, content: RubricContent): Promise<Rubric> =>
+  caller.store.write((tx) => save(caller, tx, randomUUID(), 1, content))
+
+export const updateRubric = (
+  caller: TeacherCaller,
+  id: string,
+  content: RubricContent,
+): Promise<Rubric> =>
+  caller.store.write(async (tx) => {
+    const { locked, version } = await holdRubric(caller, tx, id)
+    if (locked) {
+      throw new ApiError(
+        'rubric_locked',
+        'This rubric is locked because a started period uses it. Duplicate it to edit.',
+      )
+    }
+    if ((content.version ?? version) !== version) {
+      throw new ApiError(
+        'rubric_changed',
+        'This rubric was changed on another device after you opened it.',
+      )
+    }
+    return save(caller, tx, id, version + 1, content)
+  })
+
+export async function duplicateRubric(caller: TeacherCaller, id: string): Promise<Rubric> {
+  const rubric = await getRubric(caller, id)
+  return createRubric(caller, {
+    ...rubric,
+    name: clipText(rubric.name, LIMITS.rubricName - COPY_SUFFIX.length) + COPY_SUFFIX,
+    criteria: rubric.criteria.map((criterion) => ({ ...criterion, id: randomUUID() })),
+  })
+}
+
+export const deleteRubric = (caller: TeacherCaller, id: string): Promise<void> =>
+  caller.store.write(async (tx) => {
+    const [use] = (await holdRubric(caller, tx, id)).usedBy
+    if (use) {
+      throw new ApiError(
+        'rubric_in_use',
+        `This rubric cannot be deleted: "${use.title}" in ${use.className} uses it.`,
+      )
+    }
+    await queries.removeRubric(tx, id)
+  })

@@ -1,0 +1,12 @@
+import type { Answer } from '@classround/core'
+import { sql as raw } from 'kysely'
+import type { Visitor } from './context'
+
+export async function health({ store }: Visitor): Promise<void> {
+  await raw`select 1`.execute(store.sql)
+}
+
+export const site = async ({ publicUrl, demo }: Visitor): Promise<Answer<'site'>> => ({
+  publicUrl,
+  demo,
+})

@@ -1,0 +1,100 @@
+import type { Sql } from '../db/store'
+import type { Tables } from '../db/tables'
+
+export type StudentRow = Tables['students']
+
+export const selectStudents = (sql: Sql, classId: string): Promise<StudentRow[]> =>
+  sql.selectFrom('students').selectAll().where('classId', '=', classId).execute()
+
+export async function activeStudentIds(sql: Sql, classId: string): Promise<string[]> {
+  const rows = await sql
+    .selectFrom('students')
+    .select('id')
+    .where('classId', '=', classId)
+    .where('codeActive', '=', 1)
+    .execute()
+  return rows.map(({ id }) => id)
+}
+
+export const findStudent = (
+  sql: Sql,
+  teacherId: string,
+  id: string,
+): Promise<StudentRow | undefined> =>
+  sql
+    .selectFrom('students')
+    .innerJoin('classes', 'classes.id', 'students.classId')
+    .selectAll('students')
+    .where('students.id', '=', id)
+    .where('classes.teacherId', '=', teacherId)
+    .executeTakeFirst()
+
+export async function issuedAmong(sql: Sql, codes: string[]): Promise<string[]> {
+  const rows = await sql
+    .selectFrom('issued_codes')
+    .select('code')
+    .where('code', 'in', codes)
+    .execute()
+  return rows.map(({ code }) => code)
+}
+
+export async function recordCodes(sql: Sql, students: StudentRow[]): Promise<void> {
+  const rows = students.map(({ id, accessCode }) => ({ studentId: id, code: accessCode }))
+  await sql.insertInto('issued_codes').values(rows).execute()
+}
+
+export async function insertStudents(sql: Sql, students: StudentRow[]): Promise<void> {
+  await sql.insertInto('students').values(students).execute()
+  await recordCodes(sql, students)
+}
+
+export const changeStudent = (
+  sql: Sql,
+  id: string,
+  change: Partial<StudentRow>,
+): Promise<StudentRow> =>
+  sql
+    .updateTable('students')
+    .set(change)
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow()
+
+export async function removeStudent(sql: Sql, id: string): Promise<void> {
+  await sql.deleteFrom('students').where('id', '=', id).execute()
+}
+
+export async function endStudentSessions(sql: Sql, studentId: string): Promise<void> {
+  await sql.deleteFrom('student_sessions').where('studentId', '=', studentId).execute()
+}
+
+export const findCodeHolder = (
+  sql: Sql,
+  code: string,
+): Promise<(StudentRow & { className: string }) | undefined> =>
+  sql
+    .selectFrom('issued_codes')
+    .innerJoin('students', 'students.id', 'issued_codes.studentId')
+    .innerJoin('classes', 'classes.id', 'students.classId')
+    .innerJoin('teachers', 'teachers.id', 'classes.teacherId')
+    .selectAll('students')
+    .select('classes.name as className')
+    .where('issued_codes.code', '=', code)
+    .where('teachers.deletionRequestedAt', 'is', null)
+    .executeTakeFirst()
+
+export const findStudentSession = (
+  sql: Sql,
+  tokenHash: string,
+  now: string,
+): Promise<{ studentId: string; classId: string } | undefined> =>
+  sql
+    .selectFrom('student_sessions')
+    .innerJoin('students', 'students.id', 'student_sessions.studentId')
+    .innerJoin('classes', 'classes.id', 'students.classId')
+    .innerJoin('teachers', 'teachers.id', 'classes.teacherId')
+    .select(['student_sessions.studentId', 'students.classId'])
+    .where('student_sessions.tokenHash', '=', tokenHash)
+    .where('student_sessions.expiresAt', '>', now)
+    .where('teachers.deletionRequestedAt', 'is', null)
+    .executeTakeFirst()
