@@ -15,7 +15,7 @@ const UNTHEMED = {
   message: 'Use the kit in src/ui.',
 }
 const FEATURES = {
-  regex: '^\\.\\./(?!(ui|theme|device|storage)/)',
+  regex: '^\\.\\./(?!(ui|theme|device|storage|time)/)',
   message: 'The kit and the theme know no feature.',
 }
 const restrictImports = (options) => ({ 'no-restricted-imports': ['error', options] })

@@ -1,0 +1,5 @@
+import './src/noEval'
+import { registerRootComponent } from 'expo'
+import App from './App'
+
+registerRootComponent(App)

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react'
+import { useStudent } from '../api/SessionProvider'
+import { Button } from '../ui/Button'
+import { Icon } from '../ui/Icon'
+import { useColumn } from '../ui/Screen'
+import { Line } from '../ui/Stack'
+import { Text } from '../ui/Text'
+import { useSignOut } from './useSignOut'
+
+/** On every student screen, because devices are shared. */
+export function SignedInAs(): ReactNode {
+  const { name } = useStudent()
+  return (
+    <Line style={useColumn()}>
+      <Icon name="person-circle-outline" />
+      <Text size="small" grow numberOfLines={2}>
+        Signed in as{' '}
+        <Text size="small" weight="bold">
+          {name}
+        </Text>
+      </Text>
+      <Button kind="bare" label="Sign out" onPress={useSignOut()} />
+    </Line>
+  )
+}

@@ -1,0 +1,26 @@
+import { useMemo, useState } from 'react'
+import { belongings } from '../storage/deviceStore'
+import { useToast } from '../ui/Toasts'
+import { useSession } from './SessionProvider'
+
+export interface Draft<T> {
+  /** What was stored when the form opened. */
+  restored: T | undefined
+  keep: (value: T) => void
+  discard: () => void
+}
+
+/** Unsent work that survives a restart, until it is discarded or its owner signs out. */
+export function useDraft<T>(key: string): Draft<T> {
+  const { isCurrent } = useSession()
+  const toast = useToast()
+  const [restored] = useState(() => belongings.read<T>(key))
+  return useMemo(() => {
+    const warn = (): void => toast('This device could not store your draft. Keep the app open.')
+    return {
+      restored,
+      keep: (value) => void (isCurrent() && belongings.write(key, value).catch(warn)),
+      discard: () => void belongings.remove(key).catch(() => {}),
+    }
+  }, [key, restored, isCurrent, toast])
+}

@@ -1,0 +1,5 @@
+import { shownName, type Named } from '@classround/core'
+
+/** What a search for a student looks through. */
+export const studentText = (student: Named & { externalId?: string | null }): string =>
+  `${shownName(student)} ${student.externalId ?? ''}`

@@ -1,0 +1,57 @@
+import { Directory, File, Paths } from 'expo-file-system'
+import { printAsync, printToFileAsync } from 'expo-print'
+import { shareAsync } from 'expo-sharing'
+
+// iOS ignores the page margins in CSS; Android ignores these.
+const margins = { top: 36, right: 36, bottom: 36, left: 36 }
+
+const exportFolder = (): Directory => new Directory(Paths.cache, 'exports')
+
+/** Another app may still be reading a shared file, so they stay until sign-out. */
+export function discardExports(): void {
+  const folder = exportFolder()
+  if (folder.exists) folder.delete()
+}
+
+async function share(
+  name: string,
+  mimeType: string,
+  UTI: string,
+  fill: (file: File) => unknown,
+): Promise<void> {
+  try {
+    exportFolder().create({ idempotent: true })
+    const file = new File(exportFolder(), name)
+    if (file.exists) file.delete()
+    await fill(file)
+    await shareAsync(file.uri, { mimeType, UTI, dialogTitle: name })
+  } catch (cause) {
+    throw new Error('The file could not be shared. Check that this device has free space.', {
+      cause,
+    })
+  }
+}
+
+export const shareCsv = (name: string, text: string): Promise<void> =>
+  share(name, 'text/csv', 'public.comma-separated-values-text', (file) => {
+    file.create()
+    file.write(text)
+  })
+
+export const sharePdf = (name: string, html: string): Promise<void> =>
+  share(name, 'application/pdf', 'com.adobe.pdf', async (file) => {
+    const { uri } = await printToFileAsync({ html, margins })
+    await new File(uri).move(file)
+  })
+
+export async function printHtml(html: string): Promise<void> {
+  try {
+    await printAsync({ html, margins })
+  } catch (cause) {
+    // How iOS reports that the person closed the dialog.
+    if ((cause as { code?: string }).code === 'ERR_PRINT_INCOMPLETE') return
+    throw new Error('Printing is not available here. Use "Share as PDF" instead.', { cause })
+  }
+}
+
+export const PDF_HINT: string | undefined = undefined

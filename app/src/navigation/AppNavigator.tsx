@@ -1,0 +1,56 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { useMemo, type ComponentType, type ReactNode } from 'react'
+import { useSession } from '../api/SessionProvider'
+import { useAppearance } from '../theme/LookProvider'
+import { SheetHost } from '../ui/Sheets'
+import { ToastHost } from '../ui/Toasts'
+import type { RouteName, Routes } from './routes'
+import { SCREENS } from './screenTable'
+import { homeOf, SIGN_IN_SCREEN, webAddresses } from './webAddresses'
+
+const Stack = createNativeStackNavigator<Routes>()
+
+/** The one stack. It starts afresh whenever someone signs in or out. */
+export function AppNavigator(): ReactNode {
+  const { session, number, expired } = useSession()
+  const { look, stillness } = useAppearance()
+  const audience = session?.role ?? 'visitor'
+  const linking = useMemo(() => webAddresses(audience), [audience])
+  const firstScreens = [homeOf(audience), expired && SIGN_IN_SCREEN[expired]]
+  return (
+    <NavigationContainer
+      linking={linking}
+      // Only the app's first start follows the browser's address.
+      initialState={
+        number > 0 ? { routes: firstScreens.flatMap((name) => (name ? { name } : [])) } : undefined
+      }
+      theme={{
+        ...DefaultTheme,
+        dark: look.dark,
+        colors: { ...DefaultTheme.colors, background: look.ground[0] },
+      }}
+      // Titles hold classmates' names, which must not reach a shared browser's history.
+      documentTitle={{
+        formatter: (options) =>
+          audience === 'teacher' && options?.title ? `${options.title} · Classround` : 'Classround',
+      }}
+    >
+      <ToastHost>
+        <SheetHost>
+          <Stack.Navigator
+            screenOptions={{ headerShown: false, animation: stillness ? 'none' : 'default' }}
+          >
+            {Object.entries(SCREENS[audience]).map(([name, [, screen]]) => (
+              <Stack.Screen
+                key={name}
+                name={name as RouteName}
+                component={screen as ComponentType}
+              />
+            ))}
+          </Stack.Navigator>
+        </SheetHost>
+      </ToastHost>
+    </NavigationContainer>
+  )
+}

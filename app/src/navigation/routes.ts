@@ -1,0 +1,52 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack'
+
+interface InClass {
+  classId: string
+}
+export interface InPeriod extends InClass {
+  periodId: string
+}
+
+export type Routes = {
+  Welcome: undefined
+  TeacherSignIn: undefined
+  ResetPassword: undefined
+  NewPassword: { token?: string } | undefined
+  CodeEntry: undefined
+  Privacy: undefined
+
+  Classes: undefined
+  ClassForm: Partial<InClass> | undefined
+  ClassDetail: InClass
+  AddStudent: InClass
+  EditStudent: InClass & { studentId: string }
+  ImportRoster: InClass
+  PrintCodes: InClass & { studentId?: string }
+  Periods: InClass
+  PeriodForm: InClass & { periodId?: string }
+  Monitor: InPeriod
+  Projector: InPeriod
+  CommentReview: InPeriod
+  Report: InPeriod
+  StudentReport: InPeriod & { studentId: string }
+  Rubrics: undefined
+  /** An existing rubric, a starter, or with neither a blank one. */
+  RubricEditor: { rubricId?: string; starter?: string } | undefined
+  ImportRubric: undefined
+  Settings: undefined
+
+  StudentHome: undefined
+  EvaluateList: { periodId: string }
+  EvaluationForm: { periodId: string; targetId?: string }
+  MyResults: { periodId: string }
+}
+
+export type RouteName = keyof Routes
+export type ScreenProps<N extends RouteName> = NativeStackScreenProps<Routes, N>
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- how React Navigation learns the routes
+    interface RootParamList extends Routes {}
+  }
+}

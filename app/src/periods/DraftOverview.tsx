@@ -1,0 +1,98 @@
+import { MIN_CLASS_SIZE, plural, type Progress } from '@classround/core'
+import { useNavigation } from '@react-navigation/native'
+import type { ReactNode } from 'react'
+import { useSession } from '../api/SessionProvider'
+import { useRead } from '../api/useRead'
+import { rubricShape } from '../rubrics/wording'
+import { momentText } from '../time/wording'
+import { Button } from '../ui/Button'
+import { Card } from '../ui/Card'
+import { Notice } from '../ui/Notice'
+import { Page } from '../ui/Page'
+import { Row, Rows } from '../ui/Row'
+import { useSheet } from '../ui/Sheets'
+import { Line, Stack } from '../ui/Stack'
+import { StatePill } from './PeriodBadges'
+import { StepsCard } from './StepsCard'
+import { usePeriodSteps } from './usePeriodSteps'
+import { workloadText } from './workload'
+
+export function DraftOverview({
+  progress,
+  status,
+}: {
+  progress: Progress
+  status: ReactNode
+}): ReactNode {
+  const { period, className, activeStudents } = progress
+  const { id, classId, peersEach, allowSelf, closesAt } = period
+  const { api } = useSession()
+  const { navigate, goBack } = useNavigation()
+  const sheet = useSheet()
+  const { next } = usePeriodSteps(progress)
+  const rubric = useRead('getRubric', [period.rubricId]).data
+  const remove = (): void =>
+    sheet.confirm({
+      title: `Delete ${period.title}?`,
+      body: 'The rubric is kept.',
+      label: 'Delete draft',
+      danger: true,
+      run: () => api.deletePeriod(id).then(goBack),
+    })
+  return (
+    <Page footer={<Button label={next.label} icon={next.icon} onPress={next.press} />}>
+      {status}
+      {next.blocked.map((reason) => (
+        <Notice key={reason} kind="warning" text={reason} />
+      ))}
+      {activeStudents < MIN_CLASS_SIZE && (
+        <Button
+          kind="outline"
+          icon="person-add-outline"
+          label="Add students"
+          onPress={() => navigate('AddStudent', { classId })}
+        />
+      )}
+      <Card hero rows title={className} aside={<StatePill state="draft" />}>
+        <Rows>
+          {rubric && (
+            <Row
+              icon="list-outline"
+              title={rubric.name}
+              meta={rubricShape(rubric)}
+              onPress={() => navigate('RubricEditor', { rubricId: rubric.id })}
+            />
+          )}
+          <Row
+            icon="people-outline"
+            title={
+              peersEach ? `Each student rates ${peersEach} classmates` : 'Everyone rates everyone'
+            }
+            meta={`${plural(activeStudents, 'student')} · ${workloadText(activeStudents, peersEach, allowSelf)}`}
+          />
+          <Row
+            icon="person-outline"
+            title={allowSelf ? 'Students also rate themselves' : 'No self-evaluation'}
+          />
+          <Row
+            icon="alarm-outline"
+            title={closesAt ? `Closes ${momentText(closesAt)}` : 'Closes when you close it'}
+          />
+        </Rows>
+      </Card>
+      <Line>
+        <Button
+          kind="outline"
+          grow
+          icon="create-outline"
+          label="Edit"
+          onPress={() => navigate('PeriodForm', { classId, periodId: id })}
+        />
+        <Button kind="outline" grow danger icon="trash-outline" label="Delete" onPress={remove} />
+      </Line>
+      <Stack>
+        <StepsCard period={period} others={[]} />
+      </Stack>
+    </Page>
+  )
+}

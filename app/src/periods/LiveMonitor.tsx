@@ -1,0 +1,74 @@
+import type { Progress, StudentProgress } from '@classround/core'
+import { useState, type ReactNode } from 'react'
+import { studentText } from '../classes/studentText'
+import { Button, IconButton } from '../ui/Button'
+import { CardList, idOf } from '../ui/CardList'
+import { Choices } from '../ui/Choices'
+import { NoMatch } from '../ui/Message'
+import { Columns, Line, Stack } from '../ui/Stack'
+import { SearchField } from '../ui/TextField'
+import { useSearch } from '../ui/useSearch'
+import { FILTERS, type Filter } from './attention'
+import { ProgressHero } from './ProgressHero'
+import { ProgressRow } from './ProgressRow'
+import { StepsCard } from './StepsCard'
+import { usePeriodSteps } from './usePeriodSteps'
+import { useSteadyOrder } from './useSteadyOrder'
+
+const FILTER_NAMES: Record<Filter, string> = {
+  unfinished: 'To finish',
+  short: 'Below 3',
+  all: 'All',
+}
+
+const renderRow = (student: StudentProgress): ReactNode => <ProgressRow student={student} />
+
+export function LiveMonitor({
+  progress,
+  status,
+}: {
+  progress: Progress
+  status: ReactNode
+}): ReactNode {
+  const { students, period } = progress
+  const { next, others } = usePeriodSteps(progress)
+  const [filter, setFilter] = useState<Filter>('all')
+  const { rows, resort } = useSteadyOrder(students, filter)
+  const { found, field } = useSearch(rows, studentText)
+  const options = (Object.keys(FILTERS) as Filter[]).map((value) => ({
+    value,
+    label: `${FILTER_NAMES[value]} · ${students.filter(FILTERS[value]).length}`,
+  }))
+  return (
+    <CardList
+      items={found}
+      keyOf={idOf}
+      renderRow={renderRow}
+      above={
+        <Stack gap="xs">
+          {status}
+          <Columns>
+            <ProgressHero progress={progress} />
+            <>
+              <StepsCard period={period} others={others} />
+              <Choices label="Show" options={options} value={filter} onChange={setFilter} />
+              <Line gap="xs">
+                <Stack grow>
+                  <SearchField label="Find a student" {...field} />
+                </Stack>
+                <IconButton
+                  icon="swap-vertical"
+                  label="Sort again by who needs attention"
+                  disabled={!resort}
+                  onPress={() => resort?.()}
+                />
+              </Line>
+            </>
+          </Columns>
+        </Stack>
+      }
+      empty={<NoMatch />}
+      footer={<Button label={next.label} icon={next.icon} onPress={next.press} />}
+    />
+  )
+}

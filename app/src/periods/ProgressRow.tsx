@@ -1,0 +1,31 @@
+import { MIN_EVALUATORS, shownName, type StudentProgress } from '@classround/core'
+import type { ReactNode } from 'react'
+import { useSession } from '../api/SessionProvider'
+import { useStudentActions } from '../classes/useStudentActions'
+import { Pill, type PillProps } from '../ui/Pill'
+import { Row } from '../ui/Row'
+import { useAttempt } from '../ui/Toasts'
+import { isOutOfReach, standingOf, type Standing } from './attention'
+
+const STANDING_PILLS: Record<Standing, PillProps> = {
+  absent: { label: 'Not signed in', kind: 'warning', icon: 'key-outline' },
+  idle: { label: 'Not started', kind: 'warning', icon: 'time-outline' },
+  working: { label: 'In progress', icon: 'ellipsis-horizontal' },
+  done: { label: 'Done', kind: 'quiet', icon: 'checkmark' },
+  left: { label: 'Code disabled', kind: 'quiet', icon: 'ban-outline' },
+}
+
+export function ProgressRow({ student }: { student: StudentProgress }): ReactNode {
+  const { api } = useSession()
+  const { showCode } = useStudentActions()
+  const attempt = useAttempt()
+  const { id, given, assigned, received } = student
+  return (
+    <Row
+      title={shownName(student)}
+      meta={`Gave ${given} of ${assigned} · Received ${received}${isOutOfReach(student) ? ` · Cannot reach ${MIN_EVALUATORS}` : ''}`}
+      status={<Pill {...STANDING_PILLS[standingOf(student)]} />}
+      onPress={() => attempt(() => api.getStudent(id).then(showCode))}
+    />
+  )
+}

@@ -1,0 +1,103 @@
+import { obstacles, plural, type PeriodAction, type Progress } from '@classround/core'
+import { useNavigation } from '@react-navigation/native'
+import { useSession } from '../api/SessionProvider'
+import { serverNow } from '../time/serverClock'
+import type { IconName } from '../ui/Icon'
+import { useSheet } from '../ui/Sheets'
+import { Text } from '../ui/Text'
+import { isShort } from './attention'
+import { Shortfall } from './Shortfall'
+
+export interface Step {
+  label: string
+  icon: IconName
+  /** Why it is unavailable. Pressing it then says so. */
+  blocked: string[]
+  press: () => void
+}
+
+/** The one next action, and the others that make sense in this state. */
+export function usePeriodSteps(progress: Progress): { next: Step; others: Step[] } {
+  const { period, students, hiddenComments, received, expected } = progress
+  const { id, state, reviewed, commentsClosed, closesAt } = period
+  const { refreshing } = useSession()
+  const { navigate } = useNavigation()
+  const sheet = useSheet()
+  const route = { classId: period.classId, periodId: id }
+
+  function step(
+    action: PeriodAction | undefined,
+    label: string,
+    icon: IconName,
+    run: () => void,
+  ): Step {
+    const blocked = action ? obstacles(action, progress, serverNow()) : []
+    return {
+      label,
+      icon,
+      blocked,
+      press: blocked.length
+        ? () => sheet.menu(`${label} is not available`, [], blocked.join('\n\n'))
+        : run,
+    }
+  }
+
+  const start = step('start', 'Start', 'play', () =>
+    sheet.confirm({
+      title: `Start ${period.title}?`,
+      body: 'Students can begin at once. The rubric locks, and who rates whom is fixed.',
+      label: 'Start now',
+      run: () => refreshing.startPeriod(id),
+    }),
+  )
+  const close = step('close', 'Close period', 'lock-closed-outline', () =>
+    sheet.confirm({
+      title: `Close ${period.title}?`,
+      body: (
+        <>
+          <Shortfall students={students} />
+          <Text>{`${received} of ${expected} evaluations are in. You can reopen it until scores are shown.`}</Text>
+        </>
+      ),
+      label: 'Close now',
+      run: () => refreshing.closePeriod(id),
+    }),
+  )
+  const review = step('review', 'Review comments', 'chatbubbles-outline', () =>
+    navigate('CommentReview', route),
+  )
+  const release = step('release', 'Release', 'send-outline', () =>
+    sheet.confirm({
+      title: 'Release the results?',
+      body: `Each student will see their own scores and approved comments. ${plural(students.filter(isShort).length, 'student is', 'students are')} withheld and ${plural(hiddenComments, 'comment is', 'comments are')} hidden. The period cannot be reopened afterwards.`,
+      label: 'Release now',
+      run: () => refreshing.releaseResults(id),
+    }),
+  )
+  const reopen = step('reopen', 'Reopen', 'lock-open-outline', () =>
+    sheet.confirm({
+      title: `Reopen ${period.title}?`,
+      body: [
+        'Students can send the evaluations that they have left.',
+        commentsClosed &&
+          'It will take scores only: you have read the comments, so a new one would name its writer.',
+        closesAt &&
+          Date.parse(closesAt) <= serverNow() &&
+          'The close time has passed, so it is cleared.',
+        'You will need to review comments before releasing.',
+      ]
+        .filter(Boolean)
+        .join(' '),
+      label: 'Reopen now',
+      run: () => refreshing.reopenPeriod(id),
+    }),
+  )
+  const report = step(undefined, 'Report', 'stats-chart-outline', () => navigate('Report', route))
+
+  if (state === 'draft') return { next: start, others: [] }
+  if (state === 'open') return { next: close, others: [review, report] }
+  if (state === 'released') return { next: report, others: [review] }
+  return reviewed
+    ? { next: release, others: [review, reopen, report] }
+    : { next: review, others: [release, reopen, report] }
+}

@@ -1,0 +1,27 @@
+import { groupedCode, shownName, type Student } from '@classround/core'
+import { PAPER } from '../theme/looks'
+import { markup, printDocument } from './html'
+
+// Inline blocks never split across pages, in any print engine and on any paper.
+const STYLE = `
+  body { font-size: 0 }
+  .card { display: inline-block; width: 50%; min-height: 48mm; padding: 5mm; vertical-align: top;
+    border: 0.5pt dashed ${PAPER.outline}; font-size: 9.5pt; break-inside: avoid }
+  .name { font-size: 13pt; font-weight: 700 }
+  .code { margin: 5pt 0; font: 700 22pt ui-monospace, Menlo, monospace; letter-spacing: 1pt; color: ${PAPER.accent} }
+`
+
+export const codeCards = (className: string, students: Student[], joinAddress: string): string =>
+  printDocument(
+    `${className} access codes`,
+    students.map(
+      (student) => markup`<div class="card">
+        <p class="muted">${className}</p>
+        <p class="name">${shownName(student)}</p>
+        <p class="code">${groupedCode(student.accessCode)}</p>
+        <p>Enter it at <b>${joinAddress}</b></p>
+        <p class="muted">Keep this code to yourself.</p>
+      </div>`,
+    ),
+    STYLE,
+  )

@@ -1,0 +1,115 @@
+import {
+  distribution,
+  figureOf,
+  figuresOf,
+  plural,
+  scaleRange,
+  shownName,
+  summariseClass,
+  TOTAL,
+  twoPlaces,
+  WITHHELD_MARK,
+  workedTotal,
+} from '@classround/core'
+import type { ClassSummary, Report, ReportRow, StudentSheet } from '@classround/core'
+import {
+  figureText,
+  methodText,
+  nearestLevel,
+  participationText,
+  selfRatingText,
+  trendOf,
+  withheldText,
+} from '../results/wording'
+import { PAPER } from '../theme/looks'
+import { markup, printDocument, type Html } from './html'
+
+const figure = (value: number | null | undefined): Html =>
+  markup`<td class="figure">${figureText(value)}</td>`
+
+function classOverview(report: Report, summary: ClassSummary): Html {
+  const bins = distribution(report.rubric, figuresOf(report.rows, TOTAL))
+  const tallest = Math.max(...bins.map(({ count }) => count))
+  return markup`<p>Class mean <b>${twoPlaces(summary.mean)}</b> · median <b>${twoPlaces(summary.median)}</b> ·
+      totals from <b>${twoPlaces(summary.lowest)}</b> to <b>${twoPlaces(summary.highest)}</b></p>
+    ${summary.strongest.length > 0 && markup`<p>Strongest: ${summary.strongest.join(', ')}. Weakest: ${summary.weakest.join(', ')}.</p>`}
+    <h2>Students by weighted total</h2>
+    ${bins.map(({ from, to, count }) => markup`<p class="bin">${twoPlaces(from)}–${twoPlaces(to)} <i style="width: ${(60 * count) / tallest}%"></i> ${count}</p>`)}`
+}
+
+/** Criteria are numbered in the table, so that twelve of them fit across a page. */
+export function classReportSheet(report: Report): string {
+  const { className, period, rubric, rows } = report
+  const summary = summariseClass(report)
+  return printDocument(
+    `${className} ${period.title}`,
+    markup`<h1>${period.title}</h1>
+      <p class="muted">${className} · ${rubric.name}, scale ${scaleRange(rubric)} · participation ${participationText(report)} ·
+        ${rows.filter((row) => row.withheld).length} withheld</p>
+      ${summary && classOverview(report, summary)}
+      <h2>Criteria</h2>
+      <ol>${rubric.criteria.map(({ title, weight }, index) => markup`<li>${title} <span class="muted">(weight ${weight}, class mean ${figureText(summary?.criteria[index]?.mean)})</span></li>`)}</ol>
+      <table class="marks">
+        <thead><tr><th>Student</th><th class="figure">Raters</th><th class="figure">Total</th>${rubric.criteria.map((_, index) => markup`<th class="figure">${index + 1}</th>`)}</tr></thead>
+        ${rows.map(
+          (row) =>
+            markup`<tr><td class="who">${shownName(row)} <span class="muted">${row.externalId}</span></td><td class="figure">${row.evaluatorCount}</td>${
+              row.withheld
+                ? markup`<td class="muted figure" colspan="${rubric.criteria.length + 1}">${WITHHELD_MARK}</td>`
+                : [TOTAL, ...rubric.criteria.map(({ id }) => id)].map((measure) =>
+                    figure(figureOf(row, measure)),
+                  )
+            }</tr>`,
+        )}
+      </table>
+      <p class="muted">${methodText(rubric)} ${selfRatingText(period.allowSelf)}</p>`,
+    `.marks { font-size: 8.5pt } .who { overflow-wrap: anywhere } .marks td:nth-child(3) { font-weight: 700 } ol { margin: 0 }
+     .bin { margin: 0; font-size: 9pt } .bin i { display: inline-block; border-top: 7pt solid ${PAPER.accent} }`,
+  )
+}
+
+function studentResults(
+  { rubric, period }: Report,
+  summary: ClassSummary | null,
+  row: ReportRow,
+  sheet: StudentSheet,
+): Html {
+  if (row.weightedTotal === null)
+    return markup`<h2>Not enough evaluations yet</h2><p>${withheldText(row.evaluatorCount)}</p>`
+  const means = rubric.criteria.map(({ id }) => figureOf(row, id) ?? 0)
+  const trend = trendOf(sheet.history)
+  return markup`<h2>Weighted total ${twoPlaces(row.weightedTotal)} of ${rubric.scaleMax}</h2>
+    <p>Rated by ${plural(row.evaluatorCount, 'classmate')}. The class mean is ${figureText(summary?.mean)}.</p>
+    <table>
+      <thead><tr><th>Criterion</th><th class="figure">Mean</th><th class="figure">Class</th></tr></thead>
+      ${rubric.criteria.map(
+        ({ title, levels }, index) =>
+          markup`<tr><td><b>${title}</b> <span class="muted">${nearestLevel(rubric, levels, means[index]!)}</span></td>${figure(means[index])}${figure(summary?.criteria[index]?.mean)}</tr>`,
+      )}
+    </table>
+    ${trend && markup`<h2>Over time</h2><p>${trend.points.map(({ title, text }) => `${title}: ${text}`).join(' → ')}</p><p class="muted">${trend.basis}</p>`}
+    ${sheet.comments.length > 0 && markup`<h2>Comments</h2><ul>${sheet.comments.map((comment) => markup`<li class="typed">${comment}</li>`)}</ul>`}
+    <h2>How this is calculated</h2>
+    <p class="muted">${methodText(rubric)} ${selfRatingText(period.allowSelf)}</p>
+    <p>${workedTotal(
+      means,
+      rubric.criteria.map(({ weight }) => weight),
+    )}</p>`
+}
+
+/** Each student's sheet starts a new page and has no other student's name or figures on it. */
+export function studentSheets(report: Report, sheets: StudentSheet[]): string {
+  const summary = summariseClass(report)
+  const pages = report.rows.map((row) => {
+    const sheet = sheets.find(({ studentId }) => studentId === row.studentId)
+    return (
+      sheet &&
+      markup`<section><h1>${shownName(row)}</h1><p class="muted">${report.className} · ${report.period.title}</p>${studentResults(report, summary, row, sheet)}</section>`
+    )
+  })
+  return printDocument(
+    `${report.className} ${report.period.title}`,
+    pages,
+    'section + section { break-before: page } td:first-child { overflow-wrap: anywhere } ul { margin: 0 }',
+  )
+}

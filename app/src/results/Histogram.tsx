@@ -1,0 +1,104 @@
+import { plural, twoPlaces, type Bin } from '@classround/core'
+import { Fragment, useState, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import Svg, { Line, Rect, Text as SvgText } from 'react-native-svg'
+import { useInk } from '../theme/LookProvider'
+import { faceOf } from '../ui/Text'
+import { Touchable } from '../ui/Touchable'
+
+const HEIGHT = 176
+const PAD = { left: 22, right: 10, top: 18, bottom: 38 }
+const BASELINE = HEIGHT - PAD.bottom
+
+export const binRange = ({ from, to }: Bin): string => `${twoPlaces(from)}–${twoPlaces(to)}`
+
+interface HistogramProps {
+  bins: Bin[]
+  axisLabel: string
+  selected: Bin | undefined
+  onSelect: (bin: Bin | undefined) => void
+}
+
+/** The buttons laid over the bars are also the chart's text equivalent. */
+export function Histogram({ bins, axisLabel, selected, onSelect }: HistogramProps): ReactNode {
+  const ink = useInk()
+  const [width, setWidth] = useState(280)
+  const step = (width - PAD.left - PAD.right) / bins.length
+  const tallest = Math.max(1, ...bins.map(({ count }) => count))
+  const edges = [...bins.map(({ from }) => from), bins.at(-1)?.to ?? 0]
+  const label = {
+    fontSize: 12,
+    fontFamily: faceOf('regular'),
+    fill: ink.muted,
+    textAnchor: 'middle',
+  } as const
+  const isSelected = (bin: Bin): boolean => bin.from === selected?.from
+  return (
+    <View
+      style={styles.frame}
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+    >
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <Svg width={width} height={HEIGHT}>
+          {bins.map((bin, index) => {
+            const height = ((BASELINE - PAD.top) * bin.count) / tallest
+            const x = PAD.left + index * step
+            return (
+              bin.count > 0 && (
+                <Fragment key={bin.from}>
+                  <Rect
+                    x={x + 2}
+                    y={BASELINE - height}
+                    width={step - 4}
+                    height={height}
+                    rx={3}
+                    fill={ink.accent}
+                    opacity={!selected || isSelected(bin) ? 1 : 0.35}
+                  />
+                  <SvgText {...label} fill={ink.text} x={x + step / 2} y={BASELINE - height - 5}>
+                    {bin.count}
+                  </SvgText>
+                </Fragment>
+              )
+            )
+          })}
+          <Line
+            x1={PAD.left}
+            x2={width - PAD.right}
+            y1={BASELINE}
+            y2={BASELINE}
+            stroke={ink.outline}
+          />
+          {edges.map(
+            (edge, index) =>
+              (Number.isInteger(edge) || step > 48) && (
+                <SvgText key={edge} {...label} x={PAD.left + index * step} y={BASELINE + 16}>
+                  {edge}
+                </SvgText>
+              ),
+          )}
+          <SvgText {...label} x={(PAD.left + width - PAD.right) / 2} y={HEIGHT - 3}>
+            {axisLabel}
+          </SvgText>
+          <SvgText {...label} transform={`translate(10 ${(PAD.top + BASELINE) / 2}) rotate(-90)`}>
+            Students
+          </SvgText>
+        </Svg>
+      </View>
+      {bins.map((bin) => (
+        <Touchable
+          key={bin.from}
+          aria-label={`${binRange(bin)}: ${plural(bin.count, 'student')}${isSelected(bin) ? ', shown in the table' : ''}`}
+          disabled={bin.count === 0}
+          onPress={() => onSelect(isSelected(bin) ? undefined : bin)}
+          style={styles.bar}
+        />
+      ))}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  frame: { height: HEIGHT, flexDirection: 'row', paddingLeft: PAD.left, paddingRight: PAD.right },
+  bar: { flex: 1 },
+})

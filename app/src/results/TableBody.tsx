@@ -1,0 +1,145 @@
+import { shownName, TOTAL, WITHHELD_MARK, type ReportRow } from '@classround/core'
+import { memo, useEffect, useMemo, useRef, useState, type ReactNode, type Ref } from 'react'
+import { Animated, Platform, StyleSheet, View, type ScrollView } from 'react-native'
+import { useInk } from '../theme/LookProvider'
+import { GAP } from '../theme/measures'
+import { Card } from '../ui/Card'
+import { usePageScroll } from '../ui/pageScroll'
+import { Text } from '../ui/Text'
+import { Touchable } from '../ui/Touchable'
+import { cellText, spokenRow, type FigureColumn } from './tableModel'
+import { TABLE_TEXT_CAP, type TableLayout } from './useTableLayout'
+
+/** Only this many rows exist at once, around those on screen. The window moves a few at a time. */
+const WINDOW = 48
+const STRIDE = 4
+
+interface RowProps {
+  row: ReportRow
+  columns: FigureColumn[]
+  layout: TableLayout
+  onOpen: (row: ReportRow) => void
+}
+
+const cell = { size: 'small', maxFontSizeMultiplier: TABLE_TEXT_CAP } as const
+
+const NameCell = memo(function NameCell({ row, columns, layout, onOpen }: RowProps): ReactNode {
+  const note = row.withheld ? WITHHELD_MARK : row.externalId
+  return (
+    <Touchable
+      aria-label={spokenRow(row, columns)}
+      onPress={() => onOpen(row)}
+      style={[styles.name, { height: layout.rowHeight, borderColor: useInk().divider }]}
+    >
+      <Text
+        {...cell}
+        weight="medium"
+        tone="accent"
+        numberOfLines={note ? 1 : 2}
+        ellipsizeMode="middle"
+      >
+        {shownName(row)}
+      </Text>
+      {!!note && (
+        <Text
+          {...cell}
+          size="caption"
+          weight={row.withheld ? 'bold' : 'regular'}
+          tone={row.withheld ? 'warning' : 'muted'}
+          numberOfLines={1}
+        >
+          {note}
+        </Text>
+      )}
+    </Touchable>
+  )
+})
+
+const FigureCells = memo(function FigureCells({ row, columns, layout }: RowProps): ReactNode {
+  return (
+    <View style={[styles.figures, { height: layout.rowHeight, borderColor: useInk().divider }]}>
+      {columns.map(({ key }, index) => (
+        <Text
+          key={key}
+          {...cell}
+          weight={key === TOTAL ? 'bold' : 'regular'}
+          style={[styles.figure, { width: layout.widths[index] }]}
+        >
+          {cellText(row, key)}
+        </Text>
+      ))}
+    </View>
+  )
+})
+
+interface TableBodyProps extends Omit<RowProps, 'row'> {
+  rows: ReportRow[]
+  scrollX: Animated.Value
+  scroller: Ref<ScrollView>
+}
+
+/** Names stay put while the figures scroll sideways. Each name speaks its whole row. */
+export function TableBody({ rows, scrollX, scroller, ...shared }: TableBodyProps): ReactNode {
+  const { rowHeight, nameWidth, fullWidth } = shared.layout
+  const page = usePageScroll()
+  const top = useRef(0)
+  const [topRow, setTopRow] = useState(0)
+  useEffect(
+    () =>
+      page?.subscribe(() =>
+        setTopRow(STRIDE * Math.floor((page.offset() - top.current) / rowHeight / STRIDE)),
+      ),
+    [page, rowHeight],
+  )
+  const first = Math.max(0, Math.min(topRow - 3 * STRIDE, rows.length - WINDOW))
+  const shown = rows.slice(first, first + WINDOW)
+  const span = { height: rows.length * rowHeight, paddingTop: first * rowHeight }
+  const onScroll = useMemo(
+    () =>
+      Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
+        useNativeDriver: Platform.OS !== 'web',
+      }),
+    [scrollX],
+  )
+  return (
+    <Card style={styles.body} onLayout={({ nativeEvent }) => (top.current = nativeEvent.layout.y)}>
+      <View style={[span, { width: nameWidth }]}>
+        {shown.map((row) => (
+          <NameCell key={row.studentId} row={row} {...shared} />
+        ))}
+      </View>
+      <Animated.ScrollView
+        ref={scroller}
+        horizontal
+        role="group"
+        aria-label="Figures"
+        tabIndex={0}
+        onScroll={onScroll}
+        scrollEventThrottle={1}
+      >
+        <View aria-hidden style={[span, { width: fullWidth }]}>
+          {shown.map((row) => (
+            <FigureCells key={row.studentId} row={row} {...shared} />
+          ))}
+        </View>
+      </Animated.ScrollView>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  // The negative margin closes the page's gap, joining this to the header above.
+  body: {
+    flexDirection: 'row',
+    gap: 0,
+    padding: 0,
+    marginTop: -GAP.md - 2,
+    borderTopWidth: 0,
+    borderTopLeftRadius: 0,
+    borderTopRightRadius: 0,
+    overflow: 'hidden',
+  },
+  name: { borderTopWidth: 1, paddingLeft: GAP.gutter },
+  figures: { flexDirection: 'row', alignItems: 'center', borderTopWidth: 1 },
+  figure: { textAlign: 'right', fontVariant: ['tabular-nums'] },
+})

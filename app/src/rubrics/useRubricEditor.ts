@@ -1,0 +1,128 @@
+import { hasCode, type ApiError } from '@classround/core'
+import { toNestErrors } from '@hookform/resolvers'
+import { useMutation, type UseMutationResult } from '@tanstack/react-query'
+import { useEffect, useState, type Dispatch, type SetStateAction } from 'react'
+import { useForm, type FieldPath, type Resolver } from 'react-hook-form'
+import { useSession } from '../api/SessionProvider'
+import { useDraft } from '../api/useDraft'
+import { useSheet } from '../ui/Sheets'
+import { useLeaveGuard } from '../ui/useLeaveGuard'
+import { rubricDraftKey, type RubricDraft } from './drafts'
+import { problemsIn, toContent, type RubricValues } from './rubricForm'
+import type { RubricForm } from './ScaleCard'
+
+type SaveAs = 'update' | 'overwrite' | 'copy'
+
+const resolver: Resolver<RubricValues> = (values, _context, options) => {
+  const problems = problemsIn(values)
+  if (problems.length === 0) return { values, errors: {} }
+  // Reversed, so that a field with several problems shows its first.
+  const byField = problems
+    .reverse()
+    .map(({ field, message }) => [field, { type: 'schema', message }])
+  return { values: {}, errors: toNestErrors(Object.fromEntries(byField), options) }
+}
+
+interface RubricEditing {
+  form: RubricForm
+  write: UseMutationResult<unknown, Error, SaveAs>
+  save: () => void
+  restored: boolean
+  openId: string | undefined
+  setOpenId: Dispatch<SetStateAction<string | undefined>>
+}
+
+/** The editor's form, its draft on the device, and saving, including what can refuse a save. */
+export function useRubricEditor({
+  source,
+  values: defaultValues,
+  version,
+}: RubricDraft): RubricEditing {
+  const { api } = useSession()
+  const sheet = useSheet()
+  const draft = useDraft<RubricDraft>(rubricDraftKey(source))
+  const form = useForm<RubricValues>({ resolver, defaultValues, shouldFocusError: false })
+  const { subscribe, getValues, setFocus, handleSubmit } = form
+  const [first] = defaultValues.criteria
+  const [openId, setOpenId] = useState(first?.title ? undefined : first?.id)
+
+  const [changed, setChanged] = useState(!!draft.restored)
+  useEffect(() => {
+    let kept = JSON.stringify(getValues())
+    return subscribe({
+      formState: { values: true },
+      callback() {
+        const values = getValues()
+        if (JSON.stringify(values) === kept) return
+        kept = JSON.stringify(values)
+        draft.keep({ source, values, version })
+        setChanged(true)
+      },
+    })
+  }, [subscribe, getValues, draft, source, version])
+  const leave = useLeaveGuard(changed, draft.discard)
+  const finish = (): void => {
+    draft.discard()
+    leave()
+  }
+
+  const write = useMutation<unknown, Error, SaveAs>({
+    async mutationFn(as) {
+      const content = toContent(getValues())
+      if (!source.rubricId || as === 'copy') return api.createRubric(content)
+      return api.updateRubric(source.rubricId, {
+        ...content,
+        version: as === 'update' ? version : undefined,
+      })
+    },
+    onSuccess: finish,
+    onError(error) {
+      if (hasCode(error, 'rubric_changed', 'rubric_locked', 'not_found')) offerWaysOut(error)
+    },
+  })
+
+  const offerWaysOut = ({ code, message }: ApiError): void =>
+    sheet.menu(
+      'Your changes are not saved yet',
+      [
+        {
+          icon: 'copy-outline',
+          title: 'Save mine as a new rubric',
+          onPress: () => write.mutate('copy'),
+        },
+        code === 'rubric_changed' && {
+          icon: 'save-outline',
+          title: 'Replace the other version with mine',
+          onPress: () => write.mutate('overwrite'),
+        },
+        { icon: 'trash-outline', title: 'Discard my changes', danger: true, onPress: finish },
+      ],
+      message,
+    )
+
+  // The field may be in a closed section, so it is focused only after that has had time to open.
+  const [wrong, setWrong] = useState<{ field: FieldPath<RubricValues> }>()
+  useEffect(() => {
+    const timer = wrong && setTimeout(() => setFocus(wrong.field), 50)
+    return () => clearTimeout(timer)
+  }, [wrong, setFocus])
+
+  function showFirstProblem(): void {
+    const [problem] = problemsIn(getValues())
+    if (!problem) return
+    if (problem.field === 'criteria')
+      return sheet.menu('This cannot be saved yet', [], problem.message)
+    const index = /^criteria\.(\d+)/.exec(problem.field)?.[1]
+    if (index) setOpenId(getValues(`criteria.${Number(index)}.id`))
+    setWrong({ field: problem.field as FieldPath<RubricValues> })
+  }
+
+  return {
+    form,
+    write,
+    save: () => void handleSubmit(() => write.mutate('update'), showFirstProblem)(),
+    restored: !!draft.restored,
+    openId,
+    setOpenId,
+  }
+}

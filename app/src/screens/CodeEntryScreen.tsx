@@ -1,0 +1,84 @@
+import {
+  ApiError,
+  CODE_LENGTH,
+  hasCode,
+  isWellFormedCode,
+  shownName,
+  tidyCode,
+} from '@classround/core'
+import { useMutation } from '@tanstack/react-query'
+import { useState, type ReactNode } from 'react'
+import { useSession } from '../api/SessionProvider'
+import { useOnline } from '../api/useOnline'
+import { Card } from '../ui/Card'
+import { CodeCells } from '../ui/CodeCells'
+import { Notice } from '../ui/Notice'
+import { Page } from '../ui/Page'
+import { Screen } from '../ui/Screen'
+import { SubmitButton } from '../ui/SubmitButton'
+import { Hint } from '../ui/Text'
+
+export function CodeEntryScreen(): ReactNode {
+  const { api, begin, expired } = useSession()
+  const online = useOnline()
+  const [typed, setTyped] = useState('')
+  const code = tidyCode(typed)
+  const write = useMutation({
+    async mutationFn() {
+      if (code.length < CODE_LENGTH)
+        throw new ApiError('invalid', `Enter all ${CODE_LENGTH} characters.`)
+      const { token, studentId, className, ...student } = await api.enterCode({ code })
+      await begin({ role: 'student', token, studentId, className, name: shownName(student) })
+    },
+  })
+  const type = (text: string): void => {
+    if (tidyCode(text).length > CODE_LENGTH) return
+    setTyped(text)
+    write.reset()
+  }
+  const misread = code !== '' && !isWellFormedCode(code.padEnd(CODE_LENGTH, '2'))
+  return (
+    <Screen title="Enter your code">
+      <Page
+        footer={
+          <SubmitButton
+            write={write}
+            label="Continue"
+            busyLabel="Checking…"
+            disabled={!online}
+            onPress={write.mutate}
+          />
+        }
+      >
+        {!online && (
+          <Notice
+            kind="warning"
+            icon="cloud-offline-outline"
+            text="Offline. Connect to the internet to sign in."
+          />
+        )}
+        {expired === 'student' && (
+          <Notice text="You have been signed out. If your code no longer works, ask your teacher for a new one." />
+        )}
+        <Card title="Access code">
+          <CodeCells
+            label="Access code"
+            length={CODE_LENGTH}
+            code={code}
+            typed={typed}
+            onType={type}
+            onSubmit={() => write.mutate()}
+          />
+          {misread && (
+            <Notice kind="warning" text="Check the card: codes never contain I, L, O, 0 or 1." />
+          )}
+          <Hint>
+            {hasCode(write.error, 'code_disabled')
+              ? 'Ask your teacher for a new code.'
+              : "It is on the card from your teacher. Capitals don't matter."}
+          </Hint>
+        </Card>
+      </Page>
+    </Screen>
+  )
+}

@@ -1,0 +1,82 @@
+import { shownName, type Classmate } from '@classround/core'
+import type { ReactNode } from 'react'
+import { SignedInAs } from '../accounts/SignedInAs'
+import { useStudent } from '../api/SessionProvider'
+import { useRead } from '../api/useRead'
+import { hasDraft } from '../evaluations/drafts'
+import { nextPending } from '../evaluations/nextPending'
+import type { ScreenProps } from '../navigation/routes'
+import { momentText } from '../time/wording'
+import { Button } from '../ui/Button'
+import { Card } from '../ui/Card'
+import { CardList, idOf } from '../ui/CardList'
+import { Meter } from '../ui/Gauges'
+import { Loaded } from '../ui/Loaded'
+import { Notice } from '../ui/Notice'
+import { Pill } from '../ui/Pill'
+import { Row } from '../ui/Row'
+import { Screen } from '../ui/Screen'
+import { Hint } from '../ui/Text'
+
+export function EvaluateListScreen({
+  route: {
+    params: { periodId },
+  },
+  navigation,
+}: ScreenProps<'EvaluateList'>): ReactNode {
+  const { studentId } = useStudent()
+  const query = useRead('myPeriod', [periodId], { offline: true })
+  const open = query.data?.state === 'open'
+  const rate = ({ id }: Classmate): void =>
+    navigation.navigate('EvaluationForm', { periodId, targetId: id })
+  const renderRow = (target: Classmate): ReactNode => (
+    <Row
+      title={shownName(target) + (target.id === studentId ? ' (you)' : '')}
+      meta={hasDraft(studentId, periodId, target) ? 'Draft kept on this device' : undefined}
+      status={
+        target.done ? <Pill icon="checkmark" label="Done" /> : <Pill kind="quiet" label="Pending" />
+      }
+      onPress={open && !target.done ? () => rate(target) : undefined}
+    />
+  )
+  return (
+    <Screen title={query.data?.title ?? 'Classmates'}>
+      <SignedInAs />
+      <Loaded query={query}>
+        {({ targets, closesAt }) => {
+          const done = targets.filter((target) => target.done).length
+          const next = nextPending(targets)
+          return (
+            <CardList
+              items={targets}
+              keyOf={idOf}
+              renderRow={renderRow}
+              above={
+                <Card title={`${done} of ${targets.length} done`}>
+                  <Meter share={done / targets.length} />
+                  {!open && <Notice icon="lock-closed-outline" text="This period has closed." />}
+                  {open && !next && (
+                    <Notice
+                      kind="good"
+                      text="All done. You will see your results when your teacher releases them."
+                    />
+                  )}
+                  {open && next && closesAt && <Hint>Closes {momentText(closesAt)}</Hint>}
+                </Card>
+              }
+              footer={
+                open &&
+                next && (
+                  <Button
+                    label={done > 0 ? 'Continue rating' : 'Start rating'}
+                    onPress={() => rate(next)}
+                  />
+                )
+              }
+            />
+          )
+        }}
+      </Loaded>
+    </Screen>
+  )
+}

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react'
+import { SignedInAs } from '../accounts/SignedInAs'
+import { useRead } from '../api/useRead'
+import type { ScreenProps } from '../navigation/routes'
+import { OutcomeCards } from '../results/OutcomeCards'
+import { Loaded } from '../ui/Loaded'
+import { Page } from '../ui/Page'
+import { Screen } from '../ui/Screen'
+
+export function MyResultsScreen({ route }: ScreenProps<'MyResults'>): ReactNode {
+  return (
+    <Screen title="My results">
+      <SignedInAs />
+      <Loaded query={useRead('myResults', [route.params.periodId])}>
+        {(results) => (
+          <Page>
+            <OutcomeCards {...results} outcome={results} />
+          </Page>
+        )}
+      </Loaded>
+    </Screen>
+  )
+}

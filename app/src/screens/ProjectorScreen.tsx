@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react'
+import { useWindowDimensions, type TextStyle } from 'react-native'
+import { joinAddress } from '../api/joinAddress'
+import { useRead } from '../api/useRead'
+import type { ScreenProps } from '../navigation/routes'
+import { headcount } from '../periods/attention'
+import { Countdown } from '../periods/PeriodBadges'
+import { PollStatus } from '../periods/PollStatus'
+import { useMonitor } from '../periods/useMonitor'
+import { Ring } from '../ui/Gauges'
+import { Loaded } from '../ui/Loaded'
+import { Page } from '../ui/Page'
+import { Screen } from '../ui/Screen'
+import { Line, Stack } from '../ui/Stack'
+import { Text } from '../ui/Text'
+
+/** For the whole room to see, so it has no names and no codes. */
+export function ProjectorScreen({ route }: ScreenProps<'Projector'>): ReactNode {
+  const query = useMonitor(route.params.periodId)
+  const site = useRead('site', []).data
+  const { width, height } = useWindowDimensions()
+  const ring = Math.min(width * 0.6, height * 0.46)
+  const sized = (share: number): TextStyle => {
+    const fontSize = Math.max(16, ring * share)
+    return { fontSize, lineHeight: fontSize * 1.3 }
+  }
+  return (
+    <Screen wide title={query.data?.period.title ?? 'Period'}>
+      <Loaded query={query} ownStaleLine>
+        {({ period, received, expected, students }) => (
+          <Page centred footer={<PollStatus query={query} />}>
+            <Line wrap style={{ justifyContent: 'center', gap: ring * 0.15 }}>
+              <Ring value={received} total={expected} size={ring} label="evaluations received" />
+              <Stack>
+                {headcount(students).map(({ label, value }) => (
+                  <Text key={label} tone="muted" style={sized(0.09)}>
+                    <Text weight="bold" style={sized(0.17)}>
+                      {value}
+                    </Text>{' '}
+                    {label}
+                  </Text>
+                ))}
+              </Stack>
+            </Line>
+            {period.state !== 'open' ? (
+              <Text centred weight="bold" style={sized(0.14)}>
+                Closed
+              </Text>
+            ) : (
+              period.closesAt && (
+                <Countdown closesAt={period.closesAt} centred weight="bold" style={sized(0.14)} />
+              )
+            )}
+            {site && period.state === 'open' && (
+              <Stack gap="none">
+                <Text centred tone="muted" style={sized(0.07)}>
+                  Enter the code from your card at
+                </Text>
+                <Text centred weight="bold" tone="accent" style={sized(0.11)}>
+                  {joinAddress(site).replace(/^https:\/\//, '')}
+                </Text>
+              </Stack>
+            )}
+          </Page>
+        )}
+      </Loaded>
+    </Screen>
+  )
+}

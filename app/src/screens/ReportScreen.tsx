@@ -1,0 +1,45 @@
+import type { Report } from '@classround/core'
+import type { ReactNode } from 'react'
+import { useSession } from '../api/SessionProvider'
+import { useRead } from '../api/useRead'
+import type { ScreenProps } from '../navigation/routes'
+import { PrintButtons } from '../printing/PrintButtons'
+import { classReportSheet, studentSheets } from '../printing/reportSheets'
+import { ClassReport } from '../results/ClassReport'
+import { reportNameParts } from '../results/CsvFooter'
+import { IconButton } from '../ui/Button'
+import { Loaded } from '../ui/Loaded'
+import { Screen } from '../ui/Screen'
+import { useSheet } from '../ui/Sheets'
+
+function PrintMenuButton({ report }: { report: Report }): ReactNode {
+  const { api } = useSession()
+  const sheet = useSheet()
+  const offer = (title: string, meta: string, html: () => string | Promise<string>) => ({
+    title,
+    meta,
+    onPress: () =>
+      sheet.show(title, <PrintButtons nameParts={reportNameParts(report)} html={html} />),
+  })
+  const open = (): void =>
+    sheet.menu('Print or share as PDF', [
+      offer('Class report', 'The summary and the table', () => classReportSheet(report)),
+      offer('All student sheets', 'Each student on a page of their own', async () =>
+        studentSheets(report, await api.getSheets(report.period.id, {})),
+      ),
+    ])
+  return <IconButton icon="print-outline" label="Print or share as PDF" onPress={open} />
+}
+
+export function ReportScreen({ route }: ScreenProps<'Report'>): ReactNode {
+  const query = useRead('getReport', [route.params.periodId])
+  return (
+    <Screen
+      wide
+      title="Report"
+      actions={query.data?.period.revealed && <PrintMenuButton report={query.data} />}
+    >
+      <Loaded query={query}>{(report) => <ClassReport report={report} />}</Loaded>
+    </Screen>
+  )
+}

@@ -1,0 +1,67 @@
+import { resetRequestInput } from '@classround/core'
+import { useState, type ReactNode } from 'react'
+import { EMAIL_INPUT } from '../accounts/fields'
+import { useSession } from '../api/SessionProvider'
+import type { ScreenProps } from '../navigation/routes'
+import { Card } from '../ui/Card'
+import { Message } from '../ui/Message'
+import { Page } from '../ui/Page'
+import { Screen } from '../ui/Screen'
+import { SubmitButton } from '../ui/SubmitButton'
+import { FormField } from '../ui/TextField'
+import { useSavingForm } from '../ui/useSavingForm'
+
+const SENT = {
+  email: {
+    title: 'Check your email',
+    text: 'If that address has an account, a link is on its way. It works once, for one hour.',
+  },
+  outbox: {
+    title: 'Ask whoever runs the server',
+    text: 'This server sends no email. If that address has an account, a link is in its outbox folder for one hour.',
+  },
+}
+
+export function ResetPasswordScreen({ navigation }: ScreenProps<'ResetPassword'>): ReactNode {
+  const { api } = useSession()
+  const [delivery, setDelivery] = useState<keyof typeof SENT>()
+  const { control, write, submit } = useSavingForm(
+    resetRequestInput,
+    { email: '' },
+    async (values) => setDelivery((await api.requestReset(values)).delivery),
+  )
+  return (
+    <Screen title="Reset password">
+      {delivery ? (
+        <Page centred>
+          <Message
+            icon="mail-outline"
+            {...SENT[delivery]}
+            action={{ label: 'Back to sign-in', onPress: navigation.goBack }}
+          />
+        </Page>
+      ) : (
+        <Page
+          footer={
+            <SubmitButton
+              write={write}
+              label="Send reset link"
+              busyLabel="Sending…"
+              onPress={submit}
+            />
+          }
+        >
+          <Card>
+            <FormField
+              control={control}
+              name="email"
+              label="Your account's email"
+              {...EMAIL_INPUT}
+              onSubmitEditing={submit}
+            />
+          </Card>
+        </Page>
+      )}
+    </Screen>
+  )
+}

@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react'
+import { SignedInAs } from '../accounts/SignedInAs'
+import { ThemeChoice } from '../accounts/ThemeChoice'
+import { useStudent } from '../api/SessionProvider'
+import { useRead } from '../api/useRead'
+import type { ScreenProps } from '../navigation/routes'
+import { momentText } from '../time/wording'
+import { Button, IconButton } from '../ui/Button'
+import { Card } from '../ui/Card'
+import { Meter } from '../ui/Gauges'
+import { Loaded } from '../ui/Loaded'
+import { Message } from '../ui/Message'
+import { Page } from '../ui/Page'
+import { Pill } from '../ui/Pill'
+import { Row, Rows } from '../ui/Row'
+import { Screen } from '../ui/Screen'
+import { useSheet } from '../ui/Sheets'
+import { Hint, Text } from '../ui/Text'
+
+// Students wait on this screen for their teacher to start or release a period.
+const CHECK_EVERY_MS = 15_000
+
+export function StudentHomeScreen({ navigation }: ScreenProps<'StudentHome'>): ReactNode {
+  const sheet = useSheet()
+  const query = useRead('myPeriods', [], { offline: true, refetchInterval: CHECK_EVERY_MS })
+  return (
+    <Screen
+      title={useStudent().className}
+      icon="school-outline"
+      actions={
+        <IconButton
+          icon="color-palette-outline"
+          label="Appearance"
+          onPress={() => sheet.show('Appearance', <ThemeChoice />)}
+        />
+      }
+    >
+      <SignedInAs />
+      <Loaded query={query}>
+        {(periods) => {
+          const released = periods.filter(({ state }) => state === 'released')
+          return (
+            <Page>
+              {periods.length === 0 && (
+                <Message
+                  icon="hourglass-outline"
+                  title="Nothing to do yet"
+                  text="Evaluations and your results appear here when your teacher opens them."
+                  action={{
+                    kind: 'outline',
+                    label: 'Check again',
+                    onPress: () => void query.refetch(),
+                  }}
+                />
+              )}
+              {periods
+                .filter(({ state }) => state === 'open')
+                .map(({ id, title, done, total, closesAt }) => (
+                  <Card key={id} hero title={title} aside={<Pill kind="live" label="Open" />}>
+                    <Text size="heading">{`${done} of ${total} done`}</Text>
+                    <Meter share={done / total} />
+                    {closesAt && <Hint>Closes {momentText(closesAt)}</Hint>}
+                    <Button
+                      kind={done < total ? 'filled' : 'outline'}
+                      label={done < total ? 'Rate classmates' : 'See your list'}
+                      onPress={() => navigation.navigate('EvaluateList', { periodId: id })}
+                    />
+                  </Card>
+                ))}
+              {released.length > 0 && (
+                <Card title="Your results" rows>
+                  <Rows>
+                    {released.map(({ id, title }) => (
+                      <Row
+                        key={id}
+                        icon="ribbon-outline"
+                        title={title}
+                        onPress={() => navigation.navigate('MyResults', { periodId: id })}
+                      />
+                    ))}
+                  </Rows>
+                </Card>
+              )}
+              <Button
+                kind="bare"
+                icon="shield-checkmark-outline"
+                label="Privacy and deleting your data"
+                onPress={() => navigation.navigate('Privacy')}
+              />
+            </Page>
+          )
+        }}
+      </Loaded>
+    </Screen>
+  )
+}

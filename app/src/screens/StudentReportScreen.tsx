@@ -1,0 +1,96 @@
+import { plural, shownName, summariseClass, type Report, type ReportRow } from '@classround/core'
+import type { ReactNode } from 'react'
+import { useRead } from '../api/useRead'
+import type { ScreenProps } from '../navigation/routes'
+import { PrintButtons } from '../printing/PrintButtons'
+import { studentSheets } from '../printing/reportSheets'
+import { OutcomeCards } from '../results/OutcomeCards'
+import { trendOf, type Trend } from '../results/wording'
+import { Button } from '../ui/Button'
+import { Card } from '../ui/Card'
+import { LabelledMeter } from '../ui/Gauges'
+import { Loaded } from '../ui/Loaded'
+import { Message } from '../ui/Message'
+import { Page } from '../ui/Page'
+import { Screen } from '../ui/Screen'
+import { useSheet } from '../ui/Sheets'
+import { Hint } from '../ui/Text'
+
+function TrendCard({ trend }: { trend: Trend | null }): ReactNode {
+  return (
+    <Card title="Over time">
+      {trend?.points.map(({ periodId, title, text, share }) => (
+        <LabelledMeter key={periodId} label={title} value={text} share={share} />
+      ))}
+      <Hint>{trend?.basis ?? 'The trend appears once two periods have been released.'}</Hint>
+    </Card>
+  )
+}
+
+function StudentPage({ report, row }: { report: Report; row: ReportRow }): ReactNode {
+  const { period, rubric } = report
+  const sheet = useSheet()
+  // A comment hidden since the last visit must not flash back, or be printed.
+  const query = useRead('getSheets', [period.id, { studentId: row.studentId }], { gcTime: 0 })
+  return (
+    <Loaded query={query}>
+      {(sheets) => {
+        const print = (): void =>
+          sheet.show(
+            `Sheet for ${shownName(row)}`,
+            <PrintButtons
+              nameParts={[shownName(row), period.title]}
+              html={() => studentSheets(report, sheets)}
+            />,
+          )
+        return (
+          <Page footer={<Button icon="print-outline" label="Print this sheet" onPress={print} />}>
+            <OutcomeCards
+              {...{ rubric, title: period.title, allowSelf: period.allowSelf }}
+              outcome={row}
+              summary={summariseClass(report)}
+              comments={sheets[0]?.comments ?? []}
+              noComments={
+                period.commentsClosed
+                  ? 'No approved comments.'
+                  : 'Comments appear here once you have reviewed them.'
+              }
+            >
+              <TrendCard trend={trendOf(sheets[0]?.history ?? [])} />
+            </OutcomeCards>
+          </Page>
+        )
+      }}
+    </Loaded>
+  )
+}
+
+export function StudentReportScreen({
+  route: { params },
+}: ScreenProps<'StudentReport'>): ReactNode {
+  const query = useRead('getReport', [params.periodId])
+  const row = query.data?.rows.find(({ studentId }) => studentId === params.studentId)
+  return (
+    <Screen title={row ? shownName(row) : 'Student'}>
+      <Loaded query={query}>
+        {(report) =>
+          row && report.period.revealed ? (
+            <StudentPage report={report} row={row} />
+          ) : (
+            <Page centred>
+              <Message
+                icon="eye-off-outline"
+                title="No scores to show"
+                text={
+                  row
+                    ? `Rated by ${plural(row.evaluatorCount, 'classmate')}. Scores have not been shown for this period yet.`
+                    : 'This student is not in this period.'
+                }
+              />
+            </Page>
+          )
+        }
+      </Loaded>
+    </Screen>
+  )
+}

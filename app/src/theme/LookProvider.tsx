@@ -1,0 +1,50 @@
+import { setBackgroundColorAsync } from 'expo-system-ui'
+import { createContext, use, useEffect, useMemo, type ReactNode } from 'react'
+import { useColorScheme } from 'react-native'
+import { useReducedMotion } from 'react-native-reanimated'
+import { usePreference } from '../storage/usePreference'
+import { LOOKS, type Ink, type Look, type SurfaceName } from './looks'
+
+export const LOOK_CHOICES = ['system', 'light', 'emerald', 'dark'] as const
+export type LookChoice = (typeof LOOK_CHOICES)[number]
+
+interface Appearance {
+  look: Look
+  choice: LookChoice
+  choose: (choice: LookChoice) => void
+  stillness: boolean
+}
+
+const AppearanceContext = createContext<Appearance>({
+  look: LOOKS.light,
+  choice: 'system',
+  choose: () => {},
+  stillness: false,
+})
+
+/** What lies behind a component. Cards and bars set it, so their content picks legible colours. */
+export const Surface = createContext<SurfaceName>('ground')
+
+export const useAppearance = (): Appearance => use(AppearanceContext)
+export const useLook = (): Look => useAppearance().look
+export const useInk = (): Ink => useLook().inks[use(Surface)]
+
+export function LookProvider({ children }: { children: ReactNode }): ReactNode {
+  const [choice, choose] = usePreference('theme', LOOK_CHOICES)
+  const systemLook = useColorScheme() === 'dark' ? 'dark' : 'light'
+  const look = LOOKS[choice === 'system' ? systemLook : choice]
+  const stillness = useReducedMotion()
+  useEffect(() => void setBackgroundColorAsync(look.ground[1]), [look])
+  const value = useMemo(
+    () => ({ look, choice, choose, stillness }),
+    [look, choice, choose, stillness],
+  )
+  return <AppearanceContext value={value}>{children}</AppearanceContext>
+}
+
+/** For the screens that are green whatever the theme. */
+export function EmeraldLook({ children }: { children: ReactNode }): ReactNode {
+  const appearance = useAppearance()
+  const value = useMemo(() => ({ ...appearance, look: LOOKS.emerald }), [appearance])
+  return <AppearanceContext value={value}>{children}</AppearanceContext>
+}
