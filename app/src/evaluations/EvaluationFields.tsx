@@ -109,7 +109,8 @@ export function EvaluationFields({
     else void handleSubmit(confirm)()
   }
 
-  const scoresOnly = commentsClosed && (
+  const commented = !!getValues('comment')
+  const scoresOnly = (
     <Notice
       kind="warning"
       text="This period was reopened for scores only, so no comment is sent."
@@ -119,6 +120,7 @@ export function EvaluationFields({
     <Page
       footer={
         <>
+          {commentsClosed && commented && scoresOnly}
           {!online && (
             <Notice
               kind="warning"
@@ -132,12 +134,13 @@ export function EvaluationFields({
     >
       <Notice
         icon="eye-off-outline"
-        text="Your name is never shown with your ratings. Your teacher sees who took part, and your wording could give you away."
+        text="Ratings carry no name, but your teacher sees who took part and wording can give you away."
         action={{ label: 'More', onPress: () => navigate('Privacy') }}
       />
       <RubricQuestions rubric={rubric} scores={scores} onScore={onScore} attempts={attempts} />
-      {scoresOnly}
-      {(!commentsClosed || !!getValues('comment')) && (
+      {commentsClosed && !commented ? (
+        scoresOnly
+      ) : (
         <Card>
           <FormField
             control={control}

@@ -5,6 +5,7 @@ import { Button, IconButton } from '../ui/Button'
 import { CardList, idOf } from '../ui/CardList'
 import { Choices } from '../ui/Choices'
 import { NoMatch } from '../ui/Message'
+import { useSheet } from '../ui/Sheets'
 import { Columns, Line, Stack } from '../ui/Stack'
 import { SearchField } from '../ui/TextField'
 import { useSearch } from '../ui/useSearch'
@@ -32,6 +33,19 @@ export function LiveMonitor({
 }): ReactNode {
   const { students, period } = progress
   const { next, others } = usePeriodSteps(progress)
+  const sheet = useSheet()
+  // While the period is open the list needs the room, so the lesser actions go in a menu.
+  const open = period.state === 'open'
+  const showOthers = (): void =>
+    sheet.menu(
+      'More',
+      others.map(({ label, icon, blocked, press }) => ({
+        title: label,
+        icon,
+        meta: blocked.join(' '),
+        onPress: press,
+      })),
+    )
   const [filter, setFilter] = useState<Filter>('all')
   const { rows, resort } = useSteadyOrder(students, filter)
   const { found, field } = useSearch(rows, studentText)
@@ -50,7 +64,7 @@ export function LiveMonitor({
           <Columns>
             <ProgressHero progress={progress} />
             <>
-              <StepsCard period={period} others={others} />
+              <StepsCard period={period} others={open ? [] : others} />
               <Choices label="Show" options={options} value={filter} onChange={setFilter} />
               <Line gap="xs">
                 <Stack grow>
@@ -68,7 +82,14 @@ export function LiveMonitor({
         </Stack>
       }
       empty={<NoMatch />}
-      footer={<Button label={next.label} icon={next.icon} onPress={next.press} />}
+      footer={
+        <Line>
+          <Button grow label={next.label} icon={next.icon} onPress={next.press} />
+          {open && (
+            <IconButton icon="ellipsis-horizontal" label="More actions" onPress={showOthers} />
+          )}
+        </Line>
+      }
     />
   )
 }

@@ -16,9 +16,9 @@ export const isOutOfReach = (student: StudentProgress): boolean =>
   isWithheld(student.received + student.awaited)
 
 export const FILTERS = {
-  unfinished: (student: StudentProgress) => student.given < student.assigned,
+  unfinished: (student: StudentProgress): boolean => student.given < student.assigned,
   short: isShort,
-  all: () => true,
+  all: (): boolean => true,
 }
 export type Filter = keyof typeof FILTERS
 

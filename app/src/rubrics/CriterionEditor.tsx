@@ -66,14 +66,21 @@ function Levels({ control, index }: Place): ReactNode {
   const wrong = !!useFormState({ control, name: `criteria.${index}.levels` }).errors.criteria?.[
     index
   ]?.levels
+  const levels = useWatch({ control, name: `criteria.${index}.levels` })
   if (!scale) return null
+  const points = scalePoints(scale)
+  const written = points.filter((point) => levels?.[point]).length
   return (
     <Disclosure
       title="Level descriptions"
-      summary={`Optional: what a ${scale.scaleMin} or a ${scale.scaleMax} looks like`}
+      summary={
+        written
+          ? `${written} of ${points.length} written`
+          : `Optional: what a ${scale.scaleMin} or a ${scale.scaleMax} looks like`
+      }
       insist={wrong}
     >
-      {scalePoints(scale).map((point) => (
+      {points.map((point) => (
         <FormField
           key={point}
           control={control}
@@ -120,7 +127,7 @@ export const CriterionEditor = memo(function CriterionEditor({
             control={control}
             name={`criteria.${index}.title`}
             label="Title"
-            placeholder="Listening"
+            placeholder="e.g. Listening"
           />
           <FormField
             control={control}

@@ -68,7 +68,7 @@ export function RubricEditor({ opening }: { opening: RubricDraft }): ReactNode {
             control={form.control}
             name="name"
             label="Rubric name"
-            placeholder="Group project teamwork"
+            placeholder="e.g. Group project teamwork"
           />
         </Card>
         <ScaleCard form={form} />

@@ -9,17 +9,16 @@ import { Notice } from '../ui/Notice'
 import { Page } from '../ui/Page'
 import { Screen } from '../ui/Screen'
 import { SubmitButton } from '../ui/SubmitButton'
-import { useLeaveGuard } from '../ui/useLeaveGuard'
 import { useSavingForm } from '../ui/useSavingForm'
 
 export function AddStudentScreen({ route, navigation }: ScreenProps<'AddStudent'>): ReactNode {
   const { api } = useSession()
   const [requestId, setRequestId] = useState(newId)
   const [latest, setLatest] = useState<Student>()
-  const { control, write, submit, reset, setFocus, formState } = useSavingForm(
+  const { control, write, submit } = useSavingForm(
     studentInput,
     { displayName: '', externalId: '' },
-    async (student) => {
+    async (student, { reset, setFocus }) => {
       const { added, reasons } = await api.addStudents(route.params.classId, {
         students: [student],
         requestId,
@@ -32,7 +31,6 @@ export function AddStudentScreen({ route, navigation }: ScreenProps<'AddStudent'
       reset()
     },
   )
-  useLeaveGuard(formState.isDirty)
   return (
     <Screen
       title="Add student"

@@ -9,20 +9,18 @@ import { Page } from '../ui/Page'
 import { Screen } from '../ui/Screen'
 import { SubmitButton } from '../ui/SubmitButton'
 import { FormField } from '../ui/TextField'
-import { useLeaveGuard } from '../ui/useLeaveGuard'
 import { useSavingForm } from '../ui/useSavingForm'
 
 function ClassFields({ existing }: { existing?: SchoolClass }): ReactNode {
   const { api } = useSession()
-  const { control, write, submit, formState } = useSavingForm(
+  const { control, write, submit } = useSavingForm(
     classInput,
     { name: existing?.name ?? '', termLabel: existing?.termLabel ?? '' },
-    async (values) => {
+    async (values, { leave }) => {
       await (existing ? api.updateClass(existing.id, values) : api.createClass(values))
       leave()
     },
   )
-  const leave = useLeaveGuard(formState.isDirty)
   return (
     <Page footer={<SubmitButton write={write} label="Save class" onPress={submit} />}>
       <Card>
@@ -30,7 +28,7 @@ function ClassFields({ existing }: { existing?: SchoolClass }): ReactNode {
           control={control}
           name="name"
           label="Class name"
-          placeholder="8B Science"
+          placeholder="e.g. 8B Science"
           autoFocus={!existing}
           onSubmitEditing={submit}
         />
@@ -40,7 +38,7 @@ function ClassFields({ existing }: { existing?: SchoolClass }): ReactNode {
           control={control}
           name="termLabel"
           label="Term (optional)"
-          placeholder="Spring term"
+          placeholder="e.g. Spring term"
           onSubmitEditing={submit}
         />
       </Card>

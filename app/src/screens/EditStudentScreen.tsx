@@ -8,7 +8,6 @@ import { Loaded } from '../ui/Loaded'
 import { Page } from '../ui/Page'
 import { Screen } from '../ui/Screen'
 import { SubmitButton } from '../ui/SubmitButton'
-import { useLeaveGuard } from '../ui/useLeaveGuard'
 import { useSavingForm } from '../ui/useSavingForm'
 
 function StudentForm({
@@ -17,15 +16,14 @@ function StudentForm({
   student: Student
 }): ReactNode {
   const { api } = useSession()
-  const { control, write, submit, formState } = useSavingForm(
+  const { control, write, submit } = useSavingForm(
     studentInput,
     { displayName, externalId: externalId ?? '' },
-    async (values) => {
+    async (values, { leave }) => {
       await api.updateStudent(id, values)
       leave()
     },
   )
-  const leave = useLeaveGuard(formState.isDirty)
   return (
     <Page footer={<SubmitButton write={write} label="Save" onPress={submit} />}>
       <StudentFields control={control} onSubmit={submit} />

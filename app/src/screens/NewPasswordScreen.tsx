@@ -21,6 +21,7 @@ export function NewPasswordScreen({ route }: ScreenProps<'NewPassword'>): ReactN
       const { token } = await api.setNewPassword({ token: route.params?.token ?? '', password })
       await begin({ role: 'teacher', token })
     },
+    { quick: true },
   )
   return (
     <Screen title="Choose a new password">

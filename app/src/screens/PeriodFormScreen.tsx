@@ -15,7 +15,6 @@ import { Screen } from '../ui/Screen'
 import { SubmitButton } from '../ui/SubmitButton'
 import { Hint } from '../ui/Text'
 import { FieldError, FormField } from '../ui/TextField'
-import { useLeaveGuard } from '../ui/useLeaveGuard'
 import { useSavingForm } from '../ui/useSavingForm'
 
 const SELF = [
@@ -43,19 +42,23 @@ function PeriodFields({
   const { control, write, submit, formState } = useSavingForm(
     periodInput,
     existing ?? blank,
-    async (values) => {
+    async (values, { leave }) => {
       const { id } = await (existing
         ? api.updatePeriod(existing.id, values)
         : api.createPeriod(classId, values))
       leave(existing ? undefined : () => navigation.replace('Monitor', { classId, periodId: id }))
     },
   )
-  const leave = useLeaveGuard(formState.isDirty)
   const allowSelf = useWatch({ control, name: 'allowSelf' })
   return (
     <Page footer={<SubmitButton write={write} label="Save draft" onPress={submit} />}>
       <Card>
-        <FormField control={control} name="title" label="Title" placeholder="Sprint 1 review" />
+        <FormField
+          control={control}
+          name="title"
+          label="Title"
+          placeholder="e.g. Sprint 1 review"
+        />
       </Card>
       <Controller
         control={control}

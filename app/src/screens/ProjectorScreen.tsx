@@ -56,7 +56,12 @@ export function ProjectorScreen({ route }: ScreenProps<'Projector'>): ReactNode 
                 <Text centred tone="muted" style={sized(0.07)}>
                   Enter the code from your card at
                 </Text>
-                <Text centred weight="bold" tone="accent" style={sized(0.11)}>
+                <Text
+                  centred
+                  weight="bold"
+                  tone="accent"
+                  style={sized(Math.min(0.11, width / ring / 22))}
+                >
                   {joinAddress(site).replace(/^https:\/\//, '')}
                 </Text>
               </Stack>

@@ -29,6 +29,7 @@ export function ResetPasswordScreen({ navigation }: ScreenProps<'ResetPassword'>
     resetRequestInput,
     { email: '' },
     async (values) => setDelivery((await api.requestReset(values)).delivery),
+    { quick: true },
   )
   return (
     <Screen title="Reset password">

@@ -30,6 +30,7 @@ export function TeacherSignInScreen({ navigation }: ScreenProps<'TeacherSignIn'>
       const { token } = await (isNew ? api.signUp(values) : api.signIn(values))
       await begin({ role: 'teacher', token })
     },
+    { quick: true },
   )
   const switchMode = (value: boolean): void => {
     setIsNew(value)

@@ -1,13 +1,9 @@
-import { useEffect, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { Modal } from 'react-native'
 import type { OverlayProps } from './Overlay'
 
 /** On the web, Modal brings the focus trap and the Escape key. */
 export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
-  useEffect(() => {
-    window.addEventListener('popstate', onClose)
-    return () => window.removeEventListener('popstate', onClose)
-  }, [onClose])
   return (
     <Modal transparent aria-label={label} onRequestClose={onClose}>
       {children}

@@ -1,5 +1,6 @@
+import { useNavigation } from '@react-navigation/native'
 import { useMutation } from '@tanstack/react-query'
-import { createContext, use, useMemo, useState, type ReactNode } from 'react'
+import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react'
 import { Platform, StyleSheet, View } from 'react-native'
 import { Button } from './Button'
 import { Row, Rows, type RowProps } from './Row'
@@ -89,6 +90,9 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
       },
     }
   }, [])
+  // A sheet belongs to the screen that opened it, and the browser's Back can take that away.
+  const navigation = useNavigation()
+  useEffect(() => navigation.addListener('state', control.close), [navigation, control])
   return (
     <SheetContext value={control}>
       <View style={styles.fill} aria-hidden={!!sheet && Platform.OS !== 'web'}>

@@ -2,11 +2,11 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native'
 import { useRef } from 'react'
 import { useSheet } from './Sheets'
 
-/** Asks before leaving a form with changes. Call the result to leave after a save. */
-export function useLeaveGuard(
-  changed: boolean,
-  onDiscard?: () => void,
-): (leave?: () => void) => void {
+/** Leaves without asking, after a save: back, or wherever `go` leads. */
+export type Leave = (go?: () => void) => void
+
+/** Asks before leaving a form with changes. */
+export function useLeaveGuard(changed: boolean, onDiscard?: () => void): Leave {
   const navigation = useNavigation()
   const sheet = useSheet()
   const saved = useRef(false)
@@ -24,8 +24,8 @@ export function useLeaveGuard(
       },
     })
   })
-  return (leave = navigation.goBack) => {
+  return (go = navigation.goBack) => {
     saved.current = true
-    leave()
+    go()
   }
 }

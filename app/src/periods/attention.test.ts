@@ -1,0 +1,39 @@
+import { expect, it } from 'vitest'
+import { attentionOrder, closingVerdict, headcount } from './attention'
+
+const student = (id, more) => ({
+  id,
+  active: true,
+  signedIn: true,
+  given: 0,
+  assigned: 3,
+  received: 3,
+  awaited: 0,
+  ...more,
+})
+const students = [
+  student('done', { given: 3 }),
+  student('left', { active: false, assigned: 0, received: 1 }),
+  student('nearly', { given: 2 }),
+  student('slow', { given: 1, received: 2, awaited: 1 }),
+  student('idle'),
+  student('absent', { signedIn: false }),
+]
+
+it('puts those who need help first', () => {
+  expect(attentionOrder(students, 'all')).toEqual([
+    'absent',
+    'idle',
+    'slow',
+    'nearly',
+    'done',
+    'left',
+  ])
+  expect(headcount(students).map(({ value }) => value)).toEqual([1, 2, 2])
+})
+
+it('says who is short, and who can no longer reach 3', () => {
+  expect(closingVerdict(students)).toBe(
+    '2 students have fewer than 3 evaluations. 1 can no longer reach 3.',
+  )
+})

@@ -1,0 +1,15 @@
+import { Platform } from 'react-native'
+import { codedError, failIfBroken, phone } from '../phone'
+
+export async function printAsync({ html }) {
+  failIfBroken('print', 'ERR_PRINTING_JOB_FAILED')
+  // Android resolves as soon as its dialog opens; iOS rejects when its dialog is closed.
+  if (phone.cancelPrint && Platform.OS === 'ios') throw codedError('ERR_PRINT_INCOMPLETE')
+  if (!phone.cancelPrint) phone.printed.push(html)
+}
+
+export async function printToFileAsync({ html }) {
+  const uri = 'file:///cache/Print/generated.pdf'
+  phone.files.set(uri, Buffer.from(html))
+  return { uri, numberOfPages: 1 }
+}
