@@ -1,0 +1,169 @@
+import { starterRubric, STARTERS } from '../core/src'
+import {
+  button,
+  chooseFile,
+  download,
+  expect,
+  field,
+  printed,
+  radio,
+  tap,
+  test,
+  text,
+} from './fixtures'
+
+const named = async ({ teacher }, name) =>
+  (await teacher.listRubrics()).find((rubric) => rubric.name === name)
+const saveRubric = async (page) => {
+  await tap(page, 'Save rubric')
+  await expect(page).toHaveURL(/\/teacher\/rubrics$/)
+}
+
+async function drag(page, index, toY, holdMs = 0) {
+  await page.getByTestId(`handle-${index}`).hover()
+  const { x } = await page.getByTestId(`handle-${index}`).boundingBox()
+  await page.mouse.down()
+  await page.mouse.move(x + 20, toY, { steps: 25 })
+  await page.waitForTimeout(holdMs)
+  await page.mouse.up()
+}
+
+test('builds, drags, previews, saves, locks and duplicates a rubric', async ({ classroom }) => {
+  const room = await classroom({ draft: true })
+  const page = await room.asTeacher('/teacher/rubrics')
+  await tap(page, 'New rubric', 'A blank rubric')
+  await field(page, 'Rubric name').fill('Mine')
+  await radio(page, 'Custom').click()
+  await field(page, 'Lowest score').fill('0')
+  await field(page, 'Highest score').fill('3')
+  await field(page, 'Title').fill('Listening')
+  await tap(page, 'Add criterion')
+  await field(page, 'Title').fill('Effort')
+  await field(page, 'Description (optional)').fill('Keeps trying')
+  await field(page, 'Weight').fill('3,0')
+  await tap(page, /^Level descriptions/)
+  await field(page, 'Level 3').fill('Never gives up')
+  await tap(page, /^Effort Keeps trying 75% weight 3/)
+  await expect(text(page, /= 1\.50$/)).toBeVisible()
+
+  await page.getByTestId('handle-1').scrollIntoViewIfNeeded()
+  await drag(page, 1, (await page.getByTestId('handle-0').boundingBox()).y + 10)
+  await expect(page.getByTestId('draggable-0')).toContainText('Effort')
+  await tap(page, 'Preview')
+  await expect(page.getByRole('radiogroup').first().getByRole('radio')).toHaveText([
+    '0',
+    '1',
+    '2',
+    '3',
+  ])
+  await radio(page, 'Effort: 3').click()
+  await expect(text(page, 'Never gives up')).toBeVisible()
+  await tap(page, 'Back to editing')
+  await saveRubric(page)
+  const saved = await named(room, 'Mine')
+  expect(saved.criteria).toMatchObject([
+    {
+      title: 'Effort',
+      weight: 3,
+      description: 'Keeps trying',
+      levels: ['', '', '', 'Never gives up'],
+    },
+    { title: 'Listening', weight: 1, description: null, levels: null },
+  ])
+
+  await room.teacher.updatePeriod(room.periodId, { rubricId: saved.id })
+  await room.teacher.startPeriod(room.periodId)
+  await page.reload()
+  await tap(page, 'Actions for Mine', 'Delete')
+  await expect(page.getByRole('dialog')).toContainText('used by Sprint 1 (8B Science)')
+  await tap(page, 'Dismiss', /^Mine .*Locked/, 'Duplicate to edit')
+  await expect(field(page, 'Rubric name')).toHaveValue('Mine (copy)')
+  await tap(page, /^Listening/, 'Move up')
+  await saveRubric(page)
+  expect((await named(room, 'Mine (copy)')).criteria.map((c) => [c.title, c.weight])).toEqual([
+    ['Listening', 1],
+    ['Effort', 3],
+  ])
+})
+
+test('scrolls while a criterion is held at the edge, and Save goes to the first error', async ({
+  classroom,
+}) => {
+  const criteria = Array.from({ length: 12 }, (_, i) => ({
+    id: crypto.randomUUID(),
+    title: `Point ${i + 1}`,
+  }))
+  const room = await classroom({ draft: true, rubric: { criteria } })
+  const page = await room.asTeacher(`/teacher/rubrics/editor?rubricId=${room.rubric.id}`, {
+    viewport: { width: 320, height: 640 },
+  })
+  await drag(page, 0, 560, 3000)
+  await expect(page.getByTestId('draggable-11')).toContainText(/Point 1\d% ?weight|Point 18%/)
+  await tap(page, /^Point 1 /)
+  await field(page, 'Weight').fill('heavy')
+  await tap(page, /^Point 2 /, 'Save rubric')
+  await expect(field(page, 'Weight')).toBeFocused()
+  await expect(text(page, 'Weight must be from')).toBeInViewport()
+  await field(page, 'Weight').fill('2')
+  await expect(text(page, 'Weight must be from')).toBeHidden()
+})
+
+test('keeps labels through a change of range, and undoes a delete', async ({ classroom }) => {
+  const room = await classroom()
+  const page = await room.asTeacher('/teacher/rubrics/editor?starter=teamwork')
+  await radio(page, '1–4').click()
+  await expect(text(page, /^Never · Rarely · Sometimes · Often$/)).toBeVisible()
+  await radio(page, '1–5').click()
+  await tap(
+    page,
+    /^Listening/,
+    'Delete criterion',
+    'Undo',
+    /^Respect/,
+    'Duplicate criterion',
+    'Equal weights',
+  )
+  await saveRubric(page)
+  const expected = starterRubric(STARTERS[0], () => expect.any(String))
+  const criteria = [...expected.criteria, expected.criteria[3]].map((criterion) => ({
+    ...criterion,
+    weight: 1,
+  }))
+  expect(await named(room, 'Teamwork')).toMatchObject({ ...expected, criteria })
+})
+
+test('loses no work to leaving, a restart, a failed save or another device', async ({
+  classroom,
+}) => {
+  const room = await classroom({ draft: true })
+  const page = await room.asTeacher('/teacher/rubrics')
+  await tap(page, /^Group work/)
+  await field(page, 'Rubric name').fill('From the phone')
+  await tap(page, 'Back', 'Keep editing')
+  await room.teacher.updateRubric(room.rubric.id, { ...room.rubric, name: 'From the laptop' })
+  await page.goto('/teacher/rubrics')
+  await tap(page, 'Continue')
+  await expect(field(page, 'Rubric name')).toHaveValue('From the phone')
+  await page.route('**/rubrics/*', (route) => route.abort(), { times: 1 })
+  await tap(page, 'Save rubric', 'Retry')
+  await expect(page.getByRole('dialog')).toContainText('changed on another device')
+  await tap(page, 'Save mine as a new rubric')
+  await expect(button(page, /^From the phone/)).toBeVisible()
+  await expect(button(page, /^From the laptop/)).toBeVisible()
+  await expect(text(page, 'unsaved changes')).toBeHidden()
+})
+
+test('shares a rubric as a CSV and as a handout', async ({ classroom }) => {
+  const room = await classroom({ rubric: starterRubric(STARTERS[1], () => crypto.randomUUID()) })
+  const page = await room.asTeacher('/teacher/rubrics')
+  await tap(page, 'Actions for Presentation', 'Print as a handout')
+  await expect(await printed(page)).toContainText('Held our attention throughout')
+  await tap(page, 'Dismiss', 'Actions for Presentation')
+  const { content } = await download(page, /^Export as CSV/)
+  await tap(page, 'New rubric', "A colleague's CSV file")
+  await chooseFile(page, content.replace(',2,', ',lots,'))
+  await expect(text(page, 'Line 3: Weight must be')).toBeVisible()
+  await chooseFile(page, content.replace('Presentation', 'Talks'))
+  await tap(page, 'Add to my rubrics')
+  await expect(button(page, /^Talks 1–4 · 4 criteria/)).toBeVisible()
+})
