@@ -24,6 +24,7 @@ export default defineConfig(
   { ignores: ['**/dist', '**/.expo', 'app/android', 'app/ios', 'test-results'] },
   { files: ['app/**'], extends: [expo], rules: { 'import/no-unresolved': 'off' } },
   { files: ['**/*.{ts,tsx}'], ignores: ['app/**'], extends: [typescript.configs.recommended] },
+  { files: ['app/**/*.js'], languageOptions: { globals: { __dirname: false, __filename: false } } },
   { linterOptions: { reportUnusedDisableDirectives: 'error' }, rules: { eqeqeq: 'error' } },
   {
     files: ['**/*.{ts,tsx}'],

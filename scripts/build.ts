@@ -1,5 +1,5 @@
 // Writes dist/cli.js and dist/web, skipping whichever has not changed since it was last built.
-import { execFileSync } from 'node:child_process'
+
 import { createHash } from 'node:crypto'
 import {
   existsSync,
@@ -11,12 +11,12 @@ import {
   writeFileSync,
 } from 'node:fs'
 import { readFile, writeFile } from 'node:fs/promises'
-import { createRequire } from 'node:module'
 import { join } from 'node:path'
 import { promisify } from 'node:util'
 import { brotliCompress, gzip } from 'node:zlib'
 import { build } from 'esbuild'
 import { dependencies } from '../package.json'
+import { expo } from './expo'
 
 const filesIn = (path: string): string[] =>
   statSync(path).isDirectory()
@@ -74,12 +74,7 @@ async function precompress(file: string): Promise<void> {
 }
 
 async function buildWeb(): Promise<void> {
-  const expo = createRequire(import.meta.url).resolve('expo/bin/cli')
-  execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', 'dist'], {
-    cwd: 'app',
-    stdio: ['ignore', 'ignore', 'inherit'],
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-  })
+  expo('app', 'export', '--platform', 'web', '--output-dir', 'dist')
   renameSync('app/dist', 'dist/web')
   rmSync('dist/web/metadata.json', { force: true })
   await Promise.all(
