@@ -1,4 +1,4 @@
-import type { Kysely } from 'kysely'
+import { PostgresAdapter, sql as raw, type Kysely, type RawBuilder } from 'kysely'
 import type { Tables } from './tables'
 
 export type Sql = Kysely<Tables>
@@ -8,7 +8,7 @@ export interface Lock {
   shared?: boolean
 }
 
-/** Everything that differs between SQLite and PostgreSQL is behind this. */
+/** What differs between SQLite and PostgreSQL is behind this, and `jsonItems` below. */
 export interface Store {
   dialect: 'sqlite' | 'postgres'
   /** For single statements outside a transaction. Never use it inside `write`. */
@@ -31,11 +31,11 @@ export const classLock = (classId: string, shared = false): Lock => ({
   shared,
 })
 
-/** Splits rows so that one statement stays under both databases' parameter limits. */
-export const inChunks = <T>(rows: T[], size = 2000): T[][] =>
-  Array.from({ length: Math.ceil(rows.length / size) }, (_, i) =>
-    rows.slice(i * size, (i + 1) * size),
-  )
+/** A JSON array as a table with one column, `value`, in the array's order. */
+export const jsonItems = (sql: Sql, json: string): RawBuilder<unknown> =>
+  sql.getExecutor().adapter instanceof PostgresAdapter
+    ? raw`jsonb_array_elements(${json}::jsonb)`
+    : raw`json_each(${json})`
 
 export function groupBy<T>(rows: T[], keyOf: (row: T) => string): Map<string, T[]> {
   const groups = new Map<string, T[]>()

@@ -1,6 +1,7 @@
 import type { Classmate } from '@classround/core'
 import { sql as raw } from 'kysely'
-import type { Sql } from '../db/store'
+import { compiledOnce } from '../db/compiled'
+import { jsonItems, type Sql } from '../db/store'
 import type { Tables } from '../db/tables'
 import type { Pair } from '../periods/participationQueries'
 
@@ -34,45 +35,82 @@ export async function joinedPeriodIds(sql: Sql, studentId: string): Promise<stri
   return rows.map(({ periodId }) => periodId)
 }
 
-/** False when the pair is in the ledger already. */
-export async function enterInLedger(sql: Sql, pair: Pair): Promise<boolean> {
-  const result = await sql
+const insertInLedger = compiledOnce((sql, { periodId, giverStudentId, targetStudentId }: Pair) =>
+  sql
     .insertInto('giver_ledger')
-    .values(pair)
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirst()
-  return result.numInsertedOrUpdatedRows === 1n
-}
+    .values({ periodId, giverStudentId, targetStudentId })
+    .onConflict((conflict) => conflict.doNothing()),
+)
+
+/** False when the pair is in the ledger already. */
+export const enterInLedger = async (sql: Sql, pair: Pair): Promise<boolean> =>
+  (await insertInLedger(sql, pair)).numAffectedRows === 1n
+
+const deletePending = compiledOnce((sql, { periodId, giverStudentId, targetStudentId }: Pair) =>
+  sql
+    .deleteFrom('pending_ratings')
+    .where((eb) => eb.and({ periodId, giverStudentId, targetStudentId })),
+)
 
 /** False when this work was not assigned. */
-export async function takePending(sql: Sql, pair: Pair): Promise<boolean> {
-  const result = await sql
-    .deleteFrom('pending_ratings')
-    .where((eb) => eb.and(pair))
-    .executeTakeFirst()
-  return result.numDeletedRows === 1n
-}
+export const takePending = async (sql: Sql, pair: Pair): Promise<boolean> =>
+  (await deletePending(sql, pair)).numAffectedRows === 1n
 
-export async function countRating(
-  sql: Sql,
-  { periodId, giverStudentId: giver, targetStudentId: target }: Pair,
-): Promise<void> {
-  const gave = raw`case when "studentId" = ${giver} then 1 else 0 end`
-  await sql
-    .updateTable('participants')
-    .set(
-      giver === target
-        ? { given: raw`given + 1`, selfRated: 1 }
-        : {
-            given: raw`given + ${gave}`,
-            received: raw`received + 1 - ${gave}`,
-            awaited: raw`awaited - 1 + ${gave}`,
-          },
+export const countRating = compiledOnce(
+  (sql, { periodId, giverStudentId: giver, targetStudentId: target }: Pair) => {
+    const [isGiver, isTarget] = [giver, target].map(
+      (id) => raw`cast("studentId" = ${id} as integer)`,
     )
-    .where('periodId', '=', periodId)
-    .where('studentId', 'in', [giver, target])
-    .execute()
-}
+    const fromClassmate = raw`${isTarget} * (1 - ${isGiver})`
+    return sql
+      .updateTable('participants')
+      .set({
+        given: raw`given + ${isGiver}`,
+        received: raw`received + ${fromClassmate}`,
+        awaited: raw`awaited - ${fromClassmate}`,
+        selfRated: raw`"selfRated" + ${isGiver} * ${isTarget}`,
+      })
+      .where('periodId', '=', periodId)
+      .where('studentId', 'in', [giver, target])
+  },
+)
+
+const takeSubmissions = compiledOnce(
+  (sql, { periodId, targetStudentId }: Omit<Pair, 'giverStudentId'>) =>
+    sql
+      .deleteFrom('submissions')
+      .where((eb) => eb.and({ periodId, targetStudentId }))
+      .returning(['id', 'scores', 'comment', 'commentStatus', 'listed']),
+)
+
+// The rows travel as one JSON array, so that the statement is the same however many there are.
+const putSubmissions = compiledOnce(
+  (
+    sql,
+    {
+      periodId,
+      targetStudentId,
+      submittedAt,
+      rows,
+    }: Record<'periodId' | 'targetStudentId' | 'submittedAt' | 'rows', string>,
+  ) =>
+    sql
+      .insertInto('submissions')
+      .columns([
+        'periodId',
+        'targetStudentId',
+        'submittedAt',
+        'id',
+        'scores',
+        'comment',
+        'commentStatus',
+        'listed',
+      ])
+      .expression(
+        raw`select ${periodId}, ${targetStudentId}, ${submittedAt}, value ->> 0, value ->> 1,
+        value ->> 2, value ->> 3, cast(value ->> 4 as integer) from ${jsonItems(sql, rows)}`,
+      ),
+)
 
 /**
  * Adds a submission by deleting all of its target's and inserting them again, in id order and with
@@ -80,14 +118,9 @@ export async function countRating(
  * time. Needs the lock on the target.
  */
 export async function blendIn(sql: Sql, submission: Submission): Promise<void> {
-  const { periodId, targetStudentId, submittedAt } = submission
-  const earlier = await sql
-    .deleteFrom('submissions')
-    .where((eb) => eb.and({ periodId, targetStudentId }))
-    .returningAll()
-    .execute()
+  const { rows: earlier } = await takeSubmissions(sql, submission)
   const rows = [...earlier, submission]
-    .map((row) => ({ ...row, submittedAt }))
     .sort((a, b) => (a.id < b.id ? -1 : 1))
-  await sql.insertInto('submissions').values(rows).execute()
+    .map((row) => [row.id, row.scores, row.comment, row.commentStatus, row.listed])
+  await putSubmissions(sql, { ...submission, rows: JSON.stringify(rows) })
 }

@@ -40,9 +40,9 @@ export async function alignWithRoster(tx: Sql, period: Period): Promise<void> {
     const added = [...pending].flatMap(([giverStudentId, targets]) =>
       [...targets]
         .filter((target) => !kept.get(giverStudentId)?.has(target))
-        .map((targetStudentId) => ({ periodId, giverStudentId, targetStudentId })),
+        .map((targetStudentId) => [giverStudentId, targetStudentId]),
     )
-    await queries.insertPending(tx, added)
+    await queries.insertPending(tx, periodId, added)
   }
 
   const awaited = countAwaited(pending)

@@ -1,6 +1,6 @@
 import type { Pairs } from '@classround/core'
 import { sql as raw } from 'kysely'
-import { inChunks, type Sql } from '../db/store'
+import { jsonItems, type Sql } from '../db/store'
 import type { Flag, Tables } from '../db/tables'
 
 export type Participant = Tables['participants']
@@ -84,9 +84,15 @@ export async function selectPairs(sql: Sql, table: PairTable, periodId: string):
   return pairs
 }
 
-export async function insertPending(sql: Sql, pairs: Pair[]): Promise<void> {
-  for (const chunk of inChunks(pairs))
-    await sql.insertInto('pending_ratings').values(chunk).execute()
+/** Each pair is a giver and a target. */
+export async function insertPending(sql: Sql, periodId: string, pairs: string[][]): Promise<void> {
+  await sql
+    .insertInto('pending_ratings')
+    .columns(['periodId', 'giverStudentId', 'targetStudentId'])
+    .expression(
+      raw`select ${periodId}, value ->> 0, value ->> 1 from ${jsonItems(sql, JSON.stringify(pairs))} order by 2, 3`,
+    )
+    .execute()
 }
 
 export async function cancelPending(sql: Sql, periodId: string, leavers: string[]): Promise<void> {

@@ -1,4 +1,5 @@
 import { asOf, type Period } from '@classround/core'
+import { compiledOnce } from '../db/compiled'
 import type { Sql } from '../db/store'
 import { flag, type Tables } from '../db/tables'
 
@@ -34,6 +35,15 @@ export async function findOwnPeriod(
   return { period: fromRow(row, now), className }
 }
 
+const selectJoined = compiledOnce((sql, { studentId, id }: Record<'studentId' | 'id', string>) =>
+  sql
+    .selectFrom('participants')
+    .innerJoin('periods', 'periods.id', 'participants.periodId')
+    .selectAll('periods')
+    .where('participants.periodId', '=', id)
+    .where('participants.studentId', '=', studentId),
+)
+
 /** A period in which the student takes or took part. */
 export async function findJoinedPeriod(
   sql: Sql,
@@ -41,13 +51,7 @@ export async function findJoinedPeriod(
   id: string,
   now: number,
 ): Promise<Period | undefined> {
-  const row = await sql
-    .selectFrom('participants')
-    .innerJoin('periods', 'periods.id', 'participants.periodId')
-    .selectAll('periods')
-    .where('participants.periodId', '=', id)
-    .where('participants.studentId', '=', studentId)
-    .executeTakeFirst()
+  const [row] = (await selectJoined(sql, { studentId, id })).rows
   return row && fromRow(row, now)
 }
 

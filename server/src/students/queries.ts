@@ -1,3 +1,4 @@
+import { compiledOnce } from '../db/compiled'
 import type { Sql } from '../db/store'
 import type { Tables } from '../db/tables'
 
@@ -83,18 +84,15 @@ export const findCodeHolder = (
     .where('teachers.deletionRequestedAt', 'is', null)
     .executeTakeFirst()
 
-export const findStudentSession = (
-  sql: Sql,
-  tokenHash: string,
-  now: string,
-): Promise<{ studentId: string; classId: string } | undefined> =>
-  sql
-    .selectFrom('student_sessions')
-    .innerJoin('students', 'students.id', 'student_sessions.studentId')
-    .innerJoin('classes', 'classes.id', 'students.classId')
-    .innerJoin('teachers', 'teachers.id', 'classes.teacherId')
-    .select(['student_sessions.studentId', 'students.classId'])
-    .where('student_sessions.tokenHash', '=', tokenHash)
-    .where('student_sessions.expiresAt', '>', now)
-    .where('teachers.deletionRequestedAt', 'is', null)
-    .executeTakeFirst()
+export const selectStudentSession = compiledOnce(
+  (sql, { tokenHash, now }: Record<'tokenHash' | 'now', string>) =>
+    sql
+      .selectFrom('student_sessions')
+      .innerJoin('students', 'students.id', 'student_sessions.studentId')
+      .innerJoin('classes', 'classes.id', 'students.classId')
+      .innerJoin('teachers', 'teachers.id', 'classes.teacherId')
+      .select(['student_sessions.studentId', 'students.classId'])
+      .where('student_sessions.tokenHash', '=', tokenHash)
+      .where('student_sessions.expiresAt', '>', now)
+      .where('teachers.deletionRequestedAt', 'is', null),
+)

@@ -13,11 +13,8 @@ export async function identifyStudent(
   token: string,
 ): Promise<StudentCaller | undefined> {
   const tokenHash = digest(token)
-  const session = await queries.findStudentSession(
-    context.store.sql,
-    tokenHash,
-    instant(context.now()),
-  )
+  const now = instant(context.now())
+  const [session] = (await queries.selectStudentSession(context.store.sql, { tokenHash, now })).rows
   return session && { ...context, ...session, tokenHash }
 }
 
