@@ -22,6 +22,7 @@ export const LIMITS = {
   periodTitle: 80,
   comment: 500,
   fileBytes: 2 * 1024 * 1024,
+  fileRows: 300_000,
   bodyBytes: 1024 * 1024,
 } as const
 

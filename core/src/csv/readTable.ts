@@ -19,6 +19,7 @@ export const FILE_TOO_LARGE = 'This file is larger than 2 MB. Keep only the rows
 const NOT_TEXT = 'This is not a CSV file. Open it in your spreadsheet and save it as "CSV UTF-8".'
 const SEPARATORS = [',', ';', '\t', '|']
 const HEADER_SEARCH_ROWS = 30
+const HEADER_SEARCH_CHARS = 32_000
 
 export const filledCount = ({ cells }: CsvRecord): number =>
   cells.reduce((count, cell) => count + (cell.trim() ? 1 : 0), 0)
@@ -41,7 +42,7 @@ export function readTable(bytes: Uint8Array, headerScore: HeaderScore): Table | 
   if (/[\0-\x08]|^%PDF|^\{\\rtf/.test(text)) return { problem: NOT_TEXT }
 
   const trials = SEPARATORS.map((separator) => {
-    const { records } = parseCsv(text, separator, HEADER_SEARCH_ROWS)
+    const { records } = parseCsv(text.slice(0, HEADER_SEARCH_CHARS), separator, HEADER_SEARCH_ROWS)
     const scores = records.map(({ cells }) => headerScore(cells.map(headingKey)))
     const score = Math.max(0, ...scores)
     const index = score > 0 ? scores.indexOf(score) : -1
@@ -50,7 +51,10 @@ export function readTable(bytes: Uint8Array, headerScore: HeaderScore): Table | 
   })
   const best = trials.reduce((a, b) => ((b.score - a.score || b.cells - a.cells) > 0 ? b : a))
 
-  const { records, unclosedQuote } = parseCsv(text, best.separator)
+  const { records, unclosedQuote } = parseCsv(text, best.separator, LIMITS.fileRows + 1)
+  if (records.length > LIMITS.fileRows) {
+    return { problem: 'This file has more than 300,000 rows. Keep only the rows you need.' }
+  }
   if (unclosedQuote) {
     return { problem: `Line ${unclosedQuote} opens a quotation mark (") that is never closed.` }
   }

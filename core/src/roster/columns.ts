@@ -44,10 +44,10 @@ export function rosterHeaderScore(keys: string[]): number {
 
 /** The name in a row. Beside a lone first or last name column, "Name" holds the other half. */
 export function nameIn(cells: string[], columns: RosterColumns): string {
-  const [first = '', full = '', last = ''] = [columns.first, columns.full, columns.last].map(
-    (index) => cells[index]?.trim(),
-  )
+  const cell = (index: number): string => (index < 0 ? '' : (cells[index]?.trim() ?? ''))
+  const [first, full, last] = [cell(columns.first), cell(columns.full), cell(columns.last)]
   const half = first || last
-  const complete = full.length > half.length && ` ${full.replace(',', ' ')} `.includes(` ${half} `)
+  const complete =
+    !half || (full.length > half.length && ` ${full.replace(',', ' ')} `.includes(` ${half} `))
   return (complete ? full : `${first} ${full} ${last}`).replace(/[\s\u200b]+/g, ' ').trim()
 }

@@ -33,6 +33,11 @@ describe('the same roster, saved differently', () => {
     ['pipes', 'id|name\n1|Ines Vale\n2|Bram Oy\n'],
     ['spaces before quotes', 'id, name\n1, "Ines Vale"\n2, "Bram Oy"\n'],
     ['a title that looks like a header', 'Students\n\nName\nInes Vale\nBram Oy\n'],
+    ['a note and a total', '# Exported today\nInes Vale\nBram Oy\nTotal\n'],
+    [
+      'Canvas columns in another order',
+      'Section,Student\n,Points Possible\n8B,Ines Vale\n8B,Bram Oy\n',
+    ],
     ['a role column', 'Name,Role\nInes Vale,Student\nBram Oy,Student\n'],
     ['a title with commas', '8B, Science, 2027\nname;id\nInes Vale;1\nBram Oy;2\n'],
     ['name beside surname', 'Name,Surname\nInes,Vale\nBram,Oy\n'],
@@ -72,6 +77,9 @@ it.each([
   ['PK\x03\x04\0', /not a CSV/],
   ['name\n"Ines\nBram', /Line 2 .* never closed/],
   ['name\n"Ines\n"Bram"\n', /Line 2 .* never closed/],
+  ['Class 8B\nStudent ID\n41\n42', /Add a first row/],
+  ['\ufffd\n'.repeat(1001), /More than 1000 rows.*UTF-8/],
+  ['a\n'.repeat(300_001), /300,000 rows/],
   ['name,name\nInes,Ms Lund', /Two columns/],
   ['a'.repeat(2 * 1024 * 1024 + 1), /2 MB/],
 ])('names the cause when a file cannot be read (%#)', (text, cause) => {

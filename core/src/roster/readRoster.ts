@@ -14,6 +14,10 @@ export interface RosterRow {
 }
 
 export const CLASS_FULL = `A class can have at most ${LIMITS.classSize} students.`
+const BLANK_ROW = 'Blank row: there is no name.'
+const NOT_A_NAME = /^(#\s|```|[-=_*]{3,}$|(grand )?totals?:?$)/i
+/** Past this many faulty rows the file as a whole is wrong, and listing them helps nobody. */
+const MOST_FAULTY_ROWS = 1000
 const NO_NAME_COLUMN =
   'The column with the names cannot be told from the others. Add a first row with "name" above it.'
 const TWO_NAME_COLUMNS =
@@ -26,7 +30,11 @@ function loneColumn(body: CsvRecord[]): RosterColumns | Problem {
   const used = new Set<number>()
   for (const { cells } of body) cells.forEach((cell, index) => cell.trim() && used.add(index))
   const [full = 0] = used
-  return used.size === 1 ? { full, first: -1, last: -1, id: -1 } : { problem: NO_NAME_COLUMN }
+  const headedAsId =
+    findColumns(body.slice(0, 30).map(({ cells }) => headingKey(cells[full] ?? ''))).id >= 0
+  return used.size === 1 && !headedAsId
+    ? { full, first: -1, last: -1, id: -1 }
+    : { problem: NO_NAME_COLUMN }
 }
 
 function headedColumns(keys: string[]): RosterColumns | Problem {
@@ -39,7 +47,7 @@ function headedColumns(keys: string[]): RosterColumns | Problem {
 
 /** Rows that Canvas and Google Classroom put among the students of a gradebook export. */
 function isGradebookFiller(record: CsvRecord, name: string, keys: string[]): boolean {
-  if (keys[0] === 'student' && keys.includes('section')) {
+  if (keys.includes('student') && keys.includes('section')) {
     const postingPolicy = name === '' && /posting|muted/i.test(record.cells.join())
     return postingPolicy || /^(points possible|student, test|test student)$/i.test(name)
   }
@@ -66,10 +74,11 @@ function rowReader(table: Table, columns: RosterColumns): (record: CsvRecord) =>
 }
 
 function reasonToSkip(row: RosterRow, room: boolean): string | undefined {
-  if (row.displayName === '') return 'Blank row: there is no name.'
+  if (row.displayName === '') return BLANK_ROW
   if (!room) return CLASS_FULL
+  if (NOT_A_NAME.test(row.displayName)) return 'This looks like a note or a total, not a name.'
   if (row.externalId?.includes('\ufffd')) return OLD_ENCODING
-  if (/\S@\S+\.\S/.test(row.displayName.slice(0, 400)))
+  if (/\S@[^\s@]+\.\S/.test(row.displayName.slice(0, 400)))
     return 'This has an email address, not a name.'
   return firstProblem(studentInput, row)
 }
@@ -86,12 +95,22 @@ export function readRoster(bytes: Uint8Array): { rows: RosterRow[] } | Problem {
   const readRow = rowReader(table, columns)
   const rows: RosterRow[] = []
   let accepted = 0
+  let faulty = 0
   for (const record of body) {
+    if (filledCount(record) === 0) {
+      rows.push({ line: record.line, displayName: '', skipped: BLANK_ROW })
+      continue
+    }
     const row = readRow(record)
     if (isGradebookFiller(record, row.displayName, keys)) continue
     const skipped = row.skipped ?? reasonToSkip(row, accepted < LIMITS.classSize)
     if (skipped) row.skipped = skipped
     else accepted++
+    if (skipped && skipped !== CLASS_FULL && skipped !== BLANK_ROW && ++faulty > MOST_FAULTY_ROWS) {
+      return {
+        problem: `More than ${MOST_FAULTY_ROWS} rows cannot be read. Line ${row.line}: ${skipped}`,
+      }
+    }
     rows.push(row)
   }
   return rows.length ? { rows } : { problem: 'This file has a header but no students below it.' }

@@ -110,5 +110,21 @@ export function readRubricCsv(
       errors.push({ line, message: 'This row has more cells than the header.' })
     }
   }
+  // Left unmentioned, a point whose heading lost its number would silently shorten the scale.
+  const read = [
+    keys.findIndex(isTitle),
+    weightColumn,
+    descriptionColumn,
+    ...points.map(({ column }) => column),
+  ]
+  const stray = header.cells.findIndex(
+    (_, column) => !read.includes(column) && rows.some((row) => cellText(row, column)),
+  )
+  if (stray >= 0) {
+    errors.push({
+      line: header.line,
+      message: `Column ${stray + 1} is not part of a rubric. Head it with a number if it is a point of the scale, or remove it.`,
+    })
+  }
   return { rubric: checked.data ?? rubric, errors: errors.sort((a, b) => a.line - b.line) }
 }

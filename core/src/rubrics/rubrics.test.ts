@@ -132,6 +132,7 @@ describe('rubric files', () => {
       { line: 3, message: 'Title is required.' },
       { line: 4, message: expect.stringMatching(/more cells/) },
     ])
+    expect(read('Criterion,Low,2,3\nA,x,y,z').errors[0].message).toMatch(/^Column 2 /)
     expect(read('Criterion,1,3\nA').problem).toMatch(/each point/)
   })
 })
