@@ -73,7 +73,7 @@ test("counts down on the server's clock, extends in place, and projects no names
   await page.clock.setSystemTime(Date.now() + 3 * 3_600_000)
   await page.goto(periodPath(room))
   await expect(text(page, 'Closes in 25 min')).toBeVisible()
-  await tap(page, 'Change close time', '+ 10 min', 'Save close time')
+  await tap(page, 'Change time', '+ 10 min', 'Save close time')
   await expect(text(page, 'Closes in 35 min')).toBeVisible()
   await tap(page, 'Project')
   await expect(text(page, `${server.url}/student`)).toBeVisible()

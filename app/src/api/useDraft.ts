@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react'
+import { useMemo } from 'react'
 import { belongings } from '../storage/deviceStore'
 import { useToast } from '../ui/Toasts'
 import { useSession } from './SessionProvider'
@@ -14,13 +14,13 @@ export interface Draft<T> {
 export function useDraft<T>(key: string): Draft<T> {
   const { isCurrent } = useSession()
   const toast = useToast()
-  const [restored] = useState(() => belongings.read<T>(key))
+
   return useMemo(() => {
     const warn = (): void => toast('This device could not store your draft. Keep the app open.')
     return {
-      restored,
+      restored: belongings.read<T>(key),
       keep: (value) => void (isCurrent() && belongings.write(key, value).catch(warn)),
       discard: () => void belongings.remove(key).catch(() => {}),
     }
-  }, [key, restored, isCurrent, toast])
+  }, [key, isCurrent, toast])
 }

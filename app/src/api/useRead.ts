@@ -25,10 +25,13 @@ export function useRead<N extends EndpointName>(
   const { api, isCurrent } = useSession()
   const kept = (): { answer: Answer<N>; at: number } | undefined =>
     offline ? belongings.read(cacheKey(name, args)) : undefined
+  const inView = useIsFocused()
   return useQuery<Answer<N>>({
     ...options,
     queryKey: [name, ...args],
-    enabled: useIsFocused(),
+    enabled: inView,
+    // A covered screen catches up when it comes back.
+    notifyOnChangeProps: inView ? undefined : [],
     initialData: () => kept()?.answer as Answer<N>,
     initialDataUpdatedAt: () => kept()?.at,
     async queryFn() {

@@ -1,7 +1,7 @@
 import { commentText, hasCode, LIMITS, type Classmate, type MyPeriod } from '@classround/core'
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useNavigation } from '@react-navigation/native'
-import { useCallback, useEffect, useState, type ReactNode } from 'react'
+import { useCallback, useEffect, useLayoutEffect, useState, type ReactNode } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 import { z } from 'zod'
 import { useSession, useStudent } from '../api/SessionProvider'
@@ -19,6 +19,7 @@ import { Hint, Text } from '../ui/Text'
 import { FormField } from '../ui/TextField'
 import { evaluationDraftKey, type EvaluationDraft } from './drafts'
 
+const BLANK: EvaluationDraft = { scores: {}, comment: '' }
 const draftSchema = z.object({ scores: z.record(z.string(), z.number()), comment: commentText })
 
 interface EvaluationFieldsProps {
@@ -43,10 +44,12 @@ export function EvaluationFields({
   const draft = useDraft<EvaluationDraft>(
     evaluationDraftKey(useStudent().studentId, period.id, target.id),
   )
-  const { control, handleSubmit, setValue, getValues, subscribe } = useForm<EvaluationDraft>({
-    resolver: commentsClosed ? undefined : zodResolver(draftSchema),
-    defaultValues: draft.restored ?? { scores: {}, comment: '' },
-  })
+  const { control, handleSubmit, setValue, getValues, subscribe, reset } = useForm<EvaluationDraft>(
+    {
+      resolver: commentsClosed ? undefined : zodResolver(draftSchema),
+      defaultValues: draft.restored ?? BLANK,
+    },
+  )
   useEffect(
     () =>
       subscribe({
@@ -57,11 +60,17 @@ export function EvaluationFields({
   )
 
   const scores = useWatch({ control, name: 'scores' })
+  // The next classmate reuses the form, refilled before it is drawn: far quicker than a new one.
+  useLayoutEffect(() => reset(draft.restored ?? BLANK), [reset, draft])
   const onScore = useCallback(
     (id: string, score: number) => setValue('scores', { ...getValues('scores'), [id]: score }),
     [setValue, getValues],
   )
-  const [attempts, setAttempts] = useState<{ count: number; firstMissing: string }>()
+  const [attempts, setAttempts] = useState<{
+    targetId: string
+    count: number
+    firstMissing: string
+  }>()
 
   async function send(comment: string): Promise<void> {
     let repeated = false
@@ -105,7 +114,12 @@ export function EvaluationFields({
 
   function review(): void {
     const missing = rubric.criteria.find(({ id }) => scores[id] === undefined)
-    if (missing) setAttempts({ count: (attempts?.count ?? 0) + 1, firstMissing: missing.id })
+    if (missing)
+      setAttempts({
+        targetId: target.id,
+        count: (attempts?.count ?? 0) + 1,
+        firstMissing: missing.id,
+      })
     else void handleSubmit(confirm)()
   }
 
@@ -118,6 +132,7 @@ export function EvaluationFields({
   )
   return (
     <Page
+      subject={target.id}
       footer={
         <>
           {commentsClosed && commented && scoresOnly}
@@ -137,7 +152,12 @@ export function EvaluationFields({
         text="Ratings carry no name, but your teacher sees who took part and wording can give you away."
         action={{ label: 'More', onPress: () => navigate('Privacy') }}
       />
-      <RubricQuestions rubric={rubric} scores={scores} onScore={onScore} attempts={attempts} />
+      <RubricQuestions
+        rubric={rubric}
+        scores={scores}
+        onScore={onScore}
+        attempts={attempts?.targetId === target.id ? attempts : undefined}
+      />
       {commentsClosed && !commented ? (
         scoresOnly
       ) : (

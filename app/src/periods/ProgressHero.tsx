@@ -60,8 +60,7 @@ export function ProgressHero({ progress }: { progress: Progress }): ReactNode {
           <Button
             kind="bare"
             icon="alarm-outline"
-            label={period.closesAt ? 'Change' : 'Set time'}
-            spoken="Change close time"
+            label={period.closesAt ? 'Change time' : 'Set time'}
             onPress={() => sheet.show('Close time', <CloseTimeSheet period={period} />)}
           />
         </Line>

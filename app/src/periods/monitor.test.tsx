@@ -43,7 +43,7 @@ test('acceptance check 7: a poll raises the count and renders only the rows that
 test("the close time is set with the platform's picker", async () => {
   const room = await openMonitor()
   const picked = new Date('2127-03-15T03:59:00Z')
-  await tap('Change close time')
+  await tap('Set time')
   await choose('At a set time')
   if (Platform.OS === 'ios')
     fireEvent(screen.getByLabelText('Close date and time'), 'valueChange', {}, picked)

@@ -1,6 +1,13 @@
 import { shownName, TOTAL, WITHHELD_MARK, type ReportRow } from '@classround/core'
 import { memo, useEffect, useMemo, useRef, useState, type ReactNode, type Ref } from 'react'
-import { Animated, Platform, StyleSheet, View, type ScrollView } from 'react-native'
+import {
+  Animated,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ScrollView,
+} from 'react-native'
 import { useInk } from '../theme/LookProvider'
 import { GAP } from '../theme/measures'
 import { Card } from '../ui/Card'
@@ -10,8 +17,8 @@ import { Touchable } from '../ui/Touchable'
 import { cellText, spokenRow, type FigureColumn } from './tableModel'
 import { TABLE_TEXT_CAP, type TableLayout } from './useTableLayout'
 
-/** Only this many rows exist at once, around those on screen. The window moves a few at a time. */
-const WINDOW = 48
+/** Only the rows on screen exist, and this many on either side. They change a few at a time. */
+const MARGIN = 10
 const STRIDE = 4
 
 interface RowProps {
@@ -91,8 +98,12 @@ export function TableBody({ rows, scrollX, scroller, ...shared }: TableBodyProps
       ),
     [page, rowHeight],
   )
-  const first = Math.max(0, Math.min(topRow - 3 * STRIDE, rows.length - WINDOW))
-  const shown = rows.slice(first, first + WINDOW)
+  const count = Math.ceil(useWindowDimensions().height / rowHeight) + 2 * MARGIN
+  const first = Math.max(0, Math.min(topRow - MARGIN, rows.length - count))
+  // Keyed by position, so that a new sort rewrites the cells instead of rebuilding them.
+  const shown = rows
+    .slice(first, first + count)
+    .map((row, index) => ({ row, position: first + index }))
   const span = { height: rows.length * rowHeight, paddingTop: first * rowHeight }
   const onScroll = useMemo(
     () =>
@@ -104,8 +115,8 @@ export function TableBody({ rows, scrollX, scroller, ...shared }: TableBodyProps
   return (
     <Card style={styles.body} onLayout={({ nativeEvent }) => (top.current = nativeEvent.layout.y)}>
       <View style={[span, { width: nameWidth }]}>
-        {shown.map((row) => (
-          <NameCell key={row.studentId} row={row} {...shared} />
+        {shown.map(({ row, position }) => (
+          <NameCell key={position} row={row} {...shared} />
         ))}
       </View>
       <Animated.ScrollView
@@ -118,8 +129,8 @@ export function TableBody({ rows, scrollX, scroller, ...shared }: TableBodyProps
         scrollEventThrottle={1}
       >
         <View aria-hidden style={[span, { width: fullWidth }]}>
-          {shown.map((row) => (
-            <FigureCells key={row.studentId} row={row} {...shared} />
+          {shown.map(({ row, position }) => (
+            <FigureCells key={position} row={row} {...shared} />
           ))}
         </View>
       </Animated.ScrollView>

@@ -1,5 +1,5 @@
 import { scalePoints, weightShares } from '@classround/core'
-import { memo, type ReactNode } from 'react'
+import { memo, useDeferredValue, type ReactNode } from 'react'
 import { useFormState, useWatch, type Control } from 'react-hook-form'
 import { StyleSheet } from 'react-native'
 import { GAP } from '../theme/measures'
@@ -41,10 +41,12 @@ function Share({ control, index }: Place): ReactNode {
 }
 
 function Summary({ control, index }: Place): ReactNode {
-  const [title, description] = useWatch({
+  const typed = useWatch({
     control,
     name: [`criteria.${index}.title`, `criteria.${index}.description`],
   })
+  // This echo of the field can follow a frame later.
+  const [title, description] = useDeferredValue(typed)
   const wrong = !!useFormState({ control, name: `criteria.${index}` }).errors.criteria?.[index]
   return (
     <Stack gap="none" grow>
@@ -66,10 +68,14 @@ function Levels({ control, index }: Place): ReactNode {
   const wrong = !!useFormState({ control, name: `criteria.${index}.levels` }).errors.criteria?.[
     index
   ]?.levels
-  const levels = useWatch({ control, name: `criteria.${index}.levels` })
+  const filled = useWatch({
+    control,
+    name: `criteria.${index}.levels`,
+    compute: (levels) => levels?.map(Boolean),
+  })
   if (!scale) return null
   const points = scalePoints(scale)
-  const written = points.filter((point) => levels?.[point]).length
+  const written = points.filter((point) => filled?.[point]).length
   return (
     <Disclosure
       title="Level descriptions"

@@ -1,5 +1,5 @@
 import { scalePoints, textAt, type CriterionContent, type Scale } from '@classround/core'
-import { memo, useEffect, useRef, type ReactNode } from 'react'
+import { memo, useCallback, useEffect, useRef, type ReactNode } from 'react'
 import { useWindowDimensions, View } from 'react-native'
 import { COLUMN, GAP, TAP_SIZE } from '../theme/measures'
 import { Card } from '../ui/Card'
@@ -44,6 +44,7 @@ const Question = memo(function Question({
 }: QuestionProps): ReactNode {
   const { id, title, description, levels } = criterion
   const points = scalePoints(scale)
+  const choose = useCallback((value: number) => onScore(id, value), [onScore, id])
   const frame = useRef<View>(null)
   const page = usePageScroll()
   useEffect(() => {
@@ -71,7 +72,7 @@ const Question = memo(function Question({
             spoken: `${title}: ${scoreText(scale, value)}`,
           }))}
           value={score}
-          onChange={(value) => onScore(id, value)}
+          onChange={choose}
           maxPerRow={useChoicesPerRow()}
         />
         {labelled && (

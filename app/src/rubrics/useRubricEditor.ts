@@ -13,6 +13,9 @@ import type { RubricForm } from './ScaleCard'
 
 type SaveAs = 'update' | 'overwrite' | 'copy'
 
+/** After the first change, the draft is stored at a pause in typing rather than at each key. */
+const PAUSE_MS = 150
+
 const resolver: Resolver<RubricValues> = (values, _context, options) => {
   const problems = problemsIn(values)
   if (problems.length === 0) return { values, errors: {} }
@@ -48,17 +51,29 @@ export function useRubricEditor({
 
   const [changed, setChanged] = useState(!!draft.restored)
   useEffect(() => {
-    let kept = JSON.stringify(getValues())
-    return subscribe({
+    const opened = JSON.stringify(getValues())
+    let kept = opened
+    let timer: ReturnType<typeof setTimeout> | undefined
+    function keep(): void {
+      const values = getValues()
+      const text = JSON.stringify(values)
+      if (text === kept) return
+      kept = text
+      draft.keep({ source, values, version })
+      setChanged(true)
+    }
+    const unsubscribe = subscribe({
       formState: { values: true },
       callback() {
-        const values = getValues()
-        if (JSON.stringify(values) === kept) return
-        kept = JSON.stringify(values)
-        draft.keep({ source, values, version })
-        setChanged(true)
+        clearTimeout(timer)
+        if (kept === opened) keep()
+        else timer = setTimeout(keep, PAUSE_MS)
       },
     })
+    return () => {
+      clearTimeout(timer)
+      unsubscribe()
+    }
   }, [subscribe, getValues, draft, source, version])
   const leave = useLeaveGuard(changed, draft.discard)
   const finish = (): void => {

@@ -63,7 +63,6 @@ export function EvaluationFormScreen({
         {(period) =>
           period.state === 'open' && target && !target.done ? (
             <EvaluationFields
-              key={target.id}
               period={period}
               target={target}
               name={nameOf(target)}

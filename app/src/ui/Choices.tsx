@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useInk } from '../theme/LookProvider'
 import { CORNER, GAP } from '../theme/measures'
@@ -23,6 +23,50 @@ interface ChoicesProps<T> {
 
 export const CHOICE_GAP = 6
 
+interface OptionProps<T> extends Choice<T> {
+  chosen: boolean
+  perRow: number
+  size: 'small' | 'body'
+  onChange: (value: T) => void
+}
+
+const Option = memo(function Option<T>({
+  value,
+  label,
+  spoken,
+  chosen,
+  perRow,
+  size,
+  onChange,
+}: OptionProps<T>): ReactNode {
+  const { accent, outline } = useInk()
+  // Rounded down, so that a full row never wraps early.
+  const width = `${Math.floor(10_000 / perRow) / 100}%` as const
+  return (
+    <View style={[styles.cell, { width }]}>
+      <Touchable
+        role="radio"
+        aria-checked={chosen}
+        aria-label={spoken ?? label}
+        onPress={() => onChange(value)}
+        style={[
+          styles.pill,
+          chosen ? { borderColor: accent, backgroundColor: accent } : { borderColor: outline },
+        ]}
+      >
+        <Text
+          size={size}
+          centred
+          weight={chosen ? 'bold' : 'regular'}
+          tone={chosen ? 'onAccent' : 'accent'}
+        >
+          {label}
+        </Text>
+      </Touchable>
+    </View>
+  )
+}) as <T>(props: OptionProps<T>) => ReactNode
+
 /** Separate, equal pills; the chosen one is filled. */
 export function Choices<T>({
   label,
@@ -32,41 +76,17 @@ export function Choices<T>({
   maxPerRow = options.length,
   size = 'small',
 }: ChoicesProps<T>): ReactNode {
-  const ink = useInk()
   const perRow = Math.ceil(options.length / Math.ceil(options.length / maxPerRow))
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map((option) => {
-        const chosen = option.value === value
-        return (
-          // Rounded down, so that a full row never wraps early.
-          <View
-            key={String(option.value)}
-            style={[styles.cell, { width: `${Math.floor(10_000 / perRow) / 100}%` }]}
-          >
-            <Touchable
-              role="radio"
-              aria-checked={chosen}
-              aria-label={option.spoken ?? option.label}
-              onPress={() => onChange(option.value)}
-              style={[
-                styles.pill,
-                { borderColor: chosen ? ink.accent : ink.outline },
-                chosen && { backgroundColor: ink.accent },
-              ]}
-            >
-              <Text
-                size={size}
-                centred
-                weight={chosen ? 'bold' : 'regular'}
-                tone={chosen ? 'onAccent' : 'accent'}
-              >
-                {option.label}
-              </Text>
-            </Touchable>
-          </View>
-        )
-      })}
+      {options.map((option) => (
+        <Option
+          key={String(option.value)}
+          {...option}
+          {...{ perRow, size, onChange }}
+          chosen={option.value === value}
+        />
+      ))}
     </View>
   )
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { useLayoutEffect, type ReactNode } from 'react'
 import { Platform, ScrollView, StyleSheet, type ScrollViewProps } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { GAP } from '../theme/measures'
@@ -26,12 +26,17 @@ export function Footer({ children }: { children: ReactNode }): ReactNode {
 interface PageProps extends Pick<ScrollViewProps, 'stickyHeaderIndices'> {
   footer?: ReactNode
   centred?: boolean
+  /** What the page is about. A change returns it to the top. */
+  subject?: string
   children: ReactNode
 }
 
 /** Scrolling content: cards one below another. */
-export function Page({ footer, centred, children, ...rest }: PageProps): ReactNode {
+export function Page({ footer, centred, subject, children, ...rest }: PageProps): ReactNode {
   const { control, scroller, onScroll } = useScrollWiring()
+  useLayoutEffect(() => {
+    if (control.offset() > 0) control.scrollBy(-Infinity)
+  }, [control, subject])
   return (
     <PageScrollContext value={control}>
       <ScrollView
