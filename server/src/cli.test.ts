@@ -65,6 +65,26 @@ describe('the command line', () => {
     )
   })
 
+  it('catches up on closing and the purge after downtime', async () => {
+    const DATA_DIR = testFolder()
+    const first = await testServer({ DATA_DIR })
+    const [room, leaving] = [await setUpClassroom(first.client), await setUpClassroom(first.client)]
+    await leaving.teacher.deleteAccount()
+    const closesAt = new Date(Date.now() + 2000).toISOString()
+    await room.teacher.updatePeriod(room.periodId, { closesAt })
+    await first.stop()
+    await pause(2000)
+
+    const second = await testServer({ DATA_DIR })
+    expect(await second.client(room.token).getPeriod(room.periodId)).toMatchObject({
+      state: 'closed',
+      closedAt: closesAt,
+    })
+    await second.stop()
+    const file = readFileSync(join(DATA_DIR, 'app.sqlite'))
+    expect([file.includes(room.classId), file.includes(leaving.classId)]).toEqual([true, false])
+  })
+
   it('finishes a request in flight on SIGTERM', async () => {
     const server = await testServer(await testSettings())
     const headers = { 'content-type': 'application/json', expect: '100-continue' }

@@ -39,8 +39,18 @@ export function DateTimeInput({ label, value, onChange }: DateTimeProps): ReactN
   )
   return (
     <Line>
-      {button('date', new Intl.DateTimeFormat(undefined, { dateStyle: 'medium' }).format(value))}
-      {button('time', new Intl.DateTimeFormat(undefined, { timeStyle: 'short' }).format(value))}
+      {button(
+        'date',
+        new Intl.DateTimeFormat(undefined, {
+          day: 'numeric',
+          month: 'short',
+          year: 'numeric',
+        }).format(value),
+      )}
+      {button(
+        'time',
+        new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' }).format(value),
+      )}
     </Line>
   )
 }

@@ -11,7 +11,7 @@ import { Notice } from '../ui/Notice'
 import { Page } from '../ui/Page'
 import { Row, Rows } from '../ui/Row'
 import { useSheet } from '../ui/Sheets'
-import { Line, Stack } from '../ui/Stack'
+import { Line } from '../ui/Stack'
 import { StatePill } from './PeriodBadges'
 import { StepsCard } from './StepsCard'
 import { usePeriodSteps } from './usePeriodSteps'
@@ -90,9 +90,7 @@ export function DraftOverview({
         />
         <Button kind="outline" grow danger icon="trash-outline" label="Delete" onPress={remove} />
       </Line>
-      <Stack>
-        <StepsCard period={period} others={[]} />
-      </Stack>
+      <StepsCard period={period} others={[]} />
     </Page>
   )
 }

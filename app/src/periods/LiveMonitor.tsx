@@ -8,6 +8,7 @@ import { NoMatch } from '../ui/Message'
 import { useSheet } from '../ui/Sheets'
 import { Columns, Line, Stack } from '../ui/Stack'
 import { SearchField } from '../ui/TextField'
+import { useRoomy } from '../ui/useRoomy'
 import { useSearch } from '../ui/useSearch'
 import { FILTERS, type Filter } from './attention'
 import { ProgressHero } from './ProgressHero'
@@ -34,8 +35,8 @@ export function LiveMonitor({
   const { students, period } = progress
   const { next, others } = usePeriodSteps(progress)
   const sheet = useSheet()
-  // While the period is open the list needs the room, so the lesser actions go in a menu.
-  const open = period.state === 'open'
+  // On a phone an open period's list needs the room, so the lesser actions go in a menu.
+  const tight = !useRoomy() && period.state === 'open'
   const showOthers = (): void =>
     sheet.menu(
       'More',
@@ -64,7 +65,7 @@ export function LiveMonitor({
           <Columns>
             <ProgressHero progress={progress} />
             <>
-              <StepsCard period={period} others={open ? [] : others} />
+              <StepsCard period={period} others={tight ? [] : others} />
               <Choices label="Show" options={options} value={filter} onChange={setFilter} />
               <Line gap="xs">
                 <Stack grow>
@@ -85,7 +86,7 @@ export function LiveMonitor({
       footer={
         <Line>
           <Button grow label={next.label} icon={next.icon} onPress={next.press} />
-          {open && (
+          {tight && (
             <IconButton icon="ellipsis-horizontal" label="More actions" onPress={showOthers} />
           )}
         </Line>

@@ -59,7 +59,6 @@ export function ProgressHero({ progress }: { progress: Progress }): ReactNode {
           <Countdown closesAt={period.closesAt} size="small" weight="medium" grow />
           <Button
             kind="bare"
-            icon="alarm-outline"
             label={period.closesAt ? 'Change time' : 'Set time'}
             onPress={() => sheet.show('Close time', <CloseTimeSheet period={period} />)}
           />

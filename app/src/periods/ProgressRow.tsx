@@ -1,5 +1,6 @@
 import { MIN_EVALUATORS, shownName, type StudentProgress } from '@classround/core'
 import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { useSession } from '../api/SessionProvider'
 import { useStudentActions } from '../classes/useStudentActions'
 import { Pill, type PillProps } from '../ui/Pill'
@@ -24,8 +25,15 @@ export function ProgressRow({ student }: { student: StudentProgress }): ReactNod
     <Row
       title={shownName(student)}
       meta={`Gave ${given} of ${assigned} · Received ${received}${isOutOfReach(student) ? ` · Cannot reach ${MIN_EVALUATORS}` : ''}`}
-      status={<Pill {...STANDING_PILLS[standingOf(student)]} />}
+      status={
+        <View style={styles.status}>
+          <Pill {...STANDING_PILLS[standingOf(student)]} />
+        </View>
+      }
       onPress={() => attempt(() => api.getStudent(id).then(showCode))}
     />
   )
 }
+
+// One width for every status, so that a change of status cannot rewrap the row and move the rest.
+const styles = StyleSheet.create({ status: { minWidth: 118, alignItems: 'flex-end' } })

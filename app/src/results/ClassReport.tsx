@@ -8,14 +8,14 @@ import {
 } from '@classround/core'
 import { useNavigation } from '@react-navigation/native'
 import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react'
-import { Animated, useWindowDimensions, View, type ScrollView } from 'react-native'
+import { Animated, View, type ScrollView } from 'react-native'
 import { studentText } from '../classes/studentText'
-import { COLUMN } from '../theme/measures'
 import { Choices } from '../ui/Choices'
 import { NoMatch } from '../ui/Message'
 import { Notice } from '../ui/Notice'
 import { Page } from '../ui/Page'
 import { Columns, Stack } from '../ui/Stack'
+import { Hint } from '../ui/Text'
 import { SearchField } from '../ui/TextField'
 import { useSearch } from '../ui/useSearch'
 import { CsvFooter } from './CsvFooter'
@@ -36,7 +36,6 @@ export function ClassReport({ report }: { report: Report }): ReactNode {
   const summary = useMemo(() => summariseClass(report), [report])
   const columns = useMemo(() => figureColumns(report), [report])
   const layout = useTableLayout(columns)
-  const roomy = useWindowDimensions().width > COLUMN.narrow
 
   const [sort, setSort] = useState<Sort>({ column: BY_NAME, descending: false })
   const [{ band, withheldOnly }, setFilter] = useState<{ band: Band; withheldOnly?: boolean }>({
@@ -68,13 +67,7 @@ export function ClassReport({ report }: { report: Report }): ReactNode {
         <Columns>
           <>
             <HeadlineCard report={report} summary={summary} />
-            {summary && (
-              <CriteriaMeansCard
-                summary={summary}
-                scaleMax={report.rubric.scaleMax}
-                roomy={roomy}
-              />
-            )}
+            {summary && <CriteriaMeansCard summary={summary} scaleMax={report.rubric.scaleMax} />}
           </>
           {summary ? (
             <DistributionCard
@@ -103,6 +96,7 @@ export function ClassReport({ report }: { report: Report }): ReactNode {
             onChange={(only) => setFilter({ band: { measure }, withheldOnly: only })}
           />
         </Columns>
+        {layout.scrolls && <Hint centred>Slide the table sideways for every criterion.</Hint>}
       </Stack>
       <View>
         <TableHeader

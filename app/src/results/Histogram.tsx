@@ -5,10 +5,9 @@ import Svg, { Line, Rect, Text as SvgText } from 'react-native-svg'
 import { useInk } from '../theme/LookProvider'
 import { faceOf } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
+import { useRoomy } from '../ui/useRoomy'
 
-const HEIGHT = 176
 const PAD = { left: 22, right: 10, top: 18, bottom: 38 }
-const BASELINE = HEIGHT - PAD.bottom
 
 export const binRange = ({ from, to }: Bin): string => `${twoPlaces(from)}–${twoPlaces(to)}`
 
@@ -23,6 +22,8 @@ interface HistogramProps {
 export function Histogram({ bins, axisLabel, selected, onSelect }: HistogramProps): ReactNode {
   const ink = useInk()
   const [width, setWidth] = useState(280)
+  const height = useRoomy() ? 280 : 176
+  const baseline = height - PAD.bottom
   const step = (width - PAD.left - PAD.right) / bins.length
   const tallest = Math.max(1, ...bins.map(({ count }) => count))
   const edges = [...bins.map(({ from }) => from), bins.at(-1)?.to ?? 0]
@@ -35,27 +36,27 @@ export function Histogram({ bins, axisLabel, selected, onSelect }: HistogramProp
   const isSelected = (bin: Bin): boolean => bin.from === selected?.from
   return (
     <View
-      style={styles.frame}
+      style={[styles.frame, { height }]}
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
     >
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Svg width={width} height={HEIGHT}>
+        <Svg width={width} height={height}>
           {bins.map((bin, index) => {
-            const height = ((BASELINE - PAD.top) * bin.count) / tallest
+            const bar = ((baseline - PAD.top) * bin.count) / tallest
             const x = PAD.left + index * step
             return (
               bin.count > 0 && (
                 <Fragment key={bin.from}>
                   <Rect
                     x={x + 2}
-                    y={BASELINE - height}
+                    y={baseline - bar}
                     width={step - 4}
-                    height={height}
+                    height={bar}
                     rx={3}
                     fill={ink.accent}
                     opacity={!selected || isSelected(bin) ? 1 : 0.35}
                   />
-                  <SvgText {...label} fill={ink.text} x={x + step / 2} y={BASELINE - height - 5}>
+                  <SvgText {...label} fill={ink.text} x={x + step / 2} y={baseline - bar - 5}>
                     {bin.count}
                   </SvgText>
                 </Fragment>
@@ -65,22 +66,22 @@ export function Histogram({ bins, axisLabel, selected, onSelect }: HistogramProp
           <Line
             x1={PAD.left}
             x2={width - PAD.right}
-            y1={BASELINE}
-            y2={BASELINE}
+            y1={baseline}
+            y2={baseline}
             stroke={ink.outline}
           />
           {edges.map(
             (edge, index) =>
               (Number.isInteger(edge) || step > 48) && (
-                <SvgText key={edge} {...label} x={PAD.left + index * step} y={BASELINE + 16}>
+                <SvgText key={edge} {...label} x={PAD.left + index * step} y={baseline + 16}>
                   {edge}
                 </SvgText>
               ),
           )}
-          <SvgText {...label} x={(PAD.left + width - PAD.right) / 2} y={HEIGHT - 3}>
+          <SvgText {...label} x={(PAD.left + width - PAD.right) / 2} y={height - 3}>
             {axisLabel}
           </SvgText>
-          <SvgText {...label} transform={`translate(10 ${(PAD.top + BASELINE) / 2}) rotate(-90)`}>
+          <SvgText {...label} transform={`translate(10 ${(PAD.top + baseline) / 2}) rotate(-90)`}>
             Students
           </SvgText>
         </Svg>
@@ -99,6 +100,6 @@ export function Histogram({ bins, axisLabel, selected, onSelect }: HistogramProp
 }
 
 const styles = StyleSheet.create({
-  frame: { height: HEIGHT, flexDirection: 'row', paddingLeft: PAD.left, paddingRight: PAD.right },
+  frame: { flexDirection: 'row', paddingLeft: PAD.left, paddingRight: PAD.right },
   bar: { flex: 1 },
 })

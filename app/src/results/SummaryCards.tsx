@@ -1,10 +1,11 @@
-import { twoPlaces, type ClassSummary, type Report } from '@classround/core'
+import { scaleRange, twoPlaces, type ClassSummary, type Report } from '@classround/core'
 import type { ReactNode } from 'react'
 import { Card } from '../ui/Card'
 import { Disclosure } from '../ui/Disclosure'
 import { Figures, LabelledMeter } from '../ui/Gauges'
 import { Divider } from '../ui/Stack'
 import { Hint } from '../ui/Text'
+import { useRoomy } from '../ui/useRoomy'
 import { participationText } from './wording'
 
 export function HeadlineCard({
@@ -19,13 +20,13 @@ export function HeadlineCard({
   return (
     <Card>
       <Hint centred>
-        {report.className} · {report.period.title}
+        {report.className} · {report.period.title} · scale&nbsp;{scaleRange(report.rubric)}
       </Hint>
       {summary ? (
         <>
           <Figures
             items={[
-              { value: twoPlaces(summary.mean), label: `Class mean, of ${report.rubric.scaleMax}` },
+              { value: twoPlaces(summary.mean), label: 'Class mean' },
               { value: twoPlaces(summary.median), label: 'Median' },
               withheld,
             ]}
@@ -52,12 +53,11 @@ export function HeadlineCard({
 export function CriteriaMeansCard({
   summary: { criteria, strongest, weakest },
   scaleMax,
-  roomy,
 }: {
   summary: ClassSummary
   scaleMax: number
-  roomy: boolean
 }): ReactNode {
+  const roomy = useRoomy()
   const verdict = strongest.length
     ? `Strongest: ${strongest.join(', ')}. Weakest: ${weakest.join(', ')}.`
     : undefined

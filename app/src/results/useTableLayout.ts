@@ -13,6 +13,7 @@ export interface TableLayout {
   /** Of each figure column, in order, and of them all. */
   widths: number[]
   fullWidth: number
+  scrolls: boolean
 }
 
 /** Fixed sizes, so that the pinned names, the pinned header and the scrolling figures line up. */
@@ -22,11 +23,12 @@ export function useTableLayout(columns: FigureColumn[]): TableLayout {
   return useMemo(() => {
     const zoom = Math.min(Math.max(fontScale, 1), TABLE_TEXT_CAP)
     const room = Math.min(width, COLUMN.wide) - left - right - 2 * GAP.gutter - 2
-    const nameWidth = Math.round(Math.min(room * 0.42, 190 * zoom))
+    const nameWidth = Math.round(Math.min(room * 0.37, 190 * zoom))
     const least = columns.map((_, index) => (index < 2 ? 62 : room > 700 ? 76 : 98) * zoom)
     const spare = Math.max(0, room - nameWidth - GAP.gutter - least.reduce((a, b) => a + b, 0))
     const widths = least.map((size) => Math.floor(size + spare / columns.length))
     return {
+      scrolls: spare === 0,
       rowHeight: Math.round(48 * zoom),
       nameWidth,
       widths,

@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react'
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native'
+import { Keyboard, StyleSheet, View } from 'react-native'
+import { useHardwareBack } from './useHardwareBack'
 
 export interface OverlayProps {
   label: string
@@ -12,14 +13,8 @@ export interface OverlayProps {
  * Modal that is closing.
  */
 export function Overlay({ onClose, children }: OverlayProps): ReactNode {
-  useEffect(() => {
-    Keyboard.dismiss()
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose()
-      return true
-    })
-    return () => subscription.remove()
-  }, [onClose])
+  useEffect(() => Keyboard.dismiss(), [])
+  useHardwareBack(onClose)
   return (
     <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
       {children}

@@ -10,6 +10,7 @@ import { IconButton } from './Button'
 import { Icon, type IconName } from './Icon'
 import { Line } from './Stack'
 import { Text } from './Text'
+import { useHardwareBack } from './useHardwareBack'
 
 const ColumnWidth = createContext<number>(COLUMN.narrow)
 
@@ -38,6 +39,7 @@ function Header({ title, icon, actions, onBack }: HeaderProps): ReactNode {
   const { bar } = useLook()
   const paddingTop = useSafeAreaInsets().top
   useEffect(() => navigation.setOptions({ title }), [navigation, title])
+  useHardwareBack(onBack)
   return (
     <Surface value={icon ? 'ground' : 'bar'}>
       <View role="banner" style={[{ paddingTop }, !icon && !!bar && { backgroundColor: bar }]}>

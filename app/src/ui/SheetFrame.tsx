@@ -1,21 +1,22 @@
 import { useEffect, type ReactNode } from 'react'
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Surface, useLook } from '../theme/LookProvider'
-import { COLUMN, CORNER, GAP, MOTION_MS } from '../theme/measures'
+import { CORNER, GAP, MOTION_MS } from '../theme/measures'
 import { IconButton } from './Button'
 import { Overlay, type OverlayProps } from './Overlay'
 import { SCROLLING } from './Page'
 import { Line } from './Stack'
 import { Text } from './Text'
 import { useAnnouncement } from './useAnnouncement'
+import { useRoomy } from './useRoomy'
 
 /** Rises from the bottom of a phone, and sits in the middle of a laptop. */
 export function SheetFrame({ label, onClose, children }: OverlayProps): ReactNode {
   const { card, scrim } = useLook()
   const insets = useSafeAreaInsets()
-  const roomy = useWindowDimensions().width > COLUMN.narrow
+  const roomy = useRoomy()
   const lift = useSharedValue<number>(GAP.xl)
   useEffect(() => lift.set(withTiming(0, { duration: MOTION_MS.sheet })), [lift])
   const rise = useAnimatedStyle(() => ({ transform: [{ translateY: lift.get() }] }))

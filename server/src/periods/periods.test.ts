@@ -58,6 +58,9 @@ describe('the close time', () => {
     room.api.clockOffset = HOUR
     expect(await outcome(room.rate(0, 2))).toMatch(/^409 wrong_state/)
     expect(await outcome(room.rate(0, 1))).toBe('409 already_submitted: Already submitted')
+    expect(await outcome(room.teacher.updatePeriod(room.periodId, { closesAt: null }))).toMatch(
+      /already closed/,
+    )
     expect((await room.teacher.getClass(room.classId)).openPeriod).toBeNull()
     expect(await room.seats[0].api.myPeriods()).toEqual([])
     expect(await room.teacher.reopenPeriod(room.periodId)).toMatchObject({

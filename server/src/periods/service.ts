@@ -67,7 +67,7 @@ export function updatePeriod(
   return actOnPeriod(
     caller,
     id,
-    ({ state }) => (state === 'open' && !setup ? 'close' : 'edit'),
+    ({ state }) => (state !== 'draft' && !setup ? 'close' : 'edit'),
     async (tx, period) => {
       const next = { ...period, ...change }
       next.closesAt = inUtc(next.closesAt)
