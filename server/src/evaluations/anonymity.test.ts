@@ -35,6 +35,11 @@ async function linkRates({ store: { sql, dialect } }, arrivals) {
     expect(new Set(rows.map((row) => `${row.submittedAt} ${row.xmin}`)).size).toBe(1)
     expect(rows[0].submittedAt).toMatch(/:00\.000Z$/)
   }
+  // Giving away only each target's latest rater would barely move the overall rates.
+  const lastIsLatest = [...submissions.values()].filter(
+    (rows) => rows.at(-1).comment === asArrived(rows).at(-1).giverStudentId,
+  )
+  expect(lastIsLatest.length).toBeLessThan(SIZE / 2)
   return Object.entries(methods).map(([name, [orderSubmissions, orderGivers]]) => {
     const guesses = [...submissions].flatMap(([target, rows]) => {
       const givers = orderGivers(ledger.get(target))
