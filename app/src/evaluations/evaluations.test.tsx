@@ -73,3 +73,29 @@ test('acceptance check 12: a regenerated code returns to code entry and clears t
   await sees('Enter your code')
   expect(await AsyncStorage.getAllKeys()).toEqual([])
 })
+
+test('a submit that fails after its sheet was dismissed is still reported', async () => {
+  await fillForm()
+  backend.api.delayMs = 1000
+  backend.api.failNext(/submissions/, 'internal')
+  await tap('Submit', 'Yes, submit', 'Dismiss')
+  await sees('Forced internal.')
+  expect(await storedDrafts()).toHaveLength(1)
+})
+
+test("the next classmate's form starts empty, or with their own draft", async () => {
+  await fillForm()
+  await type('Comment (optional)', 'For Bram')
+  await tap('Back', /^Kesia/)
+  await choose('Listening: 1', 'Effort: 1')
+  await tap('Submit', 'Yes, submit')
+  await screen.findByRole('heading', { name: 'Bram Oyelaran' })
+  expect(screen.getByRole('radio', { name: 'Listening: 4' })).toBeChecked()
+  expect(screen.getByLabelText('Comment (optional)')).toHaveDisplayValue('For Bram')
+
+  await tap('Submit', 'Yes, submit')
+  await screen.findByRole('heading', { name: 'Ines Vale' })
+  expect(screen.queryAllByRole('radio', { checked: true })).toEqual([])
+  expect(screen.getByLabelText('Comment (optional)')).toHaveDisplayValue('')
+  expect(await storedDrafts()).toEqual([])
+})

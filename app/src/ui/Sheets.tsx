@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native'
 import { useMutation } from '@tanstack/react-query'
-import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react'
+import { createContext, use, useEffect, useMemo, useRef, useState, type ReactNode } from 'react'
 import { Platform, StyleSheet, View } from 'react-native'
 import { Button } from './Button'
 import { Row, Rows, type RowProps } from './Row'
 import { SheetFrame } from './SheetFrame'
 import { SubmitButton } from './SubmitButton'
 import { Text } from './Text'
+import { useToast } from './Toasts'
 
 interface Question {
   title: string
@@ -32,7 +33,18 @@ export const useSheet = (): SheetControl => use(SheetContext)!
 
 function Confirmation({ question, onDone }: { question: Question; onDone: () => void }): ReactNode {
   const { body, label, cancelLabel = 'Cancel', danger, run } = question
-  const write = useMutation({ mutationFn: async () => run(), onSuccess: onDone })
+  const toast = useToast()
+  const showing = useRef(false)
+  useEffect(() => {
+    showing.current = true
+    return () => void (showing.current = false)
+  }, [])
+  const write = useMutation({
+    mutationFn: async () => run(),
+    onSuccess: onDone,
+    // The sheet may have been dismissed while the call was on its way.
+    onError: ({ message }) => showing.current || toast(message),
+  })
   return (
     <>
       {typeof body === 'string' ? <Text>{body}</Text> : body}
