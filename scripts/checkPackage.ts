@@ -39,7 +39,7 @@ try {
     return answer.text()
   }
   const script = await get(/<script src="([^"]+)"/.exec(await get('/student'))![1]!)
-  const assets = script.match(/\/assets\/[^"]+\.(ttf|png)/g) ?? []
+  const assets = script.match(/\/assets\/[^"]+\.[0-9a-f]{32}\.(ttf|png)/g) ?? []
   assert.ok(assets.length >= 5)
   await Promise.all(assets.map(get))
 } finally {

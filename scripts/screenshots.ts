@@ -1,6 +1,6 @@
 // Takes the README's screenshots from the demo.
 import { chromium } from '@playwright/test'
-import { openAs, periodPath } from '../e2e/browser'
+import { button, openAs, periodPath } from '../e2e/browser'
 import { launchServer } from '../server/src/testing/process'
 import { CHROMIUM } from './chromium'
 
@@ -26,7 +26,9 @@ try {
       reducedMotion: 'reduce',
     })
     await openAs(page, demo.url + path, { role: 'teacher', token }, theme)
-    await page.waitForLoadState('networkidle')
+    await button(page, /^(Save rubric|Close period|Download CSV)$/).waitFor()
+    // The chart and the ring settle a frame after they are measured.
+    await page.waitForTimeout(500)
     await page.screenshot({ path: `docs/images/${name}.png` })
   }
 } finally {
