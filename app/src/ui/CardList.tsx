@@ -21,7 +21,7 @@ const Slice = memo(function Slice<T>({ item, first, last, renderRow }: SliceProp
       <View
         style={[
           styles.slice,
-          first && styles.first,
+          first ? styles.first : styles.joined,
           last && styles.last,
           { backgroundColor: card, borderColor: cardBorder },
         ]}
@@ -98,6 +98,8 @@ const styles = StyleSheet.create({
   content: { paddingTop: GAP.md },
   above: { paddingBottom: GAP.md },
   slice: { borderLeftWidth: 1, borderRightWidth: 1, paddingHorizontal: GAP.gutter },
+  // Overlapping hides the seam that fractional pixel ratios leave between rows.
+  joined: { marginTop: -1 },
   first: {
     borderTopWidth: 1,
     borderTopLeftRadius: CORNER.card,
