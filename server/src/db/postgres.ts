@@ -33,7 +33,14 @@ function withPreparedStatements(pool: pg.Pool): PostgresPool {
 export function openPostgres(connectionString: string): Store {
   const types = new pg.TypeOverrides()
   types.setTypeParser(pg.types.builtins.INT8, Number)
-  const pool = new pg.Pool({ connectionString, types, max: 10, connectionTimeoutMillis: 5000 })
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    max: 10,
+    connectionTimeoutMillis: 5000,
+    // A new connection must start a process and plan every statement again, just as a burst arrives.
+    idleTimeoutMillis: 600_000,
+  })
   // A dropped connection fails the query that is using it and is then replaced. Without these
   // listeners it would also end the process.
   pool.on('error', () => {})

@@ -39,6 +39,8 @@ export function openSqlite(file: string): Store {
   database.pragma('synchronous = FULL')
   database.pragma('secure_delete = ON')
   database.pragma('foreign_keys = ON')
+  // In kB. The system's own cache holds the rest of the file.
+  database.pragma('cache_size = -4000')
   // Temporary files would put copies of rows outside the private data folder.
   database.pragma('temp_store = MEMORY')
   const sql = new Kysely<Tables>({
