@@ -1,4 +1,4 @@
-import { obstacles, plural, type PeriodAction, type Progress } from '@classround/core'
+import { isPast, obstacles, plural, type PeriodAction, type Progress } from '@classround/core'
 import { useNavigation } from '@react-navigation/native'
 import { useSession } from '../api/SessionProvider'
 import { serverNow } from '../time/serverClock'
@@ -81,9 +81,7 @@ export function usePeriodSteps(progress: Progress): { next: Step; others: Step[]
         'Students can send the evaluations that they have left.',
         commentsClosed &&
           'It will take scores only: you have read the comments, so a new one would name its writer.',
-        closesAt &&
-          Date.parse(closesAt) <= serverNow() &&
-          'The close time has passed, so it is cleared.',
+        isPast(closesAt, serverNow()) && 'The close time has passed, so it is cleared.',
         'You will need to review comments before releasing.',
       ]
         .filter(Boolean)

@@ -1,3 +1,4 @@
+import { sum } from '@classround/core'
 import type { ReactNode } from 'react'
 import { Animated, Platform, StyleSheet, View } from 'react-native'
 import { CORNER, GAP } from '../theme/measures'
@@ -62,11 +63,7 @@ export function TableHeader({
             ]}
           >
             {columns.map((column, index) =>
-              heading(
-                column,
-                widths[index]!,
-                widths.slice(0, index).reduce((a, b) => a + b, 0),
-              ),
+              heading(column, widths[index]!, sum(widths.slice(0, index))),
             )}
           </Animated.View>
         </View>

@@ -1,3 +1,4 @@
+import { sum } from '@classround/core'
 import { useMemo } from 'react'
 import { useWindowDimensions } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -25,14 +26,14 @@ export function useTableLayout(columns: FigureColumn[]): TableLayout {
     const room = Math.min(width, COLUMN.wide) - left - right - 2 * GAP.gutter - 2
     const nameWidth = Math.round(Math.min(room * 0.37, 190 * zoom))
     const least = columns.map((_, index) => (index < 2 ? 62 : room > 700 ? 76 : 98) * zoom)
-    const spare = Math.max(0, room - nameWidth - GAP.gutter - least.reduce((a, b) => a + b, 0))
+    const spare = Math.max(0, room - nameWidth - GAP.gutter - sum(least))
     const widths = least.map((size) => Math.floor(size + spare / columns.length))
     return {
       scrolls: spare === 0,
       rowHeight: Math.round(48 * zoom),
       nameWidth,
       widths,
-      fullWidth: widths.reduce((a, b) => a + b, GAP.gutter),
+      fullWidth: sum(widths) + GAP.gutter,
     }
   }, [columns, width, fontScale, left, right])
 }

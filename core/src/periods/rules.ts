@@ -10,7 +10,7 @@ export interface PeriodFacts {
   otherOpen: string | null
 }
 
-const isPast = (instant: string | null, now: number): boolean =>
+export const isPast = (instant: string | null, now: number): boolean =>
   instant !== null && Date.parse(instant) <= now
 
 /** The period as the clock has it: past its close time it is closed, whether or not a job ran. */

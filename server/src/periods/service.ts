@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { ApiError, byName, PAST_CLOSE_TIME } from '@classround/core'
+import { ApiError, byName, isPast, PAST_CLOSE_TIME } from '@classround/core'
 import type { Answer, Body, Period, Progress } from '@classround/core'
 import { changeClass, ownClass } from '../classes/service'
 import { instant, type TeacherCaller } from '../context'
@@ -71,7 +71,7 @@ export function updatePeriod(
     async (tx, period) => {
       const next = { ...period, ...change }
       next.closesAt = inUtc(next.closesAt)
-      if (period.state === 'open' && next.closesAt && Date.parse(next.closesAt) <= caller.now()) {
+      if (period.state === 'open' && isPast(next.closesAt, caller.now())) {
         throw new ApiError('invalid', PAST_CLOSE_TIME)
       }
       if (change.rubricId) await holdRubric(caller, tx, change.rubricId)
@@ -103,8 +103,7 @@ export const closePeriod = (caller: TeacherCaller, id: string): Promise<Period> 
 
 export const reopenPeriod = (caller: TeacherCaller, id: string): Promise<Period> =>
   actOnPeriod(caller, id, 'reopen', async (tx, closed) => {
-    const closesAt =
-      closed.closesAt && Date.parse(closed.closesAt) > caller.now() ? closed.closesAt : null
+    const closesAt = isPast(closed.closesAt, caller.now()) ? null : closed.closesAt
     const period = await savePeriod(tx, {
       ...closed,
       state: 'open',
