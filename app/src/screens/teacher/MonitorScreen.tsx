@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react'
-import type { ScreenProps } from '../navigation/routes'
-import { DraftOverview } from '../periods/DraftOverview'
-import { LiveMonitor } from '../periods/LiveMonitor'
-import { PollStatus } from '../periods/PollStatus'
-import { useMonitor } from '../periods/useMonitor'
-import { Button } from '../ui/Button'
-import { Loaded } from '../ui/Loaded'
-import { Screen } from '../ui/Screen'
+import type { ScreenProps } from '../../navigation/routes'
+import { DraftOverview } from '../../periods/DraftOverview'
+import { LiveMonitor } from '../../periods/LiveMonitor'
+import { PollStatus } from '../../periods/PollStatus'
+import { useMonitor } from '../../periods/useMonitor'
+import { Button } from '../../ui/Button'
+import { Loaded } from '../../ui/Loaded'
+import { Screen } from '../../ui/Screen'
 
 export function MonitorScreen({
   route: { params },

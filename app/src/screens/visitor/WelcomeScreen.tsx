@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react'
 import { Image, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { DemoNotice } from '../accounts/DemoNotice'
-import type { ScreenProps } from '../navigation/routes'
-import { EmeraldLook } from '../theme/LookProvider'
-import { FROSTED_TILE } from '../theme/looks'
-import { Button } from '../ui/Button'
-import { Page } from '../ui/Page'
-import { Screen } from '../ui/Screen'
-import { Stack } from '../ui/Stack'
-import { Text } from '../ui/Text'
+import { DemoNotice } from '../../accounts/DemoNotice'
+import type { ScreenProps } from '../../navigation/routes'
+import { EmeraldLook } from '../../theme/LookProvider'
+import { FROSTED_TILE } from '../../theme/looks'
+import { Button } from '../../ui/Button'
+import { Page } from '../../ui/Page'
+import { Screen } from '../../ui/Screen'
+import { Stack } from '../../ui/Stack'
+import { Text } from '../../ui/Text'
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
   const { top } = useSafeAreaInsets()
@@ -19,7 +19,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
         <Page centred>
           <Stack gap="md" style={[styles.column, { paddingTop: top }]}>
             <View style={styles.tile}>
-              <Image source={require('../../assets/mark.png')} alt="" style={styles.mark} />
+              <Image source={require('../../../assets/mark.png')} alt="" style={styles.mark} />
             </View>
             <Text role="heading" size="figure" centred>
               Classround

@@ -1,14 +1,14 @@
 import { LIMITS, newPasswordInput } from '@classround/core'
 import type { ReactNode } from 'react'
-import { passwordInput } from '../accounts/fields'
-import { useSession } from '../api/SessionProvider'
-import type { ScreenProps } from '../navigation/routes'
-import { Card } from '../ui/Card'
-import { Page } from '../ui/Page'
-import { Screen } from '../ui/Screen'
-import { SubmitButton } from '../ui/SubmitButton'
-import { FormField } from '../ui/TextField'
-import { useSavingForm } from '../ui/useSavingForm'
+import { passwordInput } from '../../accounts/fields'
+import { useSession } from '../../api/SessionProvider'
+import type { ScreenProps } from '../../navigation/routes'
+import { Card } from '../../ui/Card'
+import { Page } from '../../ui/Page'
+import { Screen } from '../../ui/Screen'
+import { SubmitButton } from '../../ui/SubmitButton'
+import { FormField } from '../../ui/TextField'
+import { useSavingForm } from '../../ui/useSavingForm'
 
 const passwordOnly = newPasswordInput.pick({ password: true })
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react'
-import { SignedInAs } from '../accounts/SignedInAs'
-import { useRead } from '../api/useRead'
-import type { ScreenProps } from '../navigation/routes'
-import { OutcomeCards } from '../results/OutcomeCards'
-import { Loaded } from '../ui/Loaded'
-import { Page } from '../ui/Page'
-import { Screen } from '../ui/Screen'
+import { SignedInAs } from '../../accounts/SignedInAs'
+import { useRead } from '../../api/useRead'
+import type { ScreenProps } from '../../navigation/routes'
+import { OutcomeCards } from '../../results/OutcomeCards'
+import { Loaded } from '../../ui/Loaded'
+import { Page } from '../../ui/Page'
+import { Screen } from '../../ui/Screen'
 
 export function MyResultsScreen({ route }: ScreenProps<'MyResults'>): ReactNode {
   return (

@@ -1,14 +1,14 @@
 import { studentInput, type Student } from '@classround/core'
 import type { ReactNode } from 'react'
-import { useSession } from '../api/SessionProvider'
-import { FOR_EDITING, useRead } from '../api/useRead'
-import { StudentFields } from '../classes/StudentFields'
-import type { ScreenProps } from '../navigation/routes'
-import { Loaded } from '../ui/Loaded'
-import { Page } from '../ui/Page'
-import { Screen } from '../ui/Screen'
-import { SubmitButton } from '../ui/SubmitButton'
-import { useSavingForm } from '../ui/useSavingForm'
+import { useSession } from '../../api/SessionProvider'
+import { FOR_EDITING, useRead } from '../../api/useRead'
+import { StudentFields } from '../../classes/StudentFields'
+import type { ScreenProps } from '../../navigation/routes'
+import { Loaded } from '../../ui/Loaded'
+import { Page } from '../../ui/Page'
+import { Screen } from '../../ui/Screen'
+import { SubmitButton } from '../../ui/SubmitButton'
+import { useSavingForm } from '../../ui/useSavingForm'
 
 function StudentForm({
   student: { id, displayName, externalId },

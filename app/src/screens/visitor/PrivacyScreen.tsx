@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
-import { Card } from '../ui/Card'
-import { Page } from '../ui/Page'
-import { Screen } from '../ui/Screen'
-import { Text } from '../ui/Text'
+import { Card } from '../../ui/Card'
+import { Page } from '../../ui/Page'
+import { Screen } from '../../ui/Screen'
+import { Text } from '../../ui/Text'
 
 const SECTIONS = {
   'What stays private': [
