@@ -20,9 +20,9 @@ import {
   selfRatingText,
   trendOf,
   withheldText,
-} from '../results/wording'
+} from './wording'
 import { PAPER } from '../theme/looks'
-import { markup, printDocument, type Html } from './html'
+import { markup, printDocument, type Html } from '../printing/html'
 
 const figure = (value: number | null | undefined): Html =>
   markup`<td class="figure">${figureText(value)}</td>`

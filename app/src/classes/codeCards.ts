@@ -1,6 +1,6 @@
 import { groupedCode, shownName, type Student } from '@classround/core'
 import { PAPER } from '../theme/looks'
-import { markup, printDocument } from './html'
+import { markup, printDocument } from '../printing/html'
 
 // Inline blocks never split across pages, in any print engine and on any paper.
 const STYLE = `

@@ -1,5 +1,5 @@
 import { scalePoints, scaleRange, textAt, weightShares, type RubricView } from '@classround/core'
-import { markup, printDocument, type Html } from './html'
+import { markup, printDocument, type Html } from '../printing/html'
 
 /** A grid up to this many points; past it the columns would be too narrow to read. */
 const WIDEST_GRID = 6
