@@ -15,7 +15,7 @@ const UNTHEMED = {
   message: 'Use the kit in src/ui.',
 }
 const FEATURES = {
-  regex: '^\\.\\./(?!(ui|theme|device|storage|time)/)',
+  regex: '^\\.\\./(?!(ui|theme|storage|time)/)',
   message: 'The kit and the theme know no feature.',
 }
 const restrictImports = (options) => ({ 'no-restricted-imports': ['error', options] })
@@ -52,6 +52,13 @@ export default defineConfig(
     files: ['app/src/{ui,theme}/**'],
     ignores: TESTS,
     rules: restrictImports({ patterns: [NATIVE_MODULES, FEATURES] }),
+  },
+  {
+    files: ['app/src/{device,storage}/**'],
+    ignores: TESTS,
+    rules: restrictImports({
+      patterns: [{ regex: '^\\.\\./(?!(device|storage)/)', message: 'Wrappers draw nothing.' }],
+    }),
   },
   {
     files: ['app/src/**'],

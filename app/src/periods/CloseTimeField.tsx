@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { DateTimeInput } from '../device/DateTimeInput'
+import { DateTimeInput } from './DateTimeInput'
 import { serverNow } from '../time/serverClock'
 import { endOfDay } from '../time/wording'
 import { Choices } from '../ui/Choices'

@@ -19,7 +19,7 @@ import { Pill } from '../../ui/Pill'
 import { Row } from '../../ui/Row'
 import { Screen } from '../../ui/Screen'
 import { SubmitButton } from '../../ui/SubmitButton'
-import { useFileReader } from '../../ui/useFileReader'
+import { useFileReader } from '../../importing/useFileReader'
 
 const DUPLICATE = {
   class: 'This name is already in the class.',

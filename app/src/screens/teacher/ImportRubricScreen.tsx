@@ -14,7 +14,7 @@ import { Page } from '../../ui/Page'
 import { Screen } from '../../ui/Screen'
 import { SubmitButton } from '../../ui/SubmitButton'
 import { Hint, Text } from '../../ui/Text'
-import { useFileReader } from '../../ui/useFileReader'
+import { useFileReader } from '../../importing/useFileReader'
 
 export function ImportRubricScreen({ navigation }: ScreenProps<'ImportRubric'>): ReactNode {
   const { api } = useSession()

@@ -1,6 +1,6 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import type { ReactNode } from 'react'
 import { Platform } from 'react-native'
+import { DateTimePicker, DateTimePickerAndroid } from '../device/datePicker'
 import { useInk, useLook } from '../theme/LookProvider'
 import { Button } from '../ui/Button'
 import { Line } from '../ui/Stack'
