@@ -14,7 +14,7 @@ const Stack = createNativeStackNavigator<Routes>()
 /** The one stack. It starts afresh whenever someone signs in or out. */
 export function AppNavigator(): ReactNode {
   const { session, number, expired } = useSession()
-  const { look, stillness } = useAppearance()
+  const { look, reducedMotion } = useAppearance()
   const audience = session?.role ?? 'visitor'
   const linking = useMemo(() => webAddresses(audience), [audience])
   const firstScreens = [homeOf(audience), expired && SIGN_IN_SCREEN[expired]]
@@ -39,7 +39,7 @@ export function AppNavigator(): ReactNode {
       <ToastHost>
         <SheetHost>
           <Stack.Navigator
-            screenOptions={{ headerShown: false, animation: stillness ? 'none' : 'default' }}
+            screenOptions={{ headerShown: false, animation: reducedMotion ? 'none' : 'default' }}
           >
             {Object.entries(SCREENS[audience]).map(([name, [, screen]]) => (
               <Stack.Screen

@@ -31,7 +31,7 @@ interface QuestionProps {
   onScore: (criterionId: string, score: number) => void
   missing: boolean
   /** Each new value scrolls to this question. */
-  summons: number
+  scrollRequests: number
 }
 
 const Question = memo(function Question({
@@ -40,7 +40,7 @@ const Question = memo(function Question({
   score,
   onScore,
   missing,
-  summons,
+  scrollRequests,
 }: QuestionProps): ReactNode {
   const { id, title, description, levels } = criterion
   const points = scalePoints(scale)
@@ -48,8 +48,8 @@ const Question = memo(function Question({
   const frame = useRef<View>(null)
   const page = usePageScroll()
   useEffect(() => {
-    if (summons > 0) page?.bringIntoView(frame.current)
-  }, [summons, page])
+    if (scrollRequests > 0) page?.bringIntoView(frame.current)
+  }, [scrollRequests, page])
   const label = (point: number | undefined): string =>
     point === undefined ? '' : textAt(scale, scale.scaleLabels, point)
   const level = score !== undefined && textAt(scale, levels, score)
@@ -129,7 +129,7 @@ export function RubricQuestions({
       score={scores[criterion.id]}
       onScore={onScore}
       missing={!!attempts && scores[criterion.id] === undefined}
-      summons={attempts?.firstMissing === criterion.id ? attempts.count : 0}
+      scrollRequests={attempts?.firstMissing === criterion.id ? attempts.count : 0}
     />
   ))
 }

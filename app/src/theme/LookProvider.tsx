@@ -12,14 +12,14 @@ interface Appearance {
   look: Look
   choice: LookChoice
   choose: (choice: LookChoice) => void
-  stillness: boolean
+  reducedMotion: boolean
 }
 
 const AppearanceContext = createContext<Appearance>({
   look: LOOKS.light,
   choice: 'system',
   choose: () => {},
-  stillness: false,
+  reducedMotion: false,
 })
 
 /** What lies behind a component. Cards and bars set it, so their content picks legible colours. */
@@ -33,11 +33,11 @@ export function LookProvider({ children }: { children: ReactNode }): ReactNode {
   const [choice, choose] = usePreference('theme', LOOK_CHOICES)
   const systemLook = useColorScheme() === 'dark' ? 'dark' : 'light'
   const look = LOOKS[choice === 'system' ? systemLook : choice]
-  const stillness = useReducedMotion()
+  const reducedMotion = useReducedMotion()
   useEffect(() => void setBackgroundColorAsync(look.ground[1]), [look])
   const value = useMemo(
-    () => ({ look, choice, choose, stillness }),
-    [look, choice, choose, stillness],
+    () => ({ look, choice, choose, reducedMotion }),
+    [look, choice, choose, reducedMotion],
   )
   return <AppearanceContext value={value}>{children}</AppearanceContext>
 }

@@ -17,7 +17,7 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
 
 /** The base of every control: big enough for a thumb, and it shows that it was pressed. */
 export function Touchable({ role = 'button', style, onPress, ...rest }: TouchableProps): ReactNode {
-  const { stillness } = useAppearance()
+  const { reducedMotion } = useAppearance()
   // react-native-web gives the space bar to buttons only.
   const spaceBar = Platform.OS === 'web' &&
     role === 'radio' && {
@@ -37,7 +37,7 @@ export function Touchable({ role = 'button', style, onPress, ...rest }: Touchabl
         styles.target,
         style,
         pressed && styles.pressed,
-        pressed && !stillness && styles.shrunk,
+        pressed && !reducedMotion && styles.shrunk,
       ]}
     />
   )
