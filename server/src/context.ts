@@ -15,16 +15,27 @@ export interface Context {
   log: (line: string) => void
 }
 
-export interface Visitor extends Context {
-  address: string
+/** The context of one request. */
+export interface Caller extends Context {
+  /**
+   * Runs the transaction that is the request's effect, and whose result is its answer. A write has
+   * exactly one. Bookkeeping around it, such as a throttle's count, uses `store.write`.
+   */
+  commit: Store['write']
 }
 
-export interface TeacherCaller extends Context {
+export interface Visitor extends Caller {
+  address: string
+  /** The random id that the app keeps on a device. Anyone can make one up. */
+  deviceId?: string
+}
+
+export interface TeacherCaller extends Caller {
   teacherId: string
   tokenHash: string
 }
 
-export interface StudentCaller extends Context {
+export interface StudentCaller extends Caller {
   studentId: string
   classId: string
   tokenHash: string

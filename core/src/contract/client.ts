@@ -12,6 +12,12 @@ export interface WireAnswer {
   status: number
   text: string
 }
+
+/** On a write: sent again with the same key and body, it changes nothing more. */
+export const IDEMPOTENCY_HEADER = 'idempotency-key'
+/** On calls made before signing in: a random id that the app keeps, for the throttles. */
+export const DEVICE_HEADER = 'device-id'
+
 export type Transport = (request: WireRequest) => Promise<WireAnswer>
 export type Api = { [N in EndpointName]: (...args: CallArgs<N>) => Promise<Answer<N>> }
 

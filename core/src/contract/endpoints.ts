@@ -11,6 +11,8 @@ export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'
 
 export interface Endpoint {
   role: Role
+  /** A read changes nothing, so the app may cache it and repeat it unasked. */
+  kind: 'read' | 'write'
   route: `${Method} /${string}`
   body?: z.ZodType
   answer: z.ZodType
@@ -21,66 +23,71 @@ const done = z.object({ ok: z.literal(true) })
 /** The whole API. The server's routes, the typed client and the OpenAPI document derive from it. */
 // prettier-ignore
 export const ENDPOINTS = {
-  health:          { role: 'anyone',  route: 'GET /health', answer: done },
-  site:            { role: 'anyone',  route: 'GET /site', answer: accounts.siteAnswer },
+  health:          { role: 'anyone',  kind: 'read',  route: 'GET /health', answer: done },
+  site:            { role: 'anyone',  kind: 'read',  route: 'GET /site', answer: accounts.siteAnswer },
 
-  signUp:          { role: 'anyone',  route: 'POST /auth/signup', body: accounts.signUpInput, answer: accounts.tokenAnswer },
-  signIn:          { role: 'anyone',  route: 'POST /auth/login', body: accounts.signInInput, answer: accounts.tokenAnswer },
-  requestReset:    { role: 'anyone',  route: 'POST /auth/reset', body: accounts.resetRequestInput, answer: accounts.resetAnswer },
-  setNewPassword:  { role: 'anyone',  route: 'POST /auth/reset/confirm', body: accounts.newPasswordInput, answer: accounts.tokenAnswer },
-  teacherSignOut:  { role: 'teacher', route: 'POST /auth/logout', answer: done },
-  getAccount:      { role: 'teacher', route: 'GET /account', answer: accounts.accountAnswer },
-  deleteAccount:   { role: 'teacher', route: 'DELETE /account', answer: done },
+  signUp:          { role: 'anyone',  kind: 'write', route: 'POST /auth/signup', body: accounts.signUpInput, answer: accounts.tokenAnswer },
+  signIn:          { role: 'anyone',  kind: 'write', route: 'POST /auth/login', body: accounts.signInInput, answer: accounts.tokenAnswer },
+  requestReset:    { role: 'anyone',  kind: 'write', route: 'POST /auth/reset', body: accounts.resetRequestInput, answer: accounts.resetAnswer },
+  setNewPassword:  { role: 'anyone',  kind: 'write', route: 'POST /auth/reset/confirm', body: accounts.newPasswordInput, answer: accounts.tokenAnswer },
+  teacherSignOut:  { role: 'teacher', kind: 'write', route: 'POST /auth/logout', answer: done },
+  getAccount:      { role: 'teacher', kind: 'read',  route: 'GET /account', answer: accounts.accountAnswer },
+  deleteAccount:   { role: 'teacher', kind: 'write', route: 'DELETE /account', answer: done },
 
-  listClasses:     { role: 'teacher', route: 'GET /classes', answer: z.array(classes.classAnswer) },
-  createClass:     { role: 'teacher', route: 'POST /classes', body: classes.classInput, answer: classes.classAnswer },
-  getClass:        { role: 'teacher', route: 'GET /classes/:id', answer: classes.classAnswer },
-  updateClass:     { role: 'teacher', route: 'PATCH /classes/:id', body: classes.classChange, answer: classes.classAnswer },
-  deleteClass:     { role: 'teacher', route: 'DELETE /classes/:id', answer: done },
+  listClasses:     { role: 'teacher', kind: 'read',  route: 'GET /classes', answer: z.array(classes.classAnswer) },
+  createClass:     { role: 'teacher', kind: 'write', route: 'POST /classes', body: classes.classInput, answer: classes.classAnswer },
+  getClass:        { role: 'teacher', kind: 'read',  route: 'GET /classes/:id', answer: classes.classAnswer },
+  updateClass:     { role: 'teacher', kind: 'write', route: 'PATCH /classes/:id', body: classes.classChange, answer: classes.classAnswer },
+  deleteClass:     { role: 'teacher', kind: 'write', route: 'DELETE /classes/:id', answer: done },
 
-  listStudents:    { role: 'teacher', route: 'GET /classes/:id/students', answer: z.array(classes.studentAnswer) },
-  addStudents:     { role: 'teacher', route: 'POST /classes/:id/students', body: classes.addStudentsInput, answer: classes.addStudentsAnswer },
-  getStudent:      { role: 'teacher', route: 'GET /students/:id', answer: classes.studentAnswer },
-  updateStudent:   { role: 'teacher', route: 'PATCH /students/:id', body: classes.studentChange, answer: classes.studentAnswer },
-  deleteStudent:   { role: 'teacher', route: 'DELETE /students/:id', answer: done },
-  regenerateCode:  { role: 'teacher', route: 'POST /students/:id/regenerate', answer: classes.studentAnswer },
+  listStudents:    { role: 'teacher', kind: 'read',  route: 'GET /classes/:id/students', answer: z.array(classes.studentAnswer) },
+  addStudents:     { role: 'teacher', kind: 'write', route: 'POST /classes/:id/students', body: classes.addStudentsInput, answer: classes.addStudentsAnswer },
+  getStudent:      { role: 'teacher', kind: 'read',  route: 'GET /students/:id', answer: classes.studentAnswer },
+  updateStudent:   { role: 'teacher', kind: 'write', route: 'PATCH /students/:id', body: classes.studentChange, answer: classes.studentAnswer },
+  deleteStudent:   { role: 'teacher', kind: 'write', route: 'DELETE /students/:id', answer: done },
+  regenerateCode:  { role: 'teacher', kind: 'write', route: 'POST /students/:id/regenerate', answer: classes.studentAnswer },
 
-  listRubrics:     { role: 'teacher', route: 'GET /rubrics', answer: z.array(rubrics.rubricAnswer) },
-  createRubric:    { role: 'teacher', route: 'POST /rubrics', body: rubrics.rubricInput, answer: rubrics.rubricAnswer },
-  getRubric:       { role: 'teacher', route: 'GET /rubrics/:id', answer: rubrics.rubricAnswer },
-  updateRubric:    { role: 'teacher', route: 'PUT /rubrics/:id', body: rubrics.rubricInput, answer: rubrics.rubricAnswer },
-  deleteRubric:    { role: 'teacher', route: 'DELETE /rubrics/:id', answer: done },
-  duplicateRubric: { role: 'teacher', route: 'POST /rubrics/:id/duplicate', answer: rubrics.rubricAnswer },
+  listRubrics:     { role: 'teacher', kind: 'read',  route: 'GET /rubrics', answer: z.array(rubrics.rubricAnswer) },
+  createRubric:    { role: 'teacher', kind: 'write', route: 'POST /rubrics', body: rubrics.rubricInput, answer: rubrics.rubricAnswer },
+  getRubric:       { role: 'teacher', kind: 'read',  route: 'GET /rubrics/:id', answer: rubrics.rubricAnswer },
+  updateRubric:    { role: 'teacher', kind: 'write', route: 'PUT /rubrics/:id', body: rubrics.rubricInput, answer: rubrics.rubricAnswer },
+  deleteRubric:    { role: 'teacher', kind: 'write', route: 'DELETE /rubrics/:id', answer: done },
+  duplicateRubric: { role: 'teacher', kind: 'write', route: 'POST /rubrics/:id/duplicate', answer: rubrics.rubricAnswer },
 
-  listPeriods:     { role: 'teacher', route: 'GET /classes/:id/periods', answer: periods.periodListAnswer },
-  createPeriod:    { role: 'teacher', route: 'POST /classes/:id/periods', body: periods.periodInput, answer: periods.periodAnswer },
-  getPeriod:       { role: 'teacher', route: 'GET /periods/:id', answer: periods.periodAnswer },
-  updatePeriod:    { role: 'teacher', route: 'PATCH /periods/:id', body: periods.periodChange, answer: periods.periodAnswer },
-  deletePeriod:    { role: 'teacher', route: 'DELETE /periods/:id', answer: done },
-  startPeriod:     { role: 'teacher', route: 'POST /periods/:id/start', answer: periods.periodAnswer },
-  closePeriod:     { role: 'teacher', route: 'POST /periods/:id/close', answer: periods.periodAnswer },
-  reopenPeriod:    { role: 'teacher', route: 'POST /periods/:id/reopen', answer: periods.periodAnswer },
-  revealScores:    { role: 'teacher', route: 'POST /periods/:id/reveal', answer: periods.periodAnswer },
-  releaseResults:  { role: 'teacher', route: 'POST /periods/:id/release', answer: periods.periodAnswer },
-  getProgress:     { role: 'teacher', route: 'GET /periods/:id/progress', answer: periods.progressAnswer },
+  listPeriods:     { role: 'teacher', kind: 'read',  route: 'GET /classes/:id/periods', answer: periods.periodListAnswer },
+  createPeriod:    { role: 'teacher', kind: 'write', route: 'POST /classes/:id/periods', body: periods.periodInput, answer: periods.periodAnswer },
+  getPeriod:       { role: 'teacher', kind: 'read',  route: 'GET /periods/:id', answer: periods.periodAnswer },
+  updatePeriod:    { role: 'teacher', kind: 'write', route: 'PATCH /periods/:id', body: periods.periodChange, answer: periods.periodAnswer },
+  deletePeriod:    { role: 'teacher', kind: 'write', route: 'DELETE /periods/:id', answer: done },
+  startPeriod:     { role: 'teacher', kind: 'write', route: 'POST /periods/:id/start', answer: periods.periodAnswer },
+  closePeriod:     { role: 'teacher', kind: 'write', route: 'POST /periods/:id/close', answer: periods.periodAnswer },
+  reopenPeriod:    { role: 'teacher', kind: 'write', route: 'POST /periods/:id/reopen', answer: periods.periodAnswer },
+  revealScores:    { role: 'teacher', kind: 'write', route: 'POST /periods/:id/reveal', answer: periods.periodAnswer },
+  releaseResults:  { role: 'teacher', kind: 'write', route: 'POST /periods/:id/release', answer: periods.periodAnswer },
+  getProgress:     { role: 'teacher', kind: 'read',  route: 'GET /periods/:id/progress', answer: periods.progressAnswer },
 
-  openReview:      { role: 'teacher', route: 'POST /periods/:id/review', answer: results.reviewAnswer },
-  approveAll:      { role: 'teacher', route: 'POST /periods/:id/approve-all', answer: done },
-  moderateComment: { role: 'teacher', route: 'PATCH /comments/:id', body: results.commentChange, answer: done },
-  getReport:       { role: 'teacher', route: 'GET /periods/:id/report', answer: results.reportAnswer },
-  getSheets:       { role: 'teacher', route: 'POST /periods/:id/sheets', body: results.sheetsInput, answer: results.sheetsAnswer },
+  openReview:      { role: 'teacher', kind: 'write', route: 'POST /periods/:id/review', answer: results.reviewAnswer },
+  approveAll:      { role: 'teacher', kind: 'write', route: 'POST /periods/:id/approve-all', answer: done },
+  moderateComment: { role: 'teacher', kind: 'write', route: 'PATCH /comments/:id', body: results.commentChange, answer: done },
+  getReport:       { role: 'teacher', kind: 'read',  route: 'GET /periods/:id/report', answer: results.reportAnswer },
+  getSheets:       { role: 'teacher', kind: 'read',  route: 'POST /periods/:id/sheets', body: results.sheetsInput, answer: results.sheetsAnswer },
 
-  enterCode:       { role: 'anyone',  route: 'POST /session', body: accounts.codeInput, answer: accounts.studentSessionAnswer },
-  studentSignOut:  { role: 'student', route: 'DELETE /session', answer: done },
-  myPeriods:       { role: 'student', route: 'GET /me/periods', answer: evaluations.myPeriodsAnswer },
-  myPeriod:        { role: 'student', route: 'GET /me/periods/:id', answer: evaluations.myPeriodAnswer },
-  submit:          { role: 'student', route: 'POST /me/periods/:id/submissions', body: evaluations.submissionInput, answer: done },
-  myResults:       { role: 'student', route: 'GET /me/periods/:id/results', answer: results.myResultsAnswer },
+  enterCode:       { role: 'anyone',  kind: 'write', route: 'POST /session', body: accounts.codeInput, answer: accounts.studentSessionAnswer },
+  studentSignOut:  { role: 'student', kind: 'write', route: 'DELETE /session', answer: done },
+  myPeriods:       { role: 'student', kind: 'read',  route: 'GET /me/periods', answer: evaluations.myPeriodsAnswer },
+  myPeriod:        { role: 'student', kind: 'read',  route: 'GET /me/periods/:id', answer: evaluations.myPeriodAnswer },
+  submit:          { role: 'student', kind: 'write', route: 'POST /me/periods/:id/submissions', body: evaluations.submissionInput, answer: done },
+  myResults:       { role: 'student', kind: 'read',  route: 'GET /me/periods/:id/results', answer: results.myResultsAnswer },
 } as const satisfies Record<string, Endpoint>
 
 export type Endpoints = typeof ENDPOINTS
 export type EndpointName = keyof Endpoints
 export const ENDPOINT_NAMES = Object.keys(ENDPOINTS) as EndpointName[]
+
+export type ReadName = {
+  [N in EndpointName]: Endpoints[N]['kind'] extends 'read' ? N : never
+}[EndpointName]
+export type WriteName = Exclude<EndpointName, ReadName>
 
 export type Answer<N extends EndpointName> = z.output<Endpoints[N]['answer']>
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { ApiError, notFound, type Answer, type Body } from '@classround/core'
 import { hash, verify } from '@node-rs/argon2'
 import { DAY, describeFault, HOUR, instant } from '../context'
-import type { Context, TeacherCaller, Visitor } from '../context'
+import type { Caller, Context, TeacherCaller, Visitor } from '../context'
 import type { Lock, Sql } from '../db/store'
 import * as queries from './queries'
 import * as throttle from './throttle'
@@ -26,7 +26,7 @@ async function openSession(
 }
 
 export async function identifyTeacher(
-  context: Context,
+  context: Caller,
   token: string,
 ): Promise<TeacherCaller | undefined> {
   const tokenHash = digest(token)
@@ -43,7 +43,7 @@ export async function identifyTeacher(
 export const signUp = (visitor: Visitor, input: Body<'signUp'>): Promise<Answer<'signUp'>> =>
   throttle.throttled(visitor, throttle.signUpAllowance(visitor.address), async () => {
     const passwordHash = await hashPassword(input.password)
-    return visitor.store.write(async (tx) => {
+    return visitor.commit(async (tx) => {
       const teacher = await queries.insertTeacher(tx, {
         id: randomUUID(),
         email: input.email,
@@ -67,7 +67,7 @@ export const signIn = (
     if (!teacher)
       throw new ApiError('unknown_email', 'Unknown email. Check it, or create an account.')
     const matches = await verify(teacher.passwordHash, password.normalize())
-    return visitor.store.write(async (tx) => {
+    return visitor.commit(async (tx) => {
       // A reset may have replaced the password while it was being checked.
       await visitor.store.lock(tx, accountLock(teacher.id))
       const current = await queries.findTeacher(tx, 'id', teacher.id)
@@ -87,7 +87,7 @@ export async function requestReset(
   const teacher = await queries.findTeacher(store.sql, 'email', email)
   if (teacher) {
     const { token, row } = issueToken(visitor.now(), RESET_LIFETIME)
-    await store.write((tx) =>
+    await visitor.commit((tx) =>
       queries.insertToken(tx, 'password_resets', { ...row, teacherId: teacher.id }),
     )
     const link = `${visitor.publicUrl ?? visitor.ownUrl()}/teacher/new-password?token=${token}`
@@ -116,7 +116,7 @@ export const setNewPassword = (
     }
     const teacherId = await ownerOfLink(visitor.store.sql)
     const passwordHash = await hashPassword(input.password)
-    return visitor.store.write(async (tx) => {
+    return visitor.commit(async (tx) => {
       await visitor.store.lock(tx, accountLock(teacherId))
       await ownerOfLink(tx)
       await queries.updateTeacher(tx, teacherId, { passwordHash })
@@ -126,7 +126,7 @@ export const setNewPassword = (
   })
 
 export const teacherSignOut = (caller: TeacherCaller): Promise<void> =>
-  caller.store.write((tx) => queries.deleteSession(tx, 'teacher_sessions', caller.tokenHash))
+  caller.commit((tx) => queries.deleteSession(tx, 'teacher_sessions', caller.tokenHash))
 
 export async function getAccount(caller: TeacherCaller): Promise<Answer<'getAccount'>> {
   const teacher = await queries.findTeacher(caller.store.sql, 'id', caller.teacherId)
@@ -135,8 +135,8 @@ export async function getAccount(caller: TeacherCaller): Promise<Answer<'getAcco
 }
 
 /** The mark ends the teacher's and their students' access; housekeeping then purges the rows. */
-export const deleteAccount = ({ store, teacherId, now }: TeacherCaller): Promise<void> =>
-  store.write(async (tx) => {
+export const deleteAccount = ({ store, commit, teacherId, now }: TeacherCaller): Promise<void> =>
+  commit(async (tx) => {
     await store.lock(tx, accountLock(teacherId))
     // Giving up the address lets it sign up again before the purge.
     await queries.updateTeacher(tx, teacherId, {

@@ -23,7 +23,7 @@ export async function changeClass<T>(
 ): Promise<T> {
   // Checked before the lock too, so that a stranger cannot hold up the class.
   await ownClass(caller, id)
-  return caller.store.write(async (tx) => {
+  return caller.commit(async (tx) => {
     await caller.store.lock(tx, classLock(id))
     return work(tx, await ownClass(caller, id, tx))
   })
@@ -52,7 +52,7 @@ export async function createClass(
   input: Body<'createClass'>,
 ): Promise<SchoolClass> {
   const id = randomUUID()
-  await caller.store.write((tx) =>
+  await caller.commit((tx) =>
     queries.insertClass(tx, {
       id,
       teacherId: caller.teacherId,

@@ -53,7 +53,7 @@ export function submit(
     .sort()
     .map((id) => ({ key: `student:${classId}:${id}` }))
 
-  return store.write(async (tx) => {
+  return caller.commit(async (tx) => {
     await store.lock(tx, classLock(classId, true), ...studentLocks)
     const period = await joinedPeriod(caller, periodId, tx)
     // First, so that a retry after a lost response hears this even once the period has closed.

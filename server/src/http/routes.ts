@@ -1,10 +1,18 @@
-import { ApiError, ENDPOINT_NAMES, ENDPOINTS, errorBody, notFound, routeOf } from '@classround/core'
+import {
+  ApiError,
+  DEVICE_HEADER,
+  ENDPOINT_NAMES,
+  ENDPOINTS,
+  errorBody,
+  notFound,
+  routeOf,
+} from '@classround/core'
 import type { Answer, Endpoint, EndpointName, Endpoints, Role, ServiceArgs } from '@classround/core'
 import type { FastifyInstance, FastifyRequest } from 'fastify'
 import { z } from 'zod'
 import * as accounts from '../accounts/service'
 import * as classes from '../classes/service'
-import type { Context, StudentCaller, TeacherCaller, Visitor } from '../context'
+import type { Caller, Context, StudentCaller, TeacherCaller, Visitor } from '../context'
 import * as evaluations from '../evaluations/service'
 import * as periods from '../periods/service'
 import * as comments from '../results/comments'
@@ -44,8 +52,12 @@ const SERVICES: Services = {
 const idParams = z.object({ id: z.string() })
 const recordId = z.guid()
 
-async function identify(context: Context, role: Role, request: FastifyRequest): Promise<Context> {
-  if (role === 'anyone') return { ...context, address: request.ip } as Visitor
+async function identify(shared: Context, role: Role, request: FastifyRequest): Promise<Caller> {
+  const context = { ...shared, commit: shared.store.write }
+  if (role === 'anyone') {
+    const deviceId = recordId.safeParse(request.headers[DEVICE_HEADER]).data
+    return { ...context, address: request.ip, deviceId } as Visitor
+  }
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1]
   const lookUp = role === 'teacher' ? accounts.identifyTeacher : studentSessions.identifyStudent
   const caller = token && (await lookUp(context, token))

@@ -46,7 +46,7 @@ export async function actOnPeriod<T>(
   work: (tx: Sql, period: Period) => Promise<T>,
 ): Promise<T> {
   const { classId } = (await ownPeriod(caller, id)).period
-  return caller.store.write(async (tx) => {
+  return caller.commit(async (tx) => {
     await caller.store.lock(tx, classLock(classId))
     const now = caller.now()
     await queries.closeDuePeriods(tx, instant(now), classId)

@@ -70,14 +70,14 @@ export const getRubric = (caller: TeacherCaller, id: string): Promise<Rubric> =>
   ownRubric(caller, caller.store.sql, id)
 
 export const createRubric = (caller: TeacherCaller, content: RubricContent): Promise<Rubric> =>
-  caller.store.write((tx) => save(caller, tx, randomUUID(), 1, content))
+  caller.commit((tx) => save(caller, tx, randomUUID(), 1, content))
 
 export const updateRubric = (
   caller: TeacherCaller,
   id: string,
   content: RubricContent,
 ): Promise<Rubric> =>
-  caller.store.write(async (tx) => {
+  caller.commit(async (tx) => {
     const { locked, version } = await holdRubric(caller, tx, id)
     if (locked) {
       throw new ApiError(
@@ -104,7 +104,7 @@ export async function duplicateRubric(caller: TeacherCaller, id: string): Promis
 }
 
 export const deleteRubric = (caller: TeacherCaller, id: string): Promise<void> =>
-  caller.store.write(async (tx) => {
+  caller.commit(async (tx) => {
     const [use] = (await holdRubric(caller, tx, id)).usedBy
     if (use) {
       throw new ApiError(

@@ -2,14 +2,14 @@ import { ApiError, isWellFormedCode, tidyCode, type Answer, type Body } from '@c
 import { deleteSession, insertToken } from '../accounts/queries'
 import { codeAllowance, throttled } from '../accounts/throttle'
 import { digest, issueToken } from '../accounts/tokens'
-import { DAY, instant, type Context, type StudentCaller, type Visitor } from '../context'
+import { DAY, instant, type Caller, type StudentCaller, type Visitor } from '../context'
 import { classLock, type Sql } from '../db/store'
 import * as queries from './queries'
 
 const SESSION_LIFETIME = 120 * DAY
 
 export async function identifyStudent(
-  context: Context,
+  context: Caller,
   token: string,
 ): Promise<StudentCaller | undefined> {
   const tokenHash = digest(token)
@@ -37,7 +37,7 @@ export const enterCode = (
     const { store } = visitor
     const code = tidyCode(input.code)
     const { classId } = await holderOf(store.sql, code)
-    return store.write(async (tx) => {
+    return visitor.commit(async (tx) => {
       // Looked up again under the lock, so that no session outlives a regenerated code.
       await store.lock(tx, classLock(classId, true))
       const student = await holderOf(tx, code)
@@ -49,4 +49,4 @@ export const enterCode = (
   })
 
 export const studentSignOut = (caller: StudentCaller): Promise<void> =>
-  caller.store.write((tx) => deleteSession(tx, 'student_sessions', caller.tokenHash))
+  caller.commit((tx) => deleteSession(tx, 'student_sessions', caller.tokenHash))
