@@ -98,7 +98,14 @@ export async function refundAttempt(sql: Sql, key: string): Promise<void> {
 }
 
 export async function deleteExpired(sql: Sql, now: string): Promise<void> {
-  const tables = ['teacher_sessions', 'student_sessions', 'password_resets', 'throttles'] as const
+  const tables = [
+    'teacher_sessions',
+    'student_sessions',
+    'password_resets',
+    'known_devices',
+    'receipts',
+    'throttles',
+  ] as const
   for (const table of tables) await sql.deleteFrom(table).where('expiresAt', '<=', now).execute()
 }
 

@@ -1,12 +1,14 @@
 import { Migrator, sql as raw, type Migration } from 'kysely'
 import { SetupError } from '../context'
 import { firstFormat } from './migrations/001-first-format'
+import { receiptsAndDevices } from './migrations/002-receipts-and-devices'
 import type { Sql, Store } from './store'
 
 export type Migrations = Record<string, (dialect: Store['dialect']) => Migration>
 
 export const MIGRATIONS: Migrations = {
   '001-first-format': firstFormat,
+  '002-receipts-and-devices': receiptsAndDevices,
 }
 
 /** Stands in for the foreign keys that are off meanwhile: a broken one undoes the migration. */

@@ -27,6 +27,10 @@ export interface Tables {
   }
   teacher_sessions: Token & { teacherId: string }
   password_resets: Token & { teacherId: string }
+  /** Devices on which a teacher has signed in, which other people's failures do not block. */
+  known_devices: Token & { teacherId: string }
+  /** Writes that were done under an idempotency key. The answer goes with anything it mentions. */
+  receipts: { id: string; teacherId: string | null; expiresAt: string; answer: string | null }
   throttles: { key: string; attempts: number; expiresAt: string }
   classes: {
     id: string

@@ -1,19 +1,9 @@
-import { sql, type Migration } from 'kysely'
+import type { Migration } from 'kysely'
 import type { Store } from '../store'
+import { ddlFor, runAll } from './ddl'
 
 export function firstFormat(dialect: Store['dialect']): Migration {
-  const key = dialect === 'postgres' ? 'text collate "C"' : 'text'
-  // Without a rowid, SQLite keeps no trace of the order in which rows arrived.
-  const byKey = dialect === 'sqlite' ? 'without rowid' : ''
-  const owner = (column: string, table: string): string =>
-    `"${column}" ${key} not null references ${table} (id) on delete cascade`
-  const index = (table: string, column: string): string =>
-    `create index ${table}_${column.toLowerCase()} on ${table} ("${column}")`
-  const tokens = (table: string, column: string, of: string): string[] => [
-    `create table ${table} ("tokenHash" ${key} primary key, ${owner(column, of)},
-      "createdAt" text not null, "expiresAt" ${key} not null) ${byKey}`,
-    index(table, column),
-  ]
+  const { key, byKey, owner, index, tokens } = ddlFor(dialect)
   const pairs = (table: string): string =>
     `create table ${table} (${owner('periodId', 'periods')},
       "giverStudentId" ${key} not null, "targetStudentId" ${key} not null,
@@ -79,9 +69,5 @@ export function firstFormat(dialect: Store['dialect']): Migration {
       "weightedTotal" double precision, primary key ("periodId", "studentId"),
       ${ofParticipant('studentId')}) ${byKey}`,
   ]
-  return {
-    async up(db) {
-      for (const statement of statements) await sql.raw(statement).execute(db)
-    },
-  }
+  return { up: (db) => runAll(db, statements) }
 }
