@@ -14,7 +14,7 @@ export async function keepHouse({ store, mailer, now }: Context): Promise<void> 
     })
   }
   await mailer.discardBefore(now() - RESET_LIFETIME)
-  store.scrub()
+  await store.scrub({ routine: true })
 }
 
 /** Runs now and then regularly. The result stops it, waiting for a run in progress. */

@@ -62,7 +62,7 @@ export function openPostgres(connectionString: string): Store {
       await raw`select ${raw.join(calls)}`.execute(tx)
     },
     // Autovacuum does it.
-    scrub: () => {},
+    scrub: async () => {},
     close: () => sql.destroy(),
   }
 }

@@ -52,7 +52,8 @@ export function openSqlite(file: string): Store {
     write: groupCommit(database, sql),
     // Writes run one at a time already.
     lock: async () => {},
-    scrub: () => void database.pragma('wal_checkpoint(TRUNCATE)'),
+    scrub: () =>
+      sql.connection().execute(async () => void database.pragma('wal_checkpoint(TRUNCATE)')),
     close: () => sql.destroy(),
   }
 }

@@ -20,8 +20,11 @@ export interface Store {
   write<T>(work: (tx: Sql) => Promise<T>): Promise<T>
   /** Takes locks, in the order given, until the transaction ends. */
   lock(tx: Sql, ...locks: Lock[]): Promise<void>
-  /** Discards old versions of rows where the database lets us. */
-  scrub(): void
+  /**
+   * Erases what deleted rows left in the database's files, where the database lets us. Call it
+   * after each deletion, and every few minutes as `routine`. Never use it inside `write`.
+   */
+  scrub(options?: { routine?: boolean }): Promise<void>
   close(): Promise<void>
 }
 
