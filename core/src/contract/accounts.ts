@@ -26,7 +26,8 @@ export const signUpInput = z.object({
 })
 export const signInInput = z.object({ email, password })
 export const resetRequestInput = z.object({ email })
-export const newPasswordInput = z.object({ token: z.string().max(100), password: newPassword })
+export const resetLinkInput = z.object({ token: z.string().max(100) })
+export const newPasswordInput = resetLinkInput.extend({ password: newPassword })
 export const codeInput = z.object({ code: z.string().max(64) })
 
 export const tokenAnswer = z.object({ token: z.string() })

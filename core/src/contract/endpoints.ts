@@ -29,6 +29,7 @@ export const ENDPOINTS = {
   signUp:          { role: 'anyone',  kind: 'write', route: 'POST /auth/signup', body: accounts.signUpInput, answer: accounts.tokenAnswer },
   signIn:          { role: 'anyone',  kind: 'write', route: 'POST /auth/login', body: accounts.signInInput, answer: accounts.tokenAnswer },
   requestReset:    { role: 'anyone',  kind: 'write', route: 'POST /auth/reset', body: accounts.resetRequestInput, answer: accounts.resetAnswer },
+  checkResetLink:  { role: 'anyone',  kind: 'read',  route: 'POST /auth/reset/check', body: accounts.resetLinkInput, answer: done },
   setNewPassword:  { role: 'anyone',  kind: 'write', route: 'POST /auth/reset/confirm', body: accounts.newPasswordInput, answer: accounts.tokenAnswer },
   teacherSignOut:  { role: 'teacher', kind: 'write', route: 'POST /auth/logout', answer: done },
   getAccount:      { role: 'teacher', kind: 'read',  route: 'GET /account', answer: accounts.accountAnswer },

@@ -3,6 +3,7 @@ import { z } from 'zod'
 export const ERROR_STATUS = {
   invalid: 400,
   https_required: 400,
+  link_expired: 400,
   no_session: 401,
   wrong_password: 401,
   unknown_email: 401,

@@ -47,8 +47,10 @@ describe('password reset', () => {
     )
     expect(api.mail.map((mail) => mail.to)).toEqual([email])
     const reset = { token: tokenIn(api.mail[0]), password: 'a new password' }
+    expect(await visitor.checkResetLink(reset)).toEqual({ ok: true })
     const results = await times(3, () => visitor.setNewPassword(reset))
     expect(results.filter((result) => result === 'ok')).toHaveLength(1)
+    expect(await outcome(visitor.checkResetLink(reset))).toMatch(/^400 link_expired/)
     expect(await outcome(teacher.listClasses())).toMatch(/^401/)
     expect(await outcome(visitor.signIn({ email, password: PASSWORD }))).toMatch(/wrong_password/)
     expect(await outcome(visitor.signIn({ email, password: reset.password }))).toBe('ok')
@@ -68,7 +70,7 @@ describe('password reset', () => {
       await outcome(
         api.client().setNewPassword({ token: tokenIn(api.mail[0]), password: PASSWORD }),
       ),
-    ).toMatch(/expired/)
+    ).toMatch(/^400 link_expired/)
   })
 })
 

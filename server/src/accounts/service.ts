@@ -78,6 +78,17 @@ export const signIn = (
     })
   })
 
+/** For a caller that knows the account but not its email. The password is checked as usual. */
+export async function signInById(
+  visitor: Visitor,
+  teacherId: string,
+  password: string,
+): Promise<Answer<'signIn'>> {
+  const teacher = await queries.findTeacher(visitor.store.sql, 'id', teacherId)
+  if (!teacher) throw notFound('account')
+  return signIn(visitor, { email: teacher.email, password })
+}
+
 export async function requestReset(
   visitor: Visitor,
   { email }: Body<'requestReset'>,
@@ -102,23 +113,36 @@ export async function requestReset(
   return { delivery: mailer.delivery }
 }
 
+async function ownerOfLink({ now }: Context, sql: Sql, token: string): Promise<string> {
+  const reset = await queries.findTeacherToken(
+    sql,
+    'password_resets',
+    digest(token),
+    instant(now()),
+  )
+  if (!reset)
+    throw new ApiError('link_expired', 'This link has expired or been used. Ask for a new one.')
+  return reset.teacherId
+}
+
+export const checkResetLink = (
+  visitor: Visitor,
+  { token }: Body<'checkResetLink'>,
+): Promise<void> =>
+  throttle.throttled(visitor, throttle.resetLinkAllowance(visitor.address), async () => {
+    await ownerOfLink(visitor, visitor.store.sql, token)
+  })
+
 export const setNewPassword = (
   visitor: Visitor,
   input: Body<'setNewPassword'>,
 ): Promise<Answer<'setNewPassword'>> =>
   throttle.throttled(visitor, throttle.resetLinkAllowance(visitor.address), async () => {
-    const ownerOfLink = async (sql: Sql): Promise<string> => {
-      const now = instant(visitor.now())
-      const reset = await queries.findTeacherToken(sql, 'password_resets', digest(input.token), now)
-      if (!reset)
-        throw new ApiError('invalid', 'This link has expired or been used. Ask for a new one.')
-      return reset.teacherId
-    }
-    const teacherId = await ownerOfLink(visitor.store.sql)
+    const teacherId = await ownerOfLink(visitor, visitor.store.sql, input.token)
     const passwordHash = await hashPassword(input.password)
     return visitor.commit(async (tx) => {
       await visitor.store.lock(tx, accountLock(teacherId))
-      await ownerOfLink(tx)
+      await ownerOfLink(visitor, tx, input.token)
       await queries.updateTeacher(tx, teacherId, { passwordHash })
       await queries.deleteTeacherTokens(tx, teacherId)
       return openSession(visitor, tx, teacherId)

@@ -33,6 +33,7 @@ async function school(api) {
     signUp: { email: 'new@school.example', password: PASSWORD, displayName: 'N' },
     signIn: { email: room.email, password: PASSWORD },
     requestReset: { email: room.email },
+    checkResetLink: { token: 'x' },
     setNewPassword: { token: 'x', password: PASSWORD },
     enterCode: { code: room.seats[0].accessCode },
     createClass: { name: 'N', termLabel: 'T' },
@@ -70,6 +71,7 @@ describe('access', () => {
       'signUp',
       'signIn',
       'requestReset',
+      'checkResetLink',
       'setNewPassword',
       'enterCode',
     ])
