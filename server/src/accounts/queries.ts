@@ -1,4 +1,3 @@
-import { sql as raw } from 'kysely'
 import type { Sql } from '../db/store'
 import type { Tables } from '../db/tables'
 
@@ -56,7 +55,7 @@ export async function deleteTeacherTokens(sql: Sql, teacherId: string): Promise<
 
 export const findTeacherToken = (
   sql: Sql,
-  table: TeacherTokenTable,
+  table: TeacherTokenTable | 'known_devices',
   tokenHash: string,
   now: string,
 ): Promise<{ teacherId: string } | undefined> =>
@@ -69,31 +68,19 @@ export const findTeacherToken = (
     .where('teachers.deletionRequestedAt', 'is', null)
     .executeTakeFirst()
 
-export const countAttempt = (
-  sql: Sql,
-  key: string,
-  now: string,
-  expiresAt: string,
-): Promise<Tables['throttles']> => {
-  const lapsed = raw`throttles."expiresAt" <= ${now}`
-  return sql
-    .insertInto('throttles')
-    .values({ key, attempts: 1, expiresAt })
-    .onConflict((conflict) =>
-      conflict.column('key').doUpdateSet({
-        attempts: raw`case when ${lapsed} then 1 else throttles.attempts + 1 end`,
-        expiresAt: raw`case when ${lapsed} then ${expiresAt} else throttles."expiresAt" end`,
-      }),
-    )
-    .returningAll()
-    .executeTakeFirstOrThrow()
-}
+export const selectThrottles = (sql: Sql, keys: string[]): Promise<Tables['throttles'][]> =>
+  sql.selectFrom('throttles').selectAll().where('key', 'in', keys).execute()
 
-export async function refundAttempt(sql: Sql, key: string): Promise<void> {
+export async function saveThrottles(sql: Sql, rows: Tables['throttles'][]): Promise<void> {
   await sql
-    .updateTable('throttles')
-    .set((eb) => ({ attempts: eb('attempts', '-', 1) }))
-    .where('key', '=', key)
+    .insertInto('throttles')
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict.column('key').doUpdateSet(({ ref }) => ({
+        attempts: ref('excluded.attempts'),
+        expiresAt: ref('excluded.expiresAt'),
+      })),
+    )
     .execute()
 }
 

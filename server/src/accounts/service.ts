@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto'
-import { ApiError, notFound, type Answer, type Body } from '@classround/core'
+import { ApiError, hasCode, notFound, type Answer, type Body } from '@classround/core'
 import { hash, verify } from '@node-rs/argon2'
 import { DAY, describeFault, HOUR, instant } from '../context'
 import type { Caller, Context, TeacherCaller, Visitor } from '../context'
 import type { Lock, Sql } from '../db/store'
+import * as allowances from './allowances'
+import { rememberDevice, targetOf } from './devices'
+import type { Mail } from './mailer'
 import * as queries from './queries'
 import * as throttle from './throttle'
 import { digest, issueToken } from './tokens'
@@ -16,12 +19,13 @@ const hashPassword = (password: string): Promise<string> => hash(password.normal
 const accountLock = (teacherId: string): Lock => ({ key: `teacher:${teacherId}` })
 
 async function openSession(
-  context: Context,
+  visitor: Visitor,
   tx: Sql,
   teacherId: string,
 ): Promise<{ token: string }> {
-  const { token, row } = issueToken(context.now(), SESSION_LIFETIME)
+  const { token, row } = issueToken(visitor.now(), SESSION_LIFETIME)
   await queries.insertToken(tx, 'teacher_sessions', { ...row, teacherId })
+  await rememberDevice(visitor, tx, teacherId)
   return { token }
 }
 
@@ -40,10 +44,12 @@ export async function identifyTeacher(
   return session && { ...context, ...session, tokenHash }
 }
 
-export const signUp = (visitor: Visitor, input: Body<'signUp'>): Promise<Answer<'signUp'>> =>
-  throttle.throttled(visitor, throttle.signUpAllowance(visitor.address), async () => {
-    const passwordHash = await hashPassword(input.password)
-    return visitor.commit(async (tx) => {
+export async function signUp(visitor: Visitor, input: Body<'signUp'>): Promise<Answer<'signUp'>> {
+  const [ifNew, ifTaken] = [allowances.newAccounts(visitor), allowances.takenEmails(visitor)]
+  await throttle.spend(visitor, [...ifNew, ...ifTaken])
+  const passwordHash = await hashPassword(input.password)
+  const session = await visitor
+    .commit(async (tx) => {
       const teacher = await queries.insertTeacher(tx, {
         id: randomUUID(),
         email: input.email,
@@ -56,14 +62,21 @@ export const signUp = (visitor: Visitor, input: Body<'signUp'>): Promise<Answer<
         throw new ApiError('email_taken', 'That email already has an account. Sign in instead.')
       return openSession(visitor, tx, teacher.id)
     })
-  })
+    .catch(async (error: unknown) => {
+      if (hasCode(error, 'email_taken')) await throttle.refund(visitor, ifNew)
+      throw error
+    })
+  await throttle.refund(visitor, ifTaken)
+  return session
+}
 
-export const signIn = (
+export async function signIn(
   visitor: Visitor,
   { email, password }: Body<'signIn'>,
-): Promise<Answer<'signIn'>> =>
-  throttle.throttled(visitor, throttle.passwordAllowance(visitor.address, email), async () => {
-    const teacher = await queries.findTeacher(visitor.store.sql, 'email', email)
+): Promise<Answer<'signIn'>> {
+  const target = await targetOf(visitor, email)
+  return throttle.throttled(visitor, allowances.wrongPasswords(visitor, target), async () => {
+    const { teacher } = target
     if (!teacher)
       throw new ApiError('unknown_email', 'Unknown email. Check it, or create an account.')
     const matches = await verify(teacher.passwordHash, password.normalize())
@@ -77,6 +90,7 @@ export const signIn = (
       return openSession(visitor, tx, teacher.id)
     })
   })
+}
 
 /** For a caller that knows the account but not its email. The password is checked as usual. */
 export async function signInById(
@@ -89,65 +103,76 @@ export async function signInById(
   return signIn(visitor, { email: teacher.email, password })
 }
 
+function resetMail({ publicUrl, ownUrl }: Context, to: string, token: string): Mail {
+  const link = `${publicUrl ?? ownUrl()}/teacher/new-password?token=${token}`
+  const text = `Open this link to choose a new Classround password:\n\n${link}\n\nIt works once, for one hour. If you did not ask for it, ignore this message.`
+  return { to, subject: 'Reset your Classround password', text }
+}
+
 export async function requestReset(
   visitor: Visitor,
   { email }: Body<'requestReset'>,
 ): Promise<Answer<'requestReset'>> {
-  const { store, mailer } = visitor
-  await throttle.spend(visitor, throttle.resetRequestAllowance(visitor.address, email))
-  const teacher = await queries.findTeacher(store.sql, 'email', email)
-  if (teacher) {
-    const { token, row } = issueToken(visitor.now(), RESET_LIFETIME)
-    await visitor.commit((tx) =>
-      queries.insertToken(tx, 'password_resets', { ...row, teacherId: teacher.id }),
-    )
-    const link = `${visitor.publicUrl ?? visitor.ownUrl()}/teacher/new-password?token=${token}`
-    const text = `Open this link to choose a new Classround password:\n\n${link}\n\nIt works once, for one hour. If you did not ask for it, ignore this message.`
-    // Not awaited: the reply is the same, and as quick, whether or not the account exists.
-    mailer
-      .send({ to: teacher.email, subject: 'Reset your Classround password', text })
-      .catch((error: unknown) =>
-        visitor.log(`A reset message was not sent: ${describeFault(error)}`),
-      )
-  }
-  return { delivery: mailer.delivery }
-}
-
-async function ownerOfLink({ now }: Context, sql: Sql, token: string): Promise<string> {
-  const reset = await queries.findTeacherToken(
-    sql,
-    'password_resets',
-    digest(token),
-    instant(now()),
-  )
-  if (!reset)
-    throw new ApiError('link_expired', 'This link has expired or been used. Ask for a new one.')
-  return reset.teacherId
-}
-
-export const checkResetLink = (
-  visitor: Visitor,
-  { token }: Body<'checkResetLink'>,
-): Promise<void> =>
-  throttle.throttled(visitor, throttle.resetLinkAllowance(visitor.address), async () => {
-    await ownerOfLink(visitor, visitor.store.sql, token)
+  const { store, mailer, log } = visitor
+  const target = await targetOf(visitor, email)
+  await throttle.spend(visitor, allowances.resetRequests(visitor, target))
+  let mail: Mail | undefined
+  const answer = await visitor.commit(async (tx) => {
+    // Looked up again under the lock, so that no link outlives a deleted account.
+    await store.lock(tx, accountLock(target.teacher?.id ?? email))
+    const teacher = await queries.findTeacher(tx, 'email', email)
+    if (teacher) {
+      const { token, row } = issueToken(visitor.now(), RESET_LIFETIME)
+      await queries.insertToken(tx, 'password_resets', { ...row, teacherId: teacher.id })
+      mail = resetMail(visitor, email, token)
+    }
+    return { delivery: mailer.delivery }
   })
+  // Not awaited: the reply is the same, and as quick, whether or not the account exists.
+  if (mail)
+    mailer.send(mail).catch((error) => log(`A reset message was not sent: ${describeFault(error)}`))
+  return answer
+}
 
-export const setNewPassword = (
+const findLink = (
+  { now }: Context,
+  sql: Sql,
+  token: string,
+): Promise<{ teacherId: string } | undefined> =>
+  queries.findTeacherToken(sql, 'password_resets', digest(token), instant(now()))
+
+const linkExpired = (): ApiError =>
+  new ApiError('link_expired', 'This link has expired or been used. Ask for a new one.')
+
+/** A link is too long to guess, so a live one is never throttled. */
+async function ownerOfLink(visitor: Visitor, token: string): Promise<string> {
+  const link = await findLink(visitor, visitor.store.sql, token)
+  if (link) return link.teacherId
+  await throttle.spend(visitor, allowances.deadLinks(visitor))
+  throw linkExpired()
+}
+
+export async function checkResetLink(
+  visitor: Visitor,
+  input: Body<'checkResetLink'>,
+): Promise<void> {
+  await ownerOfLink(visitor, input.token)
+}
+
+export async function setNewPassword(
   visitor: Visitor,
   input: Body<'setNewPassword'>,
-): Promise<Answer<'setNewPassword'>> =>
-  throttle.throttled(visitor, throttle.resetLinkAllowance(visitor.address), async () => {
-    const teacherId = await ownerOfLink(visitor, visitor.store.sql, input.token)
-    const passwordHash = await hashPassword(input.password)
-    return visitor.commit(async (tx) => {
-      await visitor.store.lock(tx, accountLock(teacherId))
-      await ownerOfLink(visitor, tx, input.token)
-      await queries.updateTeacher(tx, teacherId, { passwordHash })
-      await queries.deleteTeacherTokens(tx, teacherId)
-      return openSession(visitor, tx, teacherId)
-    })
+): Promise<Answer<'setNewPassword'>> {
+  const teacherId = await ownerOfLink(visitor, input.token)
+  const passwordHash = await hashPassword(input.password)
+  return visitor.commit(async (tx) => {
+    await visitor.store.lock(tx, accountLock(teacherId))
+    if (!(await findLink(visitor, tx, input.token))) throw linkExpired()
+    await queries.updateTeacher(tx, teacherId, { passwordHash })
+    await queries.deleteTeacherTokens(tx, teacherId)
+    return openSession(visitor, tx, teacherId)
   })
+}
 
 export const teacherSignOut = (caller: TeacherCaller): Promise<void> =>
   caller.commit((tx) => queries.deleteSession(tx, 'teacher_sessions', caller.tokenHash))

@@ -1,62 +1,89 @@
 import { ApiError, plural } from '@classround/core'
-import ipaddr from 'ipaddr.js'
 import { instant, MINUTE, type Context } from '../context'
-import { countAttempt, refundAttempt } from './queries'
-import { digest } from './tokens'
+import type { Sql } from '../db/store'
+import { saveThrottles, selectThrottles } from './queries'
 
-const WINDOW = 15 * MINUTE
-
+/** A bucket of tries that refills. Its row expires at the moment when it is full again. */
 export interface Allowance {
   key: string
-  attempts: number
+  tries: number
+  /** How long one try takes to come back. */
+  refillMs: number
 }
 
-/** One IPv6 network has too many addresses to count separately. */
-function networkOf(address: string): string {
-  if (!ipaddr.isValid(address)) return 'unknown'
-  const parsed = ipaddr.process(address)
-  return parsed.toByteArray().slice(0, 8).join('.')
+interface Bucket extends Allowance {
+  msUntilFull: number
 }
 
-const allow = (attempts: number, ...parts: string[]): Allowance => ({
-  key: digest(parts.join(' ')),
-  attempts,
-})
-
-// A whole school shares one address, so the limits by address leave room for a hall of typos.
-export const codeAllowance = (address: string): Allowance[] => [
-  allow(1000, 'code', networkOf(address)),
-]
-export const signUpAllowance = (address: string): Allowance[] => [
-  allow(200, 'sign-up', networkOf(address)),
-]
-export const passwordAllowance = (address: string, email: string): Allowance[] => [
-  allow(300, 'password', networkOf(address)),
-  allow(10, 'password', networkOf(address), email),
-  allow(100, 'password', email),
-]
-export const resetRequestAllowance = (address: string, email: string): Allowance[] => [
-  allow(100, 'reset', networkOf(address)),
-  allow(5, 'reset', email),
-]
-export const resetLinkAllowance = (address: string): Allowance[] => [
-  allow(50, 'reset link', networkOf(address)),
-]
-
-/** Counts one attempt against every allowance, or against none if one is used up. */
-export function spend({ store, now }: Context, allowances: Allowance[]): Promise<void> {
-  return store.write(async (tx) => {
-    for (const { key, attempts } of allowances) {
-      const count = await countAttempt(tx, key, instant(now()), instant(now() + WINDOW))
-      if (count.attempts > attempts) {
-        const minutes = Math.ceil((Date.parse(count.expiresAt) - now()) / MINUTE)
-        throw new ApiError('throttled', `Too many tries. Wait ${plural(minutes, 'minute')}.`)
-      }
-    }
+/** Locks the buckets, in one order, so that parallel guesses on any server take turns. */
+async function openBuckets(context: Context, tx: Sql, allowances: Allowance[]): Promise<Bucket[]> {
+  const keys = allowances.map(({ key }) => key).sort()
+  await context.store.lock(tx, ...keys.map((key) => ({ key })))
+  const rows = await selectThrottles(tx, keys)
+  return allowances.map((allowance) => {
+    const row = rows.find(({ key }) => key === allowance.key)
+    const msUntilFull = row ? Math.max(0, Date.parse(row.expiresAt) - context.now()) : 0
+    return { ...allowance, msUntilFull }
   })
 }
 
-/** Counts first and refunds a success, so that guesses sent in parallel cannot outrun the limit. */
+function requireOneTry(buckets: Bucket[]): void {
+  const wait = Math.max(...buckets.map((one) => one.msUntilFull - (one.tries - 1) * one.refillMs))
+  if (wait <= 0) return
+  const time =
+    wait < MINUTE
+      ? plural(Math.ceil(wait / 1000), 'second')
+      : plural(Math.ceil(wait / MINUTE), 'minute')
+  throw new ApiError('throttled', `Too many tries. Wait ${time}.`)
+}
+
+const count = ({ now }: Context, tx: Sql, buckets: Bucket[], change: 1 | -1): Promise<void> =>
+  saveThrottles(
+    tx,
+    buckets.map(({ key, refillMs, msUntilFull }) => ({
+      key,
+      attempts: Math.ceil(msUntilFull / refillMs) + change,
+      expiresAt: instant(now() + msUntilFull + change * refillMs),
+    })),
+  )
+
+/** Counts one attempt against every allowance, or against none if one is used up. */
+export const spend = (context: Context, allowances: Allowance[]): Promise<void> =>
+  context.store.write(async (tx) => {
+    const buckets = await openBuckets(context, tx, allowances)
+    requireOneTry(buckets)
+    await count(context, tx, buckets, 1)
+  })
+
+export const refund = (context: Context, allowances: Allowance[]): Promise<void> =>
+  context.store.write(async (tx) =>
+    count(context, tx, await openBuckets(context, tx, allowances), -1),
+  )
+
+/**
+ * For a guess that a query can judge. Only one that is refused counts, so any number of right ones
+ * pass together while a single try is left.
+ */
+export async function lookUp<T>(
+  context: Context,
+  allowances: Allowance[],
+  guess: (tx: Sql) => Promise<T>,
+): Promise<T> {
+  const result = await context.store.write(async (tx) => {
+    const buckets = await openBuckets(context, tx, allowances)
+    requireOneTry(buckets)
+    return guess(tx).catch(async (error: unknown) => {
+      if (!(error instanceof ApiError)) throw error
+      await count(context, tx, buckets, 1)
+      // Thrown here, it would undo the count.
+      return error
+    })
+  })
+  if (result instanceof ApiError) throw result
+  return result
+}
+
+/** For a slow guess. Counts first and refunds a success, so parallel ones cannot outrun the limit. */
 export async function throttled<T>(
   context: Context,
   allowances: Allowance[],
@@ -64,8 +91,6 @@ export async function throttled<T>(
 ): Promise<T> {
   await spend(context, allowances)
   const result = await guess()
-  await context.store.write(async (tx) => {
-    for (const { key } of allowances) await refundAttempt(tx, key)
-  })
+  await refund(context, allowances)
   return result
 }

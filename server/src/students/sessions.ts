@@ -1,6 +1,7 @@
 import { ApiError, isWellFormedCode, tidyCode, type Answer, type Body } from '@classround/core'
+import { wrongCodes } from '../accounts/allowances'
 import { deleteSession, insertToken } from '../accounts/queries'
-import { codeAllowance, throttled } from '../accounts/throttle'
+import { lookUp } from '../accounts/throttle'
 import { digest, issueToken } from '../accounts/tokens'
 import { DAY, instant, type Caller, type StudentCaller, type Visitor } from '../context'
 import { classLock, type Sql } from '../db/store'
@@ -29,24 +30,23 @@ async function holderOf(
   return student
 }
 
-export const enterCode = (
+export async function enterCode(
   visitor: Visitor,
   input: Body<'enterCode'>,
-): Promise<Answer<'enterCode'>> =>
-  throttled(visitor, codeAllowance(visitor.address), async () => {
-    const { store } = visitor
-    const code = tidyCode(input.code)
-    const { classId } = await holderOf(store.sql, code)
-    return visitor.commit(async (tx) => {
-      // Looked up again under the lock, so that no session outlives a regenerated code.
-      await store.lock(tx, classLock(classId, true))
-      const student = await holderOf(tx, code)
-      const { token, row } = issueToken(visitor.now(), SESSION_LIFETIME)
-      await insertToken(tx, 'student_sessions', { ...row, studentId: student.id })
-      if (!student.codeUsed) await queries.changeStudent(tx, student.id, { codeUsed: 1 })
-      return { ...student, studentId: student.id, token }
-    })
+): Promise<Answer<'enterCode'>> {
+  const { store } = visitor
+  const code = tidyCode(input.code)
+  const { classId } = await lookUp(visitor, wrongCodes(visitor), (tx) => holderOf(tx, code))
+  return visitor.commit(async (tx) => {
+    // Looked up again under the lock, so that no session outlives a regenerated code.
+    await store.lock(tx, classLock(classId, true))
+    const student = await holderOf(tx, code)
+    const { token, row } = issueToken(visitor.now(), SESSION_LIFETIME)
+    await insertToken(tx, 'student_sessions', { ...row, studentId: student.id })
+    if (!student.codeUsed) await queries.changeStudent(tx, student.id, { codeUsed: 1 })
+    return { ...student, studentId: student.id, token }
   })
+}
 
 export const studentSignOut = (caller: StudentCaller): Promise<void> =>
   caller.commit((tx) => deleteSession(tx, 'student_sessions', caller.tokenHash))
