@@ -1,22 +1,18 @@
 import type { SchoolClass } from '@classround/core'
+import { stillThere } from '../access'
 import type { Sql } from '../db/store'
 import type { Tables } from '../db/tables'
 
 type ClassRow = Tables['classes']
 
-export const findClass = (sql: Sql, teacherId: string, id: string): Promise<ClassRow | undefined> =>
-  sql
-    .selectFrom('classes')
-    .selectAll()
-    .where('id', '=', id)
-    .where('teacherId', '=', teacherId)
-    .executeTakeFirst()
+export const findClass = (sql: Sql, id: string): Promise<ClassRow | undefined> =>
+  sql.selectFrom('classes').selectAll().where('id', '=', id).executeTakeFirst()
 
 export async function selectClasses(
   sql: Sql,
-  teacherId: string,
+  by: 'id' | 'teacherId',
+  value: string,
   now: string,
-  id?: string,
 ): Promise<SchoolClass[]> {
   const rows = await sql
     .selectFrom('classes')
@@ -38,8 +34,7 @@ export async function selectClasses(
         .whereRef('students.classId', '=', 'classes.id')
         .as('studentCount'),
     )
-    .where('classes.teacherId', '=', teacherId)
-    .$if(id !== undefined, (query) => query.where('classes.id', '=', id!))
+    .where(`classes.${by}`, '=', value)
     .execute()
   return rows.map(({ openId, openTitle, ...row }) => ({
     ...row,
@@ -63,3 +58,6 @@ export async function saveClass(
 export async function removeClass(sql: Sql, id: string): Promise<void> {
   await sql.deleteFrom('classes').where('id', '=', id).execute()
 }
+
+export const nameOfClass = async (sql: Sql, id: string): Promise<string> =>
+  stillThere(await findClass(sql, id), 'class').name

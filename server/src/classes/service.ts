@@ -1,32 +1,25 @@
 import { randomUUID } from 'node:crypto'
-import { compareText, notFound, type Body, type SchoolClass } from '@classround/core'
+import { compareText, type Body, type SchoolClass } from '@classround/core'
+import { stillThere } from '../access'
 import { instant, type TeacherCaller } from '../context'
 import { classLock, type Sql } from '../db/store'
 import { flag, type Tables } from '../db/tables'
 import * as queries from './queries'
 
-export async function ownClass(
-  caller: TeacherCaller,
-  id: string,
-  sql = caller.store.sql,
-): Promise<Tables['classes']> {
-  const row = await queries.findClass(sql, caller.teacherId, id)
-  if (!row) throw notFound('class')
-  return row
-}
-
-/** Runs a change to one of the caller's classes while nothing else can touch that class. */
-export async function changeClass<T>(
+/** Commits a change while nothing else can touch the class. It waits for submits in flight. */
+export const changeClass = <T>(
   caller: TeacherCaller,
   id: string,
   work: (tx: Sql, row: Tables['classes']) => Promise<T>,
-): Promise<T> {
-  // Checked before the lock too, so that a stranger cannot hold up the class.
-  await ownClass(caller, id)
-  return caller.commit(async (tx) => {
+): Promise<T> =>
+  caller.commit(async (tx) => {
     await caller.store.lock(tx, classLock(id))
-    return work(tx, await ownClass(caller, id, tx))
+    return work(tx, stillThere(await queries.findClass(tx, id), 'class'))
   })
+
+async function readClass(sql: Sql, id: string, now: number): Promise<SchoolClass> {
+  const [found] = await queries.selectClasses(sql, 'id', id, instant(now))
+  return stillThere(found, 'class')
 }
 
 export async function listClasses({
@@ -34,53 +27,45 @@ export async function listClasses({
   teacherId,
   now,
 }: TeacherCaller): Promise<SchoolClass[]> {
-  const classes = await queries.selectClasses(store.sql, teacherId, instant(now()))
+  const classes = await queries.selectClasses(store.sql, 'teacherId', teacherId, instant(now()))
   return classes.sort((a, b) => compareText(a.name, b.name))
 }
 
-export async function getClass(
-  { store, teacherId, now }: TeacherCaller,
-  id: string,
-): Promise<SchoolClass> {
-  const [found] = await queries.selectClasses(store.sql, teacherId, instant(now()), id)
-  if (!found) throw notFound('class')
-  return found
-}
+export const getClass = ({ store, now }: TeacherCaller, id: string): Promise<SchoolClass> =>
+  readClass(store.sql, id, now())
 
-export async function createClass(
+export const createClass = (
   caller: TeacherCaller,
   input: Body<'createClass'>,
-): Promise<SchoolClass> {
-  const id = randomUUID()
-  await caller.commit((tx) =>
-    queries.insertClass(tx, {
+): Promise<SchoolClass> =>
+  caller.commit(async (tx) => {
+    const id = randomUUID()
+    await queries.insertClass(tx, {
       id,
       teacherId: caller.teacherId,
       name: input.name,
       termLabel: input.termLabel || null,
       createdAt: instant(caller.now()),
       archived: 0,
-    }),
-  )
-  return getClass(caller, id)
-}
+    })
+    return readClass(tx, id, caller.now())
+  })
 
-export async function updateClass(
+export const updateClass = (
   caller: TeacherCaller,
   id: string,
   change: Body<'updateClass'>,
-): Promise<SchoolClass> {
-  await changeClass(caller, id, (tx, row) => {
+): Promise<SchoolClass> =>
+  changeClass(caller, id, async (tx, row) => {
     const { name = row.name, termLabel = row.termLabel, archived = !!row.archived } = change
-    return queries.saveClass(tx, {
+    await queries.saveClass(tx, {
       ...row,
       name,
       termLabel: termLabel || null,
       archived: flag(archived),
     })
+    return readClass(tx, id, caller.now())
   })
-  return getClass(caller, id)
-}
 
 export const deleteClass = (caller: TeacherCaller, id: string): Promise<void> =>
   changeClass(caller, id, (tx) => queries.removeClass(tx, id))

@@ -10,6 +10,7 @@ import {
 import type { Answer, Endpoint, EndpointName, Endpoints, Role, ServiceArgs } from '@classround/core'
 import type { FastifyInstance, FastifyRequest } from 'fastify'
 import { z } from 'zod'
+import { requireAccess, type RecordKind } from '../access'
 import * as accounts from '../accounts/service'
 import * as classes from '../classes/service'
 import type { Caller, Context, StudentCaller, TeacherCaller, Visitor } from '../context'
@@ -49,6 +50,14 @@ const SERVICES: Services = {
   ...results,
 }
 
+const RECORD_KINDS: Record<string, RecordKind | undefined> = {
+  classes: 'class',
+  students: 'student',
+  periods: 'period',
+  comments: 'comment',
+  rubrics: 'rubric',
+}
+
 const idParams = z.object({ id: z.string() })
 const recordId = z.guid()
 
@@ -71,6 +80,8 @@ export function registerRoutes(server: FastifyInstance, context: Context): void 
     const { role, body, answer }: Endpoint = ENDPOINTS[name]
     const { method, path, takesId } = routeOf(name)
     const service = SERVICES[name] as (caller: Context, ...args: unknown[]) => Promise<unknown>
+    const owned = role === 'teacher' && takesId && RECORD_KINDS[path.split('/')[1]!]
+    if (owned === undefined) throw new Error(`Nothing says who owns the record in ${path}.`)
     server.route<{ Params: { id: string } }>({
       method,
       url: path,
@@ -88,8 +99,10 @@ export function registerRoutes(server: FastifyInstance, context: Context): void 
         if (takesId && !recordId.safeParse(request.params.id).success) throw notFound('record')
       },
       async handler(request) {
+        const caller = request.getDecorator<Caller>('caller')
         const args = takesId ? [request.params.id, request.body] : [request.body]
-        return (await service(request.getDecorator<Context>('caller'), ...args)) ?? { ok: true }
+        if (owned) await requireAccess(caller as TeacherCaller, owned, request.params.id)
+        return (await service(caller, ...args)) ?? { ok: true }
       },
     })
   }

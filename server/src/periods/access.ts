@@ -1,19 +1,10 @@
 import { ApiError, notFound, obstacles } from '@classround/core'
 import type { Period, PeriodAction, PeriodFacts } from '@classround/core'
+import { changeClass } from '../classes/service'
 import { instant, type StudentCaller, type TeacherCaller } from '../context'
-import { classLock, type Sql } from '../db/store'
+import type { Sql } from '../db/store'
 import { activeStudentIds } from '../students/queries'
 import * as queries from './queries'
-
-export async function ownPeriod(
-  caller: TeacherCaller,
-  id: string,
-  sql = caller.store.sql,
-): Promise<{ period: Period; className: string }> {
-  const found = await queries.findOwnPeriod(sql, caller.teacherId, id, caller.now())
-  if (!found) throw notFound('period')
-  return found
-}
 
 export async function joinedPeriod(
   caller: StudentCaller,
@@ -45,12 +36,11 @@ export async function actOnPeriod<T>(
   action: PeriodAction | ((period: Period) => PeriodAction),
   work: (tx: Sql, period: Period) => Promise<T>,
 ): Promise<T> {
-  const { classId } = (await ownPeriod(caller, id)).period
-  return caller.commit(async (tx) => {
-    await caller.store.lock(tx, classLock(classId))
+  const { classId } = await queries.readPeriod(caller.store.sql, id, caller.now())
+  return changeClass(caller, classId, async (tx) => {
     const now = caller.now()
     await queries.closeDuePeriods(tx, instant(now), classId)
-    const { period } = await ownPeriod(caller, id, tx)
+    const period = await queries.readPeriod(tx, id, now)
     const wanted = typeof action === 'string' ? action : action(period)
     const reasons = obstacles(wanted, await factsAbout(tx, period, now), now)
     if (reasons.length > 0) throw new ApiError('wrong_state', reasons.join(' '))

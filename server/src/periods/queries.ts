@@ -1,4 +1,5 @@
 import { asOf, type Period } from '@classround/core'
+import { stillThere } from '../access'
 import { compiledOnce } from '../db/compiled'
 import type { Sql } from '../db/store'
 import { flag, type Tables } from '../db/tables'
@@ -16,23 +17,9 @@ const fromRow = (row: Tables['periods'], now: number): Period =>
     now,
   )
 
-export async function findOwnPeriod(
-  sql: Sql,
-  teacherId: string,
-  id: string,
-  now: number,
-): Promise<{ period: Period; className: string } | undefined> {
-  const found = await sql
-    .selectFrom('periods')
-    .innerJoin('classes', 'classes.id', 'periods.classId')
-    .selectAll('periods')
-    .select('classes.name as className')
-    .where('periods.id', '=', id)
-    .where('classes.teacherId', '=', teacherId)
-    .executeTakeFirst()
-  if (!found) return undefined
-  const { className, ...row } = found
-  return { period: fromRow(row, now), className }
+export async function readPeriod(sql: Sql, id: string, now: number): Promise<Period> {
+  const row = await sql.selectFrom('periods').selectAll().where('id', '=', id).executeTakeFirst()
+  return fromRow(stillThere(row, 'period'), now)
 }
 
 const selectJoined = compiledOnce((sql, { studentId, id }: Record<'studentId' | 'id', string>) =>

@@ -1,16 +1,18 @@
 import { randomUUID } from 'node:crypto'
 import { ApiError, byName, isPast, PAST_CLOSE_TIME } from '@classround/core'
 import type { Answer, Body, Period, Progress } from '@classround/core'
-import { changeClass, ownClass } from '../classes/service'
+import { requireAccess } from '../access'
+import { nameOfClass } from '../classes/queries'
+import { changeClass } from '../classes/service'
 import { instant, type TeacherCaller } from '../context'
 import { countHiddenComments } from '../results/commentQueries'
 import { takeSnapshots } from '../results/snapshots'
 import { markLocked } from '../rubrics/queries'
 import { holdRubric } from '../rubrics/service'
-import { actOnPeriod, factsAbout, ownPeriod } from './access'
+import { actOnPeriod, factsAbout } from './access'
 import { alignWithRoster } from './participation'
 import { selectParticipants, selectTotals } from './participationQueries'
-import { removePeriod, savePeriod, selectPeriods } from './queries'
+import { readPeriod, removePeriod, savePeriod, selectPeriods } from './queries'
 
 const inUtc = (time: string | null | undefined): string | null =>
   time ? instant(Date.parse(time)) : null
@@ -20,7 +22,6 @@ export async function listPeriods(
   classId: string,
 ): Promise<Answer<'listPeriods'>> {
   const { sql } = caller.store
-  await ownClass(caller, classId)
   const periods = await selectPeriods(sql, classId, caller.now())
   const totalsOf = await selectTotals(
     sql,
@@ -29,15 +30,16 @@ export async function listPeriods(
   return periods.map((period) => ({ ...period, ...totalsOf(period.id) }))
 }
 
-export const getPeriod = async (caller: TeacherCaller, id: string): Promise<Period> =>
-  (await ownPeriod(caller, id)).period
+export const getPeriod = (caller: TeacherCaller, id: string): Promise<Period> =>
+  readPeriod(caller.store.sql, id, caller.now())
 
-export const createPeriod = (
+export async function createPeriod(
   caller: TeacherCaller,
   classId: string,
   input: Body<'createPeriod'>,
-): Promise<Period> =>
-  changeClass(caller, classId, async (tx) =>
+): Promise<Period> {
+  await requireAccess(caller, 'rubric', input.rubricId)
+  return changeClass(caller, classId, async (tx) =>
     savePeriod(tx, {
       id: randomUUID(),
       classId,
@@ -56,13 +58,15 @@ export const createPeriod = (
       commentsClosed: false,
     }),
   )
+}
 
 /** A draft can change in every way. An open period can change its title and close time. */
-export function updatePeriod(
+export async function updatePeriod(
   caller: TeacherCaller,
   id: string,
   change: Body<'updatePeriod'>,
 ): Promise<Period> {
+  if (change.rubricId) await requireAccess(caller, 'rubric', change.rubricId)
   const setup = ['rubricId', 'allowSelf', 'peersEach'].some((field) => field in change)
   return actOnPeriod(
     caller,
@@ -135,7 +139,8 @@ export const releaseResults = (caller: TeacherCaller, id: string): Promise<Perio
 /** Counts only. Nothing here may depend on what a submission says. */
 export async function getProgress(caller: TeacherCaller, id: string): Promise<Progress> {
   const { sql } = caller.store
-  const { period, className } = await ownPeriod(caller, id)
+  const period = await readPeriod(sql, id, caller.now())
+  const className = await nameOfClass(sql, period.classId)
   const participants = await selectParticipants(sql, id)
   return {
     ...(await factsAbout(sql, period, caller.now())),

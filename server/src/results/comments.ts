@@ -1,7 +1,8 @@
-import { notFound, type Body, type ReviewComment } from '@classround/core'
+import type { Body, ReviewComment } from '@classround/core'
+import { stillThere } from '../access'
 import type { TeacherCaller } from '../context'
 import { actOnPeriod } from '../periods/access'
-import { findOwnPeriod, savePeriod } from '../periods/queries'
+import { savePeriod } from '../periods/queries'
 import * as queries from './commentQueries'
 
 export const openReview = (caller: TeacherCaller, id: string): Promise<ReviewComment[]> =>
@@ -21,11 +22,7 @@ export async function moderateComment(
   id: string,
   { status }: Body<'moderateComment'>,
 ): Promise<void> {
-  const { sql } = caller.store
-  const comment = await queries.findComment(sql, id)
-  if (!comment || !(await findOwnPeriod(sql, caller.teacherId, comment.periodId, caller.now()))) {
-    throw notFound('comment')
-  }
+  const comment = stillThere(await queries.findComment(caller.store.sql, id), 'comment')
   await actOnPeriod(caller, comment.periodId, 'review', (tx) =>
     queries.setCommentStatus(tx, id, status),
   )

@@ -1,8 +1,10 @@
 import { ApiError, byName, notFound } from '@classround/core'
 import type { Answer, Body, Report, ReviewComment, StudentSheet } from '@classround/core'
+import { nameOfClass } from '../classes/queries'
 import type { StudentCaller, TeacherCaller } from '../context'
 import { groupBy } from '../db/store'
-import { joinedPeriod, ownPeriod } from '../periods/access'
+import { joinedPeriod } from '../periods/access'
+import { readPeriod } from '../periods/queries'
 import { selectParticipants, selectTotals } from '../periods/participationQueries'
 import { rubricOfPeriod } from '../rubrics/service'
 import { selectComments } from './commentQueries'
@@ -14,7 +16,8 @@ const approvedText = (comments: ReviewComment[] = []): string[] =>
 
 export async function getReport(caller: TeacherCaller, id: string): Promise<Report> {
   const { sql } = caller.store
-  const { period, className } = await ownPeriod(caller, id)
+  const period = await readPeriod(sql, id, caller.now())
+  const className = await nameOfClass(sql, period.classId)
   const rubric = await rubricOfPeriod(sql, period.rubricId)
   const participants = await selectParticipants(sql, id)
   const snapshots = groupBy(await selectSnapshots(sql, id), (row) => row.studentId)
@@ -37,7 +40,7 @@ export async function getSheets(
   { studentId }: Body<'getSheets'>,
 ): Promise<StudentSheet[]> {
   const { sql } = caller.store
-  const { period } = await ownPeriod(caller, id)
+  const period = await readPeriod(sql, id, caller.now())
   if (!period.revealed) throw new ApiError('wrong_state', 'Scores have not been shown yet.')
   const snapshots = await selectSnapshots(sql, id, studentId)
   if (studentId && snapshots.length === 0) throw notFound('student')

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { ApiError, clipText, compareText, LIMITS, notFound } from '@classround/core'
 import type { Rubric, RubricContent, RubricView } from '@classround/core'
+import { stillThere } from '../access'
 import { instant, type TeacherCaller } from '../context'
 import type { Sql } from '../db/store'
 import * as queries from './queries'
@@ -32,17 +33,15 @@ async function withUses(
   }))
 }
 
-async function ownRubric({ teacherId }: TeacherCaller, sql: Sql, id: string): Promise<Rubric> {
-  const found = await queries.selectRubrics(sql, 'id', id)
-  const [rubric] = await withUses(sql, teacherId, found)
-  if (rubric?.teacherId !== teacherId) throw notFound('rubric')
-  return rubric
+async function readRubric({ teacherId }: TeacherCaller, sql: Sql, id: string): Promise<Rubric> {
+  const [rubric] = await withUses(sql, teacherId, await queries.selectRubrics(sql, 'id', id))
+  return stillThere(rubric, 'rubric')
 }
 
-/** One of the caller's rubrics, kept from being edited, locked or deleted until `tx` ends. */
+/** A rubric, kept from being edited, locked or deleted until `tx` ends. */
 export async function holdRubric(caller: TeacherCaller, tx: Sql, id: string): Promise<Rubric> {
-  await caller.store.lock(tx, { key: `rubric:${caller.teacherId}:${id}` })
-  return ownRubric(caller, tx, id)
+  await caller.store.lock(tx, { key: `rubric:${id}` })
+  return readRubric(caller, tx, id)
 }
 
 async function save(
@@ -54,7 +53,7 @@ async function save(
 ): Promise<Rubric> {
   const { teacherId, now } = caller
   await queries.saveRubric(tx, { id, teacherId, version, updatedAt: instant(now()) }, content)
-  return ownRubric(caller, tx, id)
+  return readRubric(caller, tx, id)
 }
 
 export async function listRubrics({ store, teacherId }: TeacherCaller): Promise<Rubric[]> {
@@ -67,7 +66,7 @@ export async function listRubrics({ store, teacherId }: TeacherCaller): Promise<
 }
 
 export const getRubric = (caller: TeacherCaller, id: string): Promise<Rubric> =>
-  ownRubric(caller, caller.store.sql, id)
+  readRubric(caller, caller.store.sql, id)
 
 export const createRubric = (caller: TeacherCaller, content: RubricContent): Promise<Rubric> =>
   caller.commit((tx) => save(caller, tx, randomUUID(), 1, content))

@@ -17,18 +17,8 @@ export async function activeStudentIds(sql: Sql, classId: string): Promise<strin
   return rows.map(({ id }) => id)
 }
 
-export const findStudent = (
-  sql: Sql,
-  teacherId: string,
-  id: string,
-): Promise<StudentRow | undefined> =>
-  sql
-    .selectFrom('students')
-    .innerJoin('classes', 'classes.id', 'students.classId')
-    .selectAll('students')
-    .where('students.id', '=', id)
-    .where('classes.teacherId', '=', teacherId)
-    .executeTakeFirst()
+export const findStudent = (sql: Sql, id: string): Promise<StudentRow | undefined> =>
+  sql.selectFrom('students').selectAll().where('id', '=', id).executeTakeFirst()
 
 export async function issuedAmong(sql: Sql, codes: string[]): Promise<string[]> {
   const rows = await sql

@@ -8,11 +8,11 @@ import {
   LIMITS,
   nameKey,
   nextNamesake,
-  notFound,
   studentInput,
 } from '@classround/core'
 import type { Answer, Body, Student } from '@classround/core'
-import { changeClass, ownClass } from '../classes/service'
+import { stillThere } from '../access'
+import { changeClass } from '../classes/service'
 import { instant, type TeacherCaller } from '../context'
 import type { Sql } from '../db/store'
 import { flag } from '../db/tables'
@@ -23,23 +23,16 @@ import type { StudentRow } from './queries'
 
 const present = (row: StudentRow): Student => ({ ...row, codeActive: !!row.codeActive })
 
-async function ownStudent(
-  caller: TeacherCaller,
-  id: string,
-  sql = caller.store.sql,
-): Promise<StudentRow> {
-  const row = await queries.findStudent(sql, caller.teacherId, id)
-  if (!row) throw notFound('student')
-  return row
-}
+const readStudent = async (sql: Sql, id: string): Promise<StudentRow> =>
+  stillThere(await queries.findStudent(sql, id), 'student')
 
-async function changeOwnStudent<T>(
+async function changeRoster<T>(
   caller: TeacherCaller,
   id: string,
   work: (tx: Sql, row: StudentRow) => Promise<T>,
 ): Promise<T> {
-  const { classId } = await ownStudent(caller, id)
-  return changeClass(caller, classId, async (tx) => work(tx, await ownStudent(caller, id, tx)))
+  const { classId } = await readStudent(caller.store.sql, id)
+  return changeClass(caller, classId, async (tx) => work(tx, await readStudent(tx, id)))
 }
 
 async function unusedCodes(sql: Sql, count: number): Promise<string[]> {
@@ -52,12 +45,11 @@ async function unusedCodes(sql: Sql, count: number): Promise<string[]> {
 }
 
 export async function listStudents(caller: TeacherCaller, classId: string): Promise<Student[]> {
-  await ownClass(caller, classId)
   return (await queries.selectStudents(caller.store.sql, classId)).sort(byName).map(present)
 }
 
 export const getStudent = async (caller: TeacherCaller, id: string): Promise<Student> =>
-  present(await ownStudent(caller, id))
+  present(await readStudent(caller.store.sql, id))
 
 export const addStudents = (
   caller: TeacherCaller,
@@ -110,7 +102,7 @@ export const updateStudent = (
   id: string,
   change: Body<'updateStudent'>,
 ): Promise<Student> =>
-  changeOwnStudent(caller, id, async (tx, row) => {
+  changeRoster(caller, id, async (tx, row) => {
     const {
       displayName = row.displayName,
       externalId = row.externalId,
@@ -131,7 +123,7 @@ export const updateStudent = (
   })
 
 export const regenerateCode = (caller: TeacherCaller, id: string): Promise<Student> =>
-  changeOwnStudent(caller, id, async (tx, row) => {
+  changeRoster(caller, id, async (tx, row) => {
     const [accessCode] = await unusedCodes(tx, 1)
     const saved = await queries.changeStudent(tx, id, { accessCode, codeActive: 1, codeUsed: 0 })
     await queries.recordCodes(tx, [saved])
@@ -141,7 +133,7 @@ export const regenerateCode = (caller: TeacherCaller, id: string): Promise<Stude
   })
 
 export const deleteStudent = (caller: TeacherCaller, id: string): Promise<void> =>
-  changeOwnStudent(caller, id, async (tx, { classId }) => {
+  changeRoster(caller, id, async (tx, { classId }) => {
     await forgetStudentPairs(tx, id, randomUUID())
     await queries.removeStudent(tx, id)
     await followRoster(tx, classId, caller.now())
