@@ -79,7 +79,14 @@ export const rubricAnswer = rubricView.extend({
   locked: z.boolean(),
   version: z.number(),
   updatedAt: z.string(),
-  usedBy: z.array(z.object({ periodId: z.string(), title: z.string(), className: z.string() })),
+  usedBy: z.array(
+    z.object({
+      periodId: z.string(),
+      title: z.string(),
+      classId: z.string(),
+      className: z.string(),
+    }),
+  ),
 })
 
 export type RubricContent = z.output<typeof rubricInput>

@@ -49,8 +49,6 @@ export interface Tables {
     accessCode: string
     codeActive: Flag
     codeUsed: Flag
-    /** The request and row that added the student, so that a retry finds them again. */
-    requestKey: string | null
     createdAt: string
   }
   /** Every code a student has had. Replaced ones stay, so that they are never reissued. */

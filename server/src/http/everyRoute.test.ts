@@ -38,7 +38,7 @@ async function school(api) {
     enterCode: { code: room.seats[0].accessCode },
     createClass: { name: 'N', termLabel: 'T' },
     updateClass: { name: 'N', termLabel: 'T', archived: true },
-    addStudents: { students: [student], requestId: randomUUID() },
+    addStudents: { students: [student] },
     updateStudent: { ...student, codeActive: true },
     createRubric: rubric,
     updateRubric: rubric,

@@ -1,54 +1,14 @@
-import {
-  ApiError,
-  DEVICE_HEADER,
-  ENDPOINT_NAMES,
-  ENDPOINTS,
-  errorBody,
-  notFound,
-  routeOf,
-} from '@classround/core'
-import type { Answer, Endpoint, EndpointName, Endpoints, Role, ServiceArgs } from '@classround/core'
+import { ApiError, DEVICE_HEADER, ENDPOINT_NAMES, ENDPOINTS, errorBody } from '@classround/core'
+import { IDEMPOTENCY_HEADER, notFound, routeOf } from '@classround/core'
+import type { Endpoint, EndpointName, Role } from '@classround/core'
 import type { FastifyInstance, FastifyRequest } from 'fastify'
 import { z } from 'zod'
 import { requireAccess, type RecordKind } from '../access'
-import * as accounts from '../accounts/service'
-import * as classes from '../classes/service'
-import type { Caller, Context, StudentCaller, TeacherCaller, Visitor } from '../context'
-import * as evaluations from '../evaluations/service'
-import * as periods from '../periods/service'
-import * as comments from '../results/comments'
-import * as results from '../results/service'
-import * as rubrics from '../rubrics/service'
-import * as site from '../site'
-import * as students from '../students/service'
-import * as studentSessions from '../students/sessions'
-
-interface Callers {
-  anyone: Visitor
-  teacher: TeacherCaller
-  student: StudentCaller
-}
-
-/** Each endpoint is served by the service function of the same name; the compiler checks that. */
-type Services = {
-  [N in EndpointName]: (
-    caller: Callers[Endpoints[N]['role']],
-    ...args: ServiceArgs<N>
-  ) => Promise<Answer<N> extends { ok: true } ? void : Answer<N>>
-}
-
-const SERVICES: Services = {
-  ...site,
-  ...accounts,
-  ...classes,
-  ...students,
-  ...studentSessions,
-  ...rubrics,
-  ...periods,
-  ...evaluations,
-  ...comments,
-  ...results,
-}
+import { identifyTeacher } from '../accounts/service'
+import type { Caller, Context, TeacherCaller, Visitor } from '../context'
+import { identifyStudent } from '../students/sessions'
+import { endedSession, runOnce } from './receipts'
+import { SERVICES } from './services'
 
 const RECORD_KINDS: Record<string, RecordKind | undefined> = {
   classes: 'class',
@@ -58,30 +18,51 @@ const RECORD_KINDS: Record<string, RecordKind | undefined> = {
   rubrics: 'rubric',
 }
 
+const DONE = { ok: true }
 const idParams = z.object({ id: z.string() })
 const recordId = z.guid()
 
-async function identify(shared: Context, role: Role, request: FastifyRequest): Promise<Caller> {
+const tokenOf = ({ headers }: FastifyRequest): string | undefined =>
+  /^Bearer (\S+)$/i.exec(headers.authorization ?? '')?.[1]
+const keyOf = ({ headers }: FastifyRequest): string | undefined =>
+  headers[IDEMPOTENCY_HEADER]?.toString()
+
+async function identify(
+  shared: Context,
+  role: Role,
+  request: FastifyRequest,
+): Promise<Caller | undefined> {
   const context = { ...shared, commit: shared.store.write }
   if (role === 'anyone') {
     const deviceId = recordId.safeParse(request.headers[DEVICE_HEADER]).data
     return { ...context, address: request.ip, deviceId } as Visitor
   }
-  const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1]
-  const lookUp = role === 'teacher' ? accounts.identifyTeacher : studentSessions.identifyStudent
-  const caller = token && (await lookUp(context, token))
-  if (!caller) throw new ApiError('no_session', 'You have been signed out. Sign in again.')
-  return caller
+  const token = tokenOf(request)
+  return token
+    ? (role === 'teacher' ? identifyTeacher : identifyStudent)(context, token)
+    : undefined
+}
+
+/** An endpoint's service, behind the check that a teacher owns the record in its path. */
+function guardedService(
+  name: EndpointName,
+): (caller: Caller, id: string, body: unknown) => Promise<unknown> {
+  const { path, takesId } = routeOf(name)
+  const service = SERVICES[name] as (caller: Caller, ...args: unknown[]) => Promise<unknown>
+  const owned = ENDPOINTS[name].role === 'teacher' && takesId && RECORD_KINDS[path.split('/')[1]!]
+  if (owned === undefined) throw new Error(`Nothing says who owns the record in ${path}.`)
+  return async (caller, id, body) => {
+    if (owned) await requireAccess(caller as TeacherCaller, owned, id)
+    return takesId ? service(caller, id, body) : service(caller, body)
+  }
 }
 
 export function registerRoutes(server: FastifyInstance, context: Context): void {
   server.decorateRequest('caller', null)
   for (const name of ENDPOINT_NAMES) {
-    const { role, body, answer }: Endpoint = ENDPOINTS[name]
+    const { role, kind, body, answer }: Endpoint = ENDPOINTS[name]
     const { method, path, takesId } = routeOf(name)
-    const service = SERVICES[name] as (caller: Context, ...args: unknown[]) => Promise<unknown>
-    const owned = role === 'teacher' && takesId && RECORD_KINDS[path.split('/')[1]!]
-    if (owned === undefined) throw new Error(`Nothing says who owns the record in ${path}.`)
+    const service = guardedService(name)
     server.route<{ Params: { id: string } }>({
       method,
       url: path,
@@ -94,15 +75,23 @@ export function registerRoutes(server: FastifyInstance, context: Context): void 
         response: { 200: answer, default: errorBody },
       },
       // Before the body is read, so that a stranger cannot make the server parse anything.
-      async onRequest(request) {
-        request.setDecorator('caller', await identify(context, role, request))
+      async onRequest(request, reply) {
+        const caller = await identify(context, role, request)
+        if (!caller) {
+          const [token, key] = [tokenOf(request), keyOf(request)]
+          if (token && key && (await endedSession(context, token, { name, key })))
+            return reply.send(DONE)
+          throw new ApiError('no_session', 'You have been signed out. Sign in again.')
+        }
+        request.setDecorator('caller', caller)
         if (takesId && !recordId.safeParse(request.params.id).success) throw notFound('record')
       },
       async handler(request) {
         const caller = request.getDecorator<Caller>('caller')
-        const args = takesId ? [request.params.id, request.body] : [request.body]
-        if (owned) await requireAccess(caller as TeacherCaller, owned, request.params.id)
-        return (await service(caller, ...args)) ?? { ok: true }
+        const { id } = request.params
+        const run = (as: Caller): Promise<unknown> => service(as, id, request.body)
+        const write = { name, id, key: keyOf(request), body: body && request.body }
+        return (await (kind === 'write' ? runOnce(caller, write, run) : run(caller))) ?? DONE
       },
     })
   }

@@ -44,6 +44,7 @@ export const selectUses = (
       'periods.rubricId',
       'periods.id as periodId',
       'periods.title',
+      'periods.classId',
       'classes.name as className',
     ])
     .where('classes.teacherId', '=', teacherId)

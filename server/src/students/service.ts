@@ -54,7 +54,7 @@ export const getStudent = async (caller: TeacherCaller, id: string): Promise<Stu
 export const addStudents = (
   caller: TeacherCaller,
   classId: string,
-  { students, requestId }: Body<'addStudents'>,
+  { students }: Body<'addStudents'>,
 ): Promise<Answer<'addStudents'>> =>
   changeClass(caller, classId, async (tx) => {
     const problems = students.map((student) => firstProblem(studentInput, student))
@@ -69,9 +69,6 @@ export const addStudents = (
     students.forEach((student, index) => {
       const skip = (reason: string): void => void reasons.push({ index, reason })
       if (problems[index]) return skip(problems[index])
-      const requestKey = requestId ? `${requestId}:${index}` : null
-      const earlier = requestKey && roster.find((row) => row.requestKey === requestKey)
-      if (earlier) return void added.push(earlier)
       const accessCode = codes.pop()
       if (!accessCode) return skip(CLASS_FULL)
       const { displayName, externalId } = studentInput.parse(student)
@@ -84,7 +81,6 @@ export const addStudents = (
         accessCode,
         codeActive: 1,
         codeUsed: 0,
-        requestKey,
         createdAt: instant(caller.now()),
       }
       roster.push(row)

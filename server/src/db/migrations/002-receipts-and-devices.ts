@@ -10,6 +10,7 @@ export function receiptsAndDevices(dialect: Store['dialect']): Migration {
       "teacherId" ${key} references teachers (id) on delete cascade,
       "expiresAt" ${key} not null, answer text)`,
     `create index receipts_teacherid on receipts ("teacherId", "expiresAt")`,
+    `alter table students drop column "requestKey"`,
   ]
   return { up: (db) => runAll(db, statements) }
 }

@@ -1,0 +1,39 @@
+import type { Answer, EndpointName, Endpoints, ServiceArgs } from '@classround/core'
+import * as accounts from '../accounts/service'
+import * as classes from '../classes/service'
+import type { StudentCaller, TeacherCaller, Visitor } from '../context'
+import * as evaluations from '../evaluations/service'
+import * as periods from '../periods/service'
+import * as comments from '../results/comments'
+import * as results from '../results/service'
+import * as rubrics from '../rubrics/service'
+import * as site from '../site'
+import * as students from '../students/service'
+import * as studentSessions from '../students/sessions'
+
+interface Callers {
+  anyone: Visitor
+  teacher: TeacherCaller
+  student: StudentCaller
+}
+
+/** Each endpoint is served by the service function of the same name; the compiler checks that. */
+type Services = {
+  [N in EndpointName]: (
+    caller: Callers[Endpoints[N]['role']],
+    ...args: ServiceArgs<N>
+  ) => Promise<Answer<N> extends { ok: true } ? void : Answer<N>>
+}
+
+export const SERVICES: Services = {
+  ...site,
+  ...accounts,
+  ...classes,
+  ...students,
+  ...studentSessions,
+  ...rubrics,
+  ...periods,
+  ...evaluations,
+  ...comments,
+  ...results,
+}

@@ -1,0 +1,137 @@
+import { randomUUID } from 'node:crypto'
+import { ENDPOINTS, type CallArgs, type EndpointName } from '@classround/core'
+import { PASSWORD, setUpClassroom, type Classroom } from './classroom'
+import type { MemoryApi } from './memoryApi'
+
+type Room = Classroom & { api: MemoryApi }
+
+const periodBody = ({ rubric }: Room): CallArgs<'createPeriod'>[1] => ({
+  rubricId: rubric.id,
+  title: 'T',
+  allowSelf: true,
+  peersEach: 3,
+  closesAt: '2127-01-01T00:00:00Z',
+})
+const rubricBody = (): CallArgs<'createRubric'>[0] => ({
+  name: 'R',
+  scaleMin: 1,
+  scaleMax: 2,
+  scaleLabels: ['a', 'b'],
+  criteria: [{ id: randomUUID(), title: 'T', description: 'D', weight: 2, levels: ['a', 'b'] }],
+})
+const STUDENT = { displayName: 'N', externalId: '7' }
+
+const none = (): [] => []
+const theClass = (room: Room): [string] => [room.classId]
+const aStudent = (room: Room): [string] => [room.seats[0]!.id]
+const open = (room: Room): [string] => [room.periodId]
+
+async function closed(room: Room): Promise<[string]> {
+  for (const giver of [1, 2, 3]) await room.rate(giver, 0, [3], 'A remark')
+  await room.teacher.closePeriod(room.periodId)
+  return [room.periodId]
+}
+async function reviewed(room: Room): Promise<[string]> {
+  await room.teacher.openReview(...(await closed(room)))
+  return [room.periodId]
+}
+async function released(room: Room): Promise<[string]> {
+  await room.teacher.releaseResults(...(await reviewed(room)))
+  return [room.periodId]
+}
+async function draft(room: Room): Promise<[string]> {
+  await closed(room)
+  return [(await room.teacher.createPeriod(room.classId, periodBody(room))).id]
+}
+const unusedRubric = async ({ teacher }: Room): Promise<[string]> => [
+  (await teacher.createRubric(rubricBody())).id,
+]
+
+async function hiddenComment(room: Room): Promise<string> {
+  const [comment] = await room.teacher.openReview(...(await closed(room)))
+  await room.teacher.moderateComment(comment!.id, { status: 'hidden' })
+  return comment!.id
+}
+async function resetToken({ api, email }: Room): Promise<string> {
+  await api.client().requestReset({ email })
+  return /token=(\S+)/.exec(api.mail.at(-1)!.text)![1]!
+}
+
+/** For every endpoint: brings a new class to where the call succeeds, and gives every argument. */
+const ARGUMENTS: { [N in EndpointName]: (room: Room) => CallArgs<N> | Promise<CallArgs<N>> } = {
+  health: none,
+  site: none,
+  signUp: () => [{ email: `${randomUUID()}@school.example`, password: PASSWORD, displayName: 'N' }],
+  signIn: ({ email }) => [{ email, password: PASSWORD }],
+  requestReset: ({ email }) => [{ email }],
+  checkResetLink: async (room) => [{ token: await resetToken(room) }],
+  setNewPassword: async (room) => [{ token: await resetToken(room), password: 'a new password' }],
+  teacherSignOut: none,
+  getAccount: none,
+  deleteAccount: none,
+
+  listClasses: none,
+  createClass: () => [{ name: 'N', termLabel: 'T' }],
+  getClass: theClass,
+  updateClass: ({ classId }) => [classId, { name: 'N', termLabel: 'T', archived: true }],
+  deleteClass: theClass,
+
+  listStudents: theClass,
+  addStudents: ({ classId }) => [classId, { students: [STUDENT] }],
+  getStudent: aStudent,
+  updateStudent: (room) => [...aStudent(room), { ...STUDENT, codeActive: false }],
+  deleteStudent: aStudent,
+  regenerateCode: aStudent,
+
+  listRubrics: none,
+  createRubric: () => [rubricBody()],
+  getRubric: unusedRubric,
+  updateRubric: async (room) => [...(await unusedRubric(room)), { ...rubricBody(), version: 1 }],
+  deleteRubric: unusedRubric,
+  duplicateRubric: unusedRubric,
+
+  listPeriods: theClass,
+  createPeriod: (room) => [room.classId, periodBody(room)],
+  getPeriod: open,
+  updatePeriod: async (room) => [...(await draft(room)), { ...periodBody(room), title: 'U' }],
+  deletePeriod: draft,
+  startPeriod: draft,
+  closePeriod: open,
+  reopenPeriod: closed,
+  revealScores: closed,
+  releaseResults: reviewed,
+  getProgress: open,
+
+  openReview: closed,
+  approveAll: (room) => hiddenComment(room).then(() => [room.periodId]),
+  moderateComment: async (room) => [await hiddenComment(room), { status: 'approved' }],
+  getReport: released,
+  getSheets: async (room) => [...(await released(room)), { studentId: room.seats[0]!.id }],
+
+  enterCode: ({ seats }) => [{ code: seats[0]!.accessCode }],
+  studentSignOut: none,
+  myPeriods: none,
+  myPeriod: open,
+  submit: ({ periodId, seats, rubric }) => [
+    periodId,
+    {
+      targetStudentId: seats[1]!.id,
+      scores: Object.fromEntries(rubric.criteria.map(({ id }) => [id, 3])),
+      comment: 'C',
+    },
+  ],
+  myResults: released,
+}
+
+export interface ReadyCall {
+  room: Room
+  /** Of the one who may make the call. */
+  token: string | undefined
+  args: unknown[]
+}
+
+export async function readyCall(api: MemoryApi, name: EndpointName): Promise<ReadyCall> {
+  const room = Object.assign(await setUpClassroom(api.client), { api })
+  const tokens = { anyone: undefined, teacher: room.token, student: room.seats[0]!.token }
+  return { room, token: tokens[ENDPOINTS[name].role], args: await ARGUMENTS[name](room) }
+}
