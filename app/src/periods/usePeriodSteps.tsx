@@ -31,7 +31,9 @@ export function usePeriodSteps(progress: Progress): { next: Step; others: Step[]
     icon: IconName,
     run: () => void,
   ): Step {
-    const blocked = action ? obstacles(action, progress, serverNow()) : []
+    const blocked = action
+      ? obstacles(action, progress, serverNow()).map(({ message }) => message)
+      : []
     return {
       label,
       icon,

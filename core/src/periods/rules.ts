@@ -1,7 +1,5 @@
-import type { Period } from '../contract/periods'
+import type { Period, PeriodState } from '../contract/periods'
 import { MIN_CLASS_SIZE } from '../limits'
-
-export type PeriodAction = 'edit' | 'start' | 'close' | 'review' | 'reveal' | 'release' | 'reopen'
 
 export interface PeriodFacts {
   period: Period
@@ -21,35 +19,102 @@ export const asOf = (period: Period, now: number): Period =>
 
 export const PAST_CLOSE_TIME = 'The close time has already passed. Choose a later one.'
 
-const NOT_STARTED = 'This period has not started.'
-const STILL_OPEN = 'Close the period first.'
-const RELEASED = 'The results have been released.'
+/** Each says what is wrong, or is false. */
+const GUARDS = {
+  too_few_students: ({ activeStudents }) =>
+    activeStudents < MIN_CLASS_SIZE &&
+    `A period needs at least ${MIN_CLASS_SIZE} students with an active code. This class has ${activeStudents}.`,
+  another_open: ({ otherOpen }) =>
+    otherOpen !== null &&
+    `"${otherOpen}" is still open, and a class can have only one open period.`,
+  close_time_passed: ({ period }, now) => isPast(period.closesAt, now) && PAST_CLOSE_TIME,
+  not_reviewed: ({ period }) => !period.reviewed && 'Review the comments first.',
+  scores_shown: ({ period }) =>
+    period.revealed && 'Scores have been shown, so this period cannot be reopened.',
+} satisfies Record<string, (facts: PeriodFacts, now: number) => string | false>
+
+interface Transition {
+  from: PeriodState[]
+  guards?: (keyof typeof GUARDS)[]
+  /** Said in any other state, where that state's usual words would not fit. */
+  refusals?: Partial<Record<PeriodState, string>>
+  effect?: (period: Period, at: string) => Partial<Period>
+}
+
+const USUAL_REFUSALS: Record<PeriodState, string> = {
+  draft: 'This period has not started.',
+  open: 'Close the period first.',
+  closed: 'This period is already closed.',
+  released: 'The results have been released.',
+}
+const STARTED = 'This period has already started.'
+const ONLY_A_DRAFT = { open: STARTED, closed: STARTED, released: STARTED }
+
+/** Everything that can be done to a period: in which states, unless what, and to what effect. */
+const TRANSITIONS = {
+  edit: { from: ['draft'], refusals: ONLY_A_DRAFT },
+  /** The title and the close time. */
+  adjust: { from: ['draft', 'open'] },
+  start: {
+    from: ['draft'],
+    refusals: ONLY_A_DRAFT,
+    guards: ['too_few_students', 'another_open', 'close_time_passed'],
+    effect: (_, at) => ({ state: 'open', startedAt: at }),
+  },
+  close: { from: ['open'], effect: (_, at) => ({ state: 'closed', closedAt: at }) },
+  reopen: {
+    from: ['closed'],
+    refusals: { open: 'This period is already open.' },
+    guards: ['scores_shown', 'another_open'],
+    effect: ({ closesAt }, at) => ({
+      state: 'open',
+      closedAt: null,
+      closesAt: isPast(closesAt, Date.parse(at)) ? null : closesAt,
+      reviewed: false,
+    }),
+  },
+  review: {
+    from: ['closed', 'released'],
+    effect: () => ({ reviewed: true, commentsClosed: true }),
+  },
+  moderate: { from: ['closed', 'released'] },
+  reveal: { from: ['closed', 'released'], effect: () => ({ revealed: true }) },
+  release: {
+    from: ['closed'],
+    guards: ['not_reviewed'],
+    effect: (_, at) => ({ state: 'released', revealed: true, releasedAt: at }),
+  },
+} satisfies Record<string, Transition>
+
+export type PeriodAction = keyof typeof TRANSITIONS
+
+export interface Obstacle {
+  /** The state that rules the action out, or the guard that does. */
+  code: PeriodState | keyof typeof GUARDS
+  message: string
+}
+
+/** Why an action is not for a period in this state, if it is not. */
+export function stateObstacle(action: PeriodAction, state: PeriodState): Obstacle | undefined {
+  const { from, refusals }: Transition = TRANSITIONS[action]
+  return from.includes(state)
+    ? undefined
+    : { code: state, message: refusals?.[state] ?? USUAL_REFUSALS[state] }
+}
 
 /** Why an action is unavailable; empty when it is allowed. Buttons and refusals both use this. */
-export function obstacles(action: PeriodAction, facts: PeriodFacts, now: number): string[] {
-  const { state, closesAt, reviewed, revealed } = facts.period
-  const when = (condition: boolean, reason: string): string[] => (condition ? [reason] : [])
-  const anotherOpen = when(
-    facts.otherOpen !== null,
-    `"${facts.otherOpen}" is still open, and a class can have only one open period.`,
-  )
-  if (action === 'edit') return when(state !== 'draft', 'This period has already started.')
-  if (action === 'start') {
-    if (state !== 'draft') return ['This period has already started.']
-    return [
-      ...when(
-        facts.activeStudents < MIN_CLASS_SIZE,
-        `A period needs at least ${MIN_CLASS_SIZE} students with an active code. This class has ${facts.activeStudents}.`,
-      ),
-      ...anotherOpen,
-      ...when(isPast(closesAt, now), PAST_CLOSE_TIME),
-    ]
-  }
-  if (state === 'draft') return [NOT_STARTED]
-  if (action === 'close') return when(state !== 'open', 'This period is already closed.')
-  if (state === 'open') return [action === 'reopen' ? 'This period is already open.' : STILL_OPEN]
-  if (action === 'review' || action === 'reveal') return []
-  if (state === 'released') return [RELEASED]
-  if (action === 'release') return when(!reviewed, 'Review the comments first.')
-  return revealed ? ['Scores have been shown, so this period cannot be reopened.'] : anotherOpen
+export function obstacles(action: PeriodAction, facts: PeriodFacts, now: number): Obstacle[] {
+  const wrongState = stateObstacle(action, facts.period.state)
+  if (wrongState) return [wrongState]
+  const { guards = [] }: Transition = TRANSITIONS[action]
+  return guards.flatMap((code) => {
+    const message = GUARDS[code](facts, now)
+    return message ? { code, message } : []
+  })
+}
+
+/** The period after an action that nothing stands in the way of. */
+export function afterAction(action: PeriodAction, period: Period, now: number): Period {
+  const { effect }: Transition = TRANSITIONS[action]
+  return { ...period, ...effect?.(period, new Date(now).toISOString()) }
 }

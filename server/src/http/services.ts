@@ -3,6 +3,7 @@ import * as accounts from '../accounts/service'
 import * as classes from '../classes/service'
 import type { StudentCaller, TeacherCaller, Visitor } from '../context'
 import * as evaluations from '../evaluations/service'
+import * as monitor from '../monitor'
 import * as periods from '../periods/service'
 import * as comments from '../results/comments'
 import * as results from '../results/service'
@@ -33,6 +34,7 @@ export const SERVICES: Services = {
   ...studentSessions,
   ...rubrics,
   ...periods,
+  ...monitor,
   ...evaluations,
   ...comments,
   ...results,

@@ -1,17 +1,14 @@
 import { randomUUID } from 'node:crypto'
-import { ApiError, byName, isPast, PAST_CLOSE_TIME } from '@classround/core'
-import type { Answer, Body, Period, Progress } from '@classround/core'
+import { ApiError, isPast, PAST_CLOSE_TIME } from '@classround/core'
+import type { Answer, Body, Period } from '@classround/core'
 import { requireAccess } from '../access'
-import { nameOfClass } from '../classes/queries'
 import { changeClass } from '../classes/service'
 import { instant, type TeacherCaller } from '../context'
-import { countHiddenComments } from '../results/commentQueries'
-import { takeSnapshots } from '../results/snapshots'
 import { markLocked } from '../rubrics/queries'
 import { holdRubric } from '../rubrics/service'
-import { actOnPeriod, factsAbout } from './access'
+import { actOnPeriod, movePeriod } from './transition'
 import { alignWithRoster } from './participation'
-import { selectParticipants, selectTotals } from './participationQueries'
+import { selectTotals } from './participationQueries'
 import { readPeriod, removePeriod, savePeriod, selectPeriods } from './queries'
 
 const inUtc = (time: string | null | undefined): string | null =>
@@ -68,92 +65,29 @@ export async function updatePeriod(
 ): Promise<Period> {
   if (change.rubricId) await requireAccess(caller, 'rubric', change.rubricId)
   const setup = ['rubricId', 'allowSelf', 'peersEach'].some((field) => field in change)
-  return actOnPeriod(
-    caller,
-    id,
-    ({ state }) => (state !== 'draft' && !setup ? 'close' : 'edit'),
-    async (tx, period) => {
-      const next = { ...period, ...change }
-      next.closesAt = inUtc(next.closesAt)
-      if (period.state === 'open' && isPast(next.closesAt, caller.now())) {
-        throw new ApiError('invalid', PAST_CLOSE_TIME)
-      }
-      if (change.rubricId) await holdRubric(caller, tx, change.rubricId)
-      return savePeriod(tx, next)
-    },
-  )
+  return actOnPeriod(caller, id, setup ? 'edit' : 'adjust', async (tx, period) => {
+    const next = { ...period, ...change }
+    next.closesAt = inUtc(next.closesAt)
+    if (period.state === 'open' && isPast(next.closesAt, caller.now())) {
+      throw new ApiError('invalid', PAST_CLOSE_TIME)
+    }
+    if (change.rubricId) await holdRubric(caller, tx, change.rubricId)
+    return savePeriod(tx, next)
+  })
 }
 
 export const deletePeriod = (caller: TeacherCaller, id: string): Promise<void> =>
   actOnPeriod(caller, id, 'edit', (tx) => removePeriod(tx, id))
 
 export const startPeriod = (caller: TeacherCaller, id: string): Promise<Period> =>
-  actOnPeriod(caller, id, 'start', async (tx, draft) => {
-    await holdRubric(caller, tx, draft.rubricId)
-    await markLocked(tx, draft.rubricId)
-    const period = await savePeriod(tx, {
-      ...draft,
-      state: 'open',
-      startedAt: instant(caller.now()),
-    })
+  movePeriod(caller, id, 'start', async (tx, period) => {
+    await holdRubric(caller, tx, period.rubricId)
+    await markLocked(tx, period.rubricId)
     await alignWithRoster(tx, period)
-    return period
   })
 
 export const closePeriod = (caller: TeacherCaller, id: string): Promise<Period> =>
-  actOnPeriod(caller, id, 'close', (tx, period) =>
-    savePeriod(tx, { ...period, state: 'closed', closedAt: instant(caller.now()) }),
-  )
+  movePeriod(caller, id, 'close')
 
 export const reopenPeriod = (caller: TeacherCaller, id: string): Promise<Period> =>
-  actOnPeriod(caller, id, 'reopen', async (tx, closed) => {
-    const closesAt = isPast(closed.closesAt, caller.now()) ? null : closed.closesAt
-    const period = await savePeriod(tx, {
-      ...closed,
-      state: 'open',
-      closesAt,
-      closedAt: null,
-      reviewed: false,
-    })
-    await alignWithRoster(tx, period)
-    return period
-  })
-
-export const revealScores = (caller: TeacherCaller, id: string): Promise<Period> =>
-  actOnPeriod(caller, id, 'reveal', async (tx, period) => {
-    if (!period.revealed) await takeSnapshots(tx, period)
-    return savePeriod(tx, { ...period, revealed: true })
-  })
-
-export const releaseResults = (caller: TeacherCaller, id: string): Promise<Period> =>
-  actOnPeriod(caller, id, 'release', async (tx, period) => {
-    if (!period.revealed) await takeSnapshots(tx, period)
-    return savePeriod(tx, {
-      ...period,
-      revealed: true,
-      state: 'released',
-      releasedAt: instant(caller.now()),
-    })
-  })
-
-/** Counts only. Nothing here may depend on what a submission says. */
-export async function getProgress(caller: TeacherCaller, id: string): Promise<Progress> {
-  const { sql } = caller.store
-  const period = await readPeriod(sql, id, caller.now())
-  const className = await nameOfClass(sql, period.classId)
-  const participants = await selectParticipants(sql, id)
-  return {
-    ...(await factsAbout(sql, period, caller.now())),
-    ...(await selectTotals(sql, [id]))(id),
-    state: period.state,
-    className,
-    hiddenComments:
-      period.state === 'closed' && period.reviewed ? await countHiddenComments(sql, id) : 0,
-    students: participants.sort(byName).map((row) => ({
-      ...row,
-      id: row.studentId,
-      active: !!row.active,
-      signedIn: !!row.codeUsed,
-    })),
-  }
-}
+  movePeriod(caller, id, 'reopen', alignWithRoster)

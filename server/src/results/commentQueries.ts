@@ -6,7 +6,7 @@ import type { Sql } from '../db/store'
 const isListed = raw<boolean>`listed = 1`
 
 /** Marks the comments that may ever be shown: those about students who are not withheld. */
-export async function listComments(sql: Sql, periodId: string): Promise<void> {
+export async function markShowable(sql: Sql, periodId: string): Promise<void> {
   await sql
     .updateTable('submissions')
     .set({ listed: 1 })

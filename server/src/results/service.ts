@@ -1,18 +1,31 @@
 import { ApiError, byName, notFound } from '@classround/core'
-import type { Answer, Body, Report, ReviewComment, StudentSheet } from '@classround/core'
+import type { Answer, Body, Period, Report, ReviewComment, StudentSheet } from '@classround/core'
 import { nameOfClass } from '../classes/queries'
 import type { StudentCaller, TeacherCaller } from '../context'
 import { groupBy } from '../db/store'
-import { joinedPeriod } from '../periods/access'
+import { joinedPeriod, movePeriod } from '../periods/transition'
 import { readPeriod } from '../periods/queries'
 import { selectParticipants, selectTotals } from '../periods/participationQueries'
 import { rubricOfPeriod } from '../rubrics/service'
 import { selectComments } from './commentQueries'
 import { selectHistory, selectSnapshots } from './queries'
-import { outcomeOf } from './snapshots'
+import { outcomeOf, takeSnapshots } from './snapshots'
 
 const approvedText = (comments: ReviewComment[] = []): string[] =>
   comments.filter(({ status }) => status === 'approved').map(({ text }) => text)
+
+const showScores =
+  (action: 'reveal' | 'release') =>
+  (caller: TeacherCaller, id: string): Promise<Period> =>
+    movePeriod(
+      caller,
+      id,
+      action,
+      async (tx, period, before) => before.revealed || takeSnapshots(tx, period),
+    )
+
+export const revealScores = showScores('reveal')
+export const releaseResults = showScores('release')
 
 export async function getReport(caller: TeacherCaller, id: string): Promise<Report> {
   const { sql } = caller.store

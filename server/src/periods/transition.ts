@@ -1,5 +1,5 @@
-import { ApiError, notFound, obstacles } from '@classround/core'
-import type { Period, PeriodAction, PeriodFacts } from '@classround/core'
+import { afterAction, ApiError, notFound, obstacles } from '@classround/core'
+import type { Obstacle, Period, PeriodAction, PeriodFacts } from '@classround/core'
 import { changeClass } from '../classes/service'
 import { instant, type StudentCaller, type TeacherCaller } from '../context'
 import type { Sql } from '../db/store'
@@ -26,24 +26,38 @@ export async function factsAbout(sql: Sql, period: Period, now: number): Promise
   }
 }
 
+export const refusal = (found: Obstacle[]): ApiError =>
+  new ApiError('wrong_state', found.map(({ message }) => message).join(' '))
+
 /**
- * Runs a change to one of the caller's periods, if its state allows the action. The class lock
- * waits for submits in flight and keeps new ones out.
+ * Commits an action on a period, if nothing stands in its way. `work` is given the period after the
+ * action's own effect, which is stored by then, and as it was before.
  */
 export async function actOnPeriod<T>(
   caller: TeacherCaller,
   id: string,
-  action: PeriodAction | ((period: Period) => PeriodAction),
-  work: (tx: Sql, period: Period) => Promise<T>,
+  action: PeriodAction,
+  work: (tx: Sql, period: Period, before: Period) => Promise<T>,
 ): Promise<T> {
   const { classId } = await queries.readPeriod(caller.store.sql, id, caller.now())
   return changeClass(caller, classId, async (tx) => {
     const now = caller.now()
     await queries.closeDuePeriods(tx, instant(now), classId)
-    const period = await queries.readPeriod(tx, id, now)
-    const wanted = typeof action === 'string' ? action : action(period)
-    const reasons = obstacles(wanted, await factsAbout(tx, period, now), now)
-    if (reasons.length > 0) throw new ApiError('wrong_state', reasons.join(' '))
-    return work(tx, period)
+    const before = await queries.readPeriod(tx, id, now)
+    const found = obstacles(action, await factsAbout(tx, before, now), now)
+    if (found.length > 0) throw refusal(found)
+    return work(tx, await queries.savePeriod(tx, afterAction(action, before, now)), before)
   })
 }
+
+/** An action whose answer is the period. */
+export const movePeriod = (
+  caller: TeacherCaller,
+  id: string,
+  action: PeriodAction,
+  consequence?: (tx: Sql, period: Period, before: Period) => Promise<unknown>,
+): Promise<Period> =>
+  actOnPeriod(caller, id, action, async (tx, period, before) => {
+    await consequence?.(tx, period, before)
+    return period
+  })
