@@ -17,6 +17,7 @@ export const ERROR_STATUS = {
   rubric_locked: 409,
   rubric_in_use: 409,
   rubric_changed: 409,
+  limit_reached: 409,
   too_large: 413,
   throttled: 429,
   internal: 500,

@@ -4,6 +4,7 @@ import { stillThere } from '../access'
 import { instant, type TeacherCaller } from '../context'
 import { classLock, type Sql } from '../db/store'
 import { flag, type Tables } from '../db/tables'
+import { requireRoom } from '../quotas'
 import * as queries from './queries'
 
 /** Commits a change while nothing else can touch the class. It waits for submits in flight. */
@@ -39,6 +40,7 @@ export const createClass = (
   input: Body<'createClass'>,
 ): Promise<SchoolClass> =>
   caller.commit(async (tx) => {
+    await requireRoom(caller, tx, 'classes')
     const id = randomUUID()
     await queries.insertClass(tx, {
       id,

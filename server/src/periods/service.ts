@@ -4,6 +4,7 @@ import type { Answer, Body, Period } from '@classround/core'
 import { requireAccess } from '../access'
 import { changeClass } from '../classes/service'
 import { instant, type TeacherCaller } from '../context'
+import { requireRoom } from '../quotas'
 import { markLocked } from '../rubrics/queries'
 import { holdRubric } from '../rubrics/service'
 import { actOnPeriod, movePeriod } from './transition'
@@ -36,8 +37,10 @@ export async function createPeriod(
   input: Body<'createPeriod'>,
 ): Promise<Period> {
   await requireAccess(caller, 'rubric', input.rubricId)
-  return changeClass(caller, classId, async (tx) =>
-    savePeriod(tx, {
+  return changeClass(caller, classId, async (tx) => {
+    await requireRoom(caller, tx, 'classPeriods', classId)
+    await requireRoom(caller, tx, 'periods')
+    return savePeriod(tx, {
       id: randomUUID(),
       classId,
       rubricId: (await holdRubric(caller, tx, input.rubricId)).id,
@@ -53,8 +56,8 @@ export async function createPeriod(
       reviewed: false,
       revealed: false,
       commentsClosed: false,
-    }),
-  )
+    })
+  })
 }
 
 /** A draft can change in every way. An open period can change its title and close time. */

@@ -4,6 +4,7 @@ import type { Rubric, RubricContent, RubricView } from '@classround/core'
 import { stillThere } from '../access'
 import { instant, type TeacherCaller } from '../context'
 import type { Sql } from '../db/store'
+import { requireRoom } from '../quotas'
 import * as queries from './queries'
 
 const COPY_SUFFIX = ' (copy)'
@@ -69,7 +70,10 @@ export const getRubric = (caller: TeacherCaller, id: string): Promise<Rubric> =>
   readRubric(caller, caller.store.sql, id)
 
 export const createRubric = (caller: TeacherCaller, content: RubricContent): Promise<Rubric> =>
-  caller.commit((tx) => save(caller, tx, randomUUID(), 1, content))
+  caller.commit(async (tx) => {
+    await requireRoom(caller, tx, 'rubrics')
+    return save(caller, tx, randomUUID(), 1, content)
+  })
 
 export const updateRubric = (
   caller: TeacherCaller,
