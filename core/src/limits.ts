@@ -25,9 +25,11 @@ export const LIMITS = {
   weight: 100,
   periodTitle: 80,
   comment: 500,
+  commentsPerRequest: 2000,
   fileBytes: 2 * 1024 * 1024,
   fileRows: 300_000,
   bodyBytes: 1024 * 1024,
+  answerBytes: 2_000_000,
 } as const
 
 /** A student's results appear only once this many classmates have rated them. */

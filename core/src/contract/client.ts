@@ -1,4 +1,4 @@
-import { ENDPOINT_NAMES, routeOf } from './endpoints'
+import { ENDPOINT_NAMES, ENDPOINTS, routeOf } from './endpoints'
 import type { Answer, CallArgs, EndpointName, Method } from './endpoints'
 import { ApiError, errorBody, type ErrorCode } from './errors'
 
@@ -11,6 +11,8 @@ export interface WireRequest {
 export interface WireAnswer {
   status: number
   text: string
+  /** The `Link` header, which a long list uses to say where it goes on. */
+  link?: string | null
 }
 
 /** On a write: sent again with the same key and body, it changes nothing more. */
@@ -36,21 +38,38 @@ function readAnswer({ status, text }: WireAnswer): unknown {
   throw new ApiError((refusal?.code ?? 'unavailable') as ErrorCode, refusal?.message ?? NOT_OURS)
 }
 
+/** Only a path on the same server is followed, because the token goes with it. */
+const nextPage = ({ link }: WireAnswer): string | undefined =>
+  /^<(\/\w[^>]*)>; rel="next"$/.exec(link ?? '')?.[1]
+
 export function createApi(send: Transport, token?: string): Api {
+  const request = (method: Method, path: string, body: unknown): Promise<WireAnswer> =>
+    send({
+      method,
+      path,
+      headers: {
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(body !== undefined && { 'content-type': 'application/json' }),
+      },
+      body: JSON.stringify(body),
+    })
   const calls = ENDPOINT_NAMES.map((name) => {
     const { method, path, takesId } = routeOf(name)
     const call = async (...args: unknown[]): Promise<unknown> => {
       const body = args[takesId ? 1 : 0]
-      const answer = await send({
+      let page = await request(
         method,
-        path: takesId ? path.replace(':id', encodeURIComponent(String(args[0]))) : path,
-        headers: {
-          ...(token && { authorization: `Bearer ${token}` }),
-          ...(body !== undefined && { 'content-type': 'application/json' }),
-        },
-        body: JSON.stringify(body),
-      })
-      return readAnswer(answer)
+        takesId ? path.replace(':id', encodeURIComponent(String(args[0]))) : path,
+        body,
+      )
+      const answer = readAnswer(page)
+      for (let next; (next = nextPage(page));) {
+        page = await (ENDPOINTS[name].kind === 'read'
+          ? request(method, next, body)
+          : request('GET', next, undefined))
+        ;(answer as unknown[]).push(...(readAnswer(page) as unknown[]))
+      }
+      return answer
     }
     return [name, call]
   })

@@ -68,7 +68,8 @@ export const ENDPOINTS = {
   getProgress:     { role: 'teacher', kind: 'read',  route: 'GET /periods/:id/progress', answer: periods.progressAnswer },
 
   openReview:      { role: 'teacher', kind: 'write', route: 'POST /periods/:id/review', answer: results.reviewAnswer },
-  approveAll:      { role: 'teacher', kind: 'write', route: 'POST /periods/:id/approve-all', answer: done },
+  listComments:    { role: 'teacher', kind: 'read',  route: 'GET /periods/:id/comments', answer: results.reviewAnswer },
+  approveAll:      { role: 'teacher', kind: 'write', route: 'POST /periods/:id/approve-all', body: results.approvalInput, answer: done },
   moderateComment: { role: 'teacher', kind: 'write', route: 'PATCH /comments/:id', body: results.commentChange, answer: done },
   getReport:       { role: 'teacher', kind: 'read',  route: 'GET /periods/:id/report', answer: results.reportAnswer },
   getSheets:       { role: 'teacher', kind: 'read',  route: 'POST /periods/:id/sheets', body: results.sheetsInput, answer: results.sheetsAnswer },

@@ -13,6 +13,7 @@ export const ERROR_STATUS = {
   email_taken: 409,
   wrong_state: 409,
   already_submitted: 409,
+  review_not_opened: 409,
   comments_closed: 409,
   rubric_locked: 409,
   rubric_in_use: 409,

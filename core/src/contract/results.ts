@@ -1,4 +1,6 @@
 import { z } from 'zod'
+import { LIMITS } from '../limits'
+import { boundedList } from '../text'
 import { named } from './classes'
 import { periodAnswer } from './periods'
 import { rubricView } from './rubrics'
@@ -6,6 +8,14 @@ import { rubricView } from './rubrics'
 const commentStatus = z.enum(['approved', 'hidden'])
 
 export const commentChange = z.object({ status: commentStatus })
+export const approvalInput = z.object({
+  /** The hidden comments that the teacher was asked about. Any hidden since then stay hidden. */
+  ids: boundedList(
+    z.guid(),
+    LIMITS.commentsPerRequest,
+    `Approve at most ${LIMITS.commentsPerRequest} comments at a time.`,
+  ),
+})
 export const reviewAnswer = z.array(
   z.object({
     id: z.string(),
@@ -39,14 +49,14 @@ export const sheetsAnswer = z.array(
   z.object({
     studentId: z.string(),
     comments: z.array(z.string()),
-    /** Released periods in which the student was not withheld, oldest first. */
+    /** The student's released periods before this one, then this one. A withheld total is null. */
     history: z.array(
       z.object({
         periodId: z.string(),
         title: z.string(),
         scaleMin: z.number(),
         scaleMax: z.number(),
-        weightedTotal: z.number(),
+        weightedTotal: z.number().nullable(),
       }),
     ),
   }),

@@ -6,5 +6,5 @@ export const injectTransport =
   (server: FastifyInstance, remoteAddress?: string): Transport =>
   async ({ method, path, headers, body }) => {
     const answer = await server.inject({ method, url: path, headers, payload: body, remoteAddress })
-    return { status: answer.statusCode, text: answer.body }
+    return { status: answer.statusCode, text: answer.body, link: answer.headers.link?.toString() }
   }

@@ -6,9 +6,10 @@ import { z } from 'zod'
 import { requireAccess, type RecordKind } from '../access'
 import { identifyTeacher } from '../accounts/service'
 import type { Caller, Context, TeacherCaller, Visitor } from '../context'
+import { pageOf, type Listing } from '../paging'
 import { identifyStudent } from '../students/sessions'
 import { endedSession, runOnce } from './receipts'
-import { SERVICES } from './services'
+import { ANSWERED_BY, SERVICES } from './services'
 
 const RECORD_KINDS: Record<string, RecordKind | undefined> = {
   classes: 'class',
@@ -20,6 +21,7 @@ const RECORD_KINDS: Record<string, RecordKind | undefined> = {
 
 const DONE = { ok: true }
 const idParams = z.object({ id: z.string() })
+const pageQuery = z.object({ from: z.coerce.number().int().min(0).default(0) })
 const recordId = z.guid()
 
 const tokenOf = ({ headers }: FastifyRequest): string | undefined =>
@@ -63,7 +65,9 @@ export function registerRoutes(server: FastifyInstance, context: Context): void 
     const { role, kind, body, answer }: Endpoint = ENDPOINTS[name]
     const { method, path, takesId } = routeOf(name)
     const service = guardedService(name)
-    server.route<{ Params: { id: string } }>({
+    const reader = (ANSWERED_BY as Partial<Record<string, EndpointName>>)[name]
+    const isList = answer instanceof z.ZodArray
+    server.route<{ Params: { id: string }; Querystring: { from: number } }>({
       method,
       url: path,
       schema: {
@@ -72,6 +76,7 @@ export function registerRoutes(server: FastifyInstance, context: Context): void 
         security: role === 'anyone' ? [] : [{ bearer: [] }],
         ...(takesId && { params: idParams }),
         ...(body && { body }),
+        ...(isList && { querystring: pageQuery }),
         response: { 200: answer, default: errorBody },
       },
       // Before the body is read, so that a stranger cannot make the server parse anything.
@@ -86,12 +91,18 @@ export function registerRoutes(server: FastifyInstance, context: Context): void 
         request.setDecorator('caller', caller)
         if (takesId && !recordId.safeParse(request.params.id).success) throw notFound('record')
       },
-      async handler(request) {
+      async handler(request, reply) {
         const caller = request.getDecorator<Caller>('caller')
         const { id } = request.params
         const run = (as: Caller): Promise<unknown> => service(as, id, request.body)
         const write = { name, id, key: keyOf(request), body: body && request.body }
-        return (await (kind === 'write' ? runOnce(caller, write, run) : run(caller))) ?? DONE
+        let result = await (kind === 'write' ? runOnce(caller, write, run) : run(caller))
+        if (reader) result = await guardedService(reader)(caller, id, undefined)
+        if (!isList) return result ?? DONE
+        const { items, next } = await pageOf(result as Listing<unknown>, request.query.from)
+        const rest = routeOf(reader ?? name).path.replace(':id', id)
+        if (next) void reply.header('link', `<${rest}?from=${next}>; rel="next"`)
+        return items
       },
     })
   }

@@ -1,9 +1,17 @@
-import type { Answer, EndpointName, Endpoints, ServiceArgs } from '@classround/core'
+import type {
+  Answer,
+  EndpointName,
+  Endpoints,
+  ReadName,
+  ServiceArgs,
+  WriteName,
+} from '@classround/core'
 import * as accounts from '../accounts/service'
 import * as classes from '../classes/service'
 import type { StudentCaller, TeacherCaller, Visitor } from '../context'
 import * as evaluations from '../evaluations/service'
 import * as monitor from '../monitor'
+import type { Listing } from '../paging'
 import * as periods from '../periods/service'
 import * as comments from '../results/comments'
 import * as results from '../results/service'
@@ -18,12 +26,19 @@ interface Callers {
   student: StudentCaller
 }
 
+/** Writes that answer as a read does, which then runs outside their transaction. */
+export const ANSWERED_BY = { openReview: 'listComments' } as const satisfies Partial<
+  Record<WriteName, ReadName>
+>
+
+type Result<A> = A extends { ok: true } ? void : A extends (infer Item)[] ? A | Listing<Item> : A
+
 /** Each endpoint is served by the service function of the same name; the compiler checks that. */
 type Services = {
   [N in EndpointName]: (
     caller: Callers[Endpoints[N]['role']],
     ...args: ServiceArgs<N>
-  ) => Promise<Answer<N> extends { ok: true } ? void : Answer<N>>
+  ) => Promise<N extends keyof typeof ANSWERED_BY ? void : Result<Answer<N>>>
 }
 
 export const SERVICES: Services = {

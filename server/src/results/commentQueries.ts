@@ -28,16 +28,15 @@ export async function markShowable(sql: Sql, periodId: string): Promise<void> {
 export const selectComments = (
   sql: Sql,
   periodId: string,
-  studentId?: string,
+  studentId: string,
 ): Promise<ReviewComment[]> =>
   sql
     .selectFrom('submissions')
     .select(['id', 'targetStudentId', 'comment as text', 'commentStatus as status'])
     .$castTo<ReviewComment>()
     .where('periodId', '=', periodId)
-    .$if(studentId !== undefined, (query) => query.where('targetStudentId', '=', studentId!))
+    .where('targetStudentId', '=', studentId)
     .where(isListed)
-    .orderBy('targetStudentId')
     .orderBy('id')
     .execute()
 
@@ -60,21 +59,17 @@ export const findComment = (sql: Sql, id: string): Promise<{ periodId: string } 
 
 export async function setCommentStatus(
   sql: Sql,
-  id: string,
+  periodId: string,
+  ids: string[],
   commentStatus: CommentStatus,
 ): Promise<void> {
+  if (ids.length === 0) return
   await sql
     .updateTable('submissions')
     .set({ commentStatus })
-    .where('id', '=', id)
+    .where('id', 'in', ids)
     .where(isListed)
-    .execute()
-}
-
-export async function approveComments(sql: Sql, periodId: string): Promise<void> {
-  await sql
-    .updateTable('submissions')
-    .set({ commentStatus: 'approved' })
-    .where((eb) => eb.and({ periodId, commentStatus: 'hidden' }))
+    // As an expression, so that the planner goes by the ids instead of reading the whole period.
+    .where(raw`"periodId" || ''`, '=', periodId)
     .execute()
 }

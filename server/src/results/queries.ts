@@ -1,4 +1,4 @@
-import type { StudentSheet } from '@classround/core'
+import type { Period, StudentSheet } from '@classround/core'
 import type { Sql } from '../db/store'
 import type { Tables } from '../db/tables'
 
@@ -33,20 +33,22 @@ export const selectSnapshots = (
     .$if(studentId !== undefined, (query) => query.where('studentId', '=', studentId!))
     .execute()
 
-type HistoryRow = StudentSheet['history'][number] & { studentId: string }
-
+/** A student's totals in the periods released before this one, and in this one. */
 export const selectHistory = (
   sql: Sql,
-  classId: string,
-  studentId?: string,
-): Promise<HistoryRow[]> =>
+  period: Period,
+  studentId: string,
+): Promise<StudentSheet['history']> =>
   sql
     .selectFrom('periods')
     .innerJoin('rubrics', 'rubrics.id', 'periods.rubricId')
     .innerJoin('result_snapshots', 'result_snapshots.periodId', 'periods.id')
-    .select(['studentId', 'periodId', 'title', 'scaleMin', 'scaleMax', 'weightedTotal'])
-    .$castTo<HistoryRow>()
-    .where((eb) => eb.and({ classId, state: 'released', withheld: 0 }))
-    .$if(studentId !== undefined, (query) => query.where('studentId', '=', studentId!))
+    .select(['periodId', 'title', 'scaleMin', 'scaleMax', 'weightedTotal'])
+    .where((eb) => eb.and({ classId: period.classId, studentId }))
+    .where((eb) =>
+      eb('periods.id', '=', period.id).or(
+        eb('state', '=', 'released').and('startedAt', '<', period.startedAt),
+      ),
+    )
     .orderBy('periods.startedAt')
     .execute()

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { reportCsv } from '@classround/core'
 import { describe, expect, it } from 'vitest'
+import { setUpClassroom } from '../testing/classroom'
 import { dumpTables } from '../testing/databases'
 import { outcome, testRoom } from '../testing/harness'
 
@@ -44,8 +45,14 @@ describe('figures', () => {
     expect(reportCsv(await room.teacher.getReport(room.periodId))).toContain(
       'Adam Rask,3,scored,4.00,4.00,4.00',
     )
-    const [sheet] = await room.teacher.getSheets(room.periodId, { studentId: room.seats[0].id })
-    expect(sheet.history.map((entry) => entry.weightedTotal)).toEqual([2, 4])
+    await room.nextPeriod('Sprint 3')
+    await room.teacher.closePeriod(room.periodId)
+    await room.teacher.revealScores(room.periodId)
+    const trend = async (periodId) => {
+      const [sheet] = await room.teacher.getSheets(periodId, { studentId: room.seats[0].id })
+      return sheet.history.map((entry) => entry.weightedTotal)
+    }
+    expect([await trend(first), await trend(room.periodId)]).toEqual([[2], [2, 4, null]])
   })
 
   it('averages a self-rating in, without counting it toward the 3', async () => {
@@ -91,7 +98,7 @@ describe('what leaves the server', () => {
     expect(await room.teacher.openReview(room.periodId)).toEqual([])
     expect(
       await room.teacher.getSheets(room.periodId, { studentId: room.seats[1].id }),
-    ).toMatchObject([{ comments: [], history: [] }])
+    ).toMatchObject([{ comments: [], history: [{ weightedTotal: null }] }])
     expect(
       (await dumpTables(room.api.context.store)).result_snapshots.map((row) => row.criterionMeans),
     ).toEqual(Array(4).fill(null))
@@ -112,8 +119,30 @@ describe('comments', () => {
     expect(await seen()).toEqual(texts(review.slice(1)))
     await teacher.moderateComment(review[1].id, { status: 'hidden' })
     expect(await seen()).toEqual(texts(review.slice(2)))
-    await teacher.approveAll(periodId)
-    expect(await seen()).toEqual(texts(review))
+    await teacher.approveAll(periodId, { ids: [review[0].id] })
+    expect(await seen()).toEqual(texts([review[0], review[2]]))
+  })
+
+  it('are read only after a review, which reading does not open', async () => {
+    const room = await testRoom()
+    const { teacher, periodId } = room
+    for (const giver of [1, 2, 3]) await room.rate(giver, 0, [3], `From ${giver}`)
+    expect(await outcome(teacher.listComments(periodId))).toMatch(/^409 wrong_state/)
+    await teacher.closePeriod(periodId)
+    expect(await outcome(teacher.listComments(periodId))).toMatch(/^409 review_not_opened/)
+    expect((await teacher.getPeriod(periodId)).commentsClosed).toBe(false)
+    expect(await teacher.openReview(periodId)).toEqual(await teacher.listComments(periodId))
+  })
+
+  it("cannot be approved through someone else's period", async () => {
+    const room = await testRoom()
+    const other = await setUpClassroom(room.api.client)
+    for (const giver of [1, 2, 3]) await room.rate(giver, 0, [3], 'A remark')
+    await Promise.all([room.release(), other.release()])
+    const [{ id }] = await room.teacher.listComments(room.periodId)
+    await room.teacher.moderateComment(id, { status: 'hidden' })
+    await other.teacher.approveAll(other.periodId, { ids: [id] })
+    expect((await room.teacher.listComments(room.periodId))[0].status).toBe('hidden')
   })
 
   it('come in a stable order unrelated to arrival, with nothing to group them by', async () => {

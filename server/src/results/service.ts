@@ -3,6 +3,7 @@ import type { Answer, Body, Period, Report, ReviewComment, StudentSheet } from '
 import { nameOfClass } from '../classes/queries'
 import type { StudentCaller, TeacherCaller } from '../context'
 import { groupBy } from '../db/store'
+import { Listing } from '../paging'
 import { joinedPeriod, movePeriod } from '../periods/transition'
 import { readPeriod } from '../periods/queries'
 import { selectParticipants, selectTotals } from '../periods/participationQueries'
@@ -11,7 +12,7 @@ import { selectComments } from './commentQueries'
 import { selectHistory, selectSnapshots } from './queries'
 import { outcomeOf, takeSnapshots } from './snapshots'
 
-const approvedText = (comments: ReviewComment[] = []): string[] =>
+const approvedText = (comments: ReviewComment[]): string[] =>
   comments.filter(({ status }) => status === 'approved').map(({ text }) => text)
 
 const showScores =
@@ -51,22 +52,19 @@ export async function getSheets(
   caller: TeacherCaller,
   id: string,
   { studentId }: Body<'getSheets'>,
-): Promise<StudentSheet[]> {
+): Promise<Listing<StudentSheet>> {
   const { sql } = caller.store
   const period = await readPeriod(sql, id, caller.now())
   if (!period.revealed) throw new ApiError('wrong_state', 'Scores have not been shown yet.')
   const snapshots = await selectSnapshots(sql, id, studentId)
   if (studentId && snapshots.length === 0) throw notFound('student')
-  const comments = groupBy(await selectComments(sql, id, studentId), (row) => row.targetStudentId)
-  const history = groupBy(
-    await selectHistory(sql, period.classId, studentId),
-    (row) => row.studentId,
-  )
-  return snapshots.map((snapshot) => ({
-    studentId: snapshot.studentId,
-    comments: approvedText(comments.get(snapshot.studentId)),
-    history: history.get(snapshot.studentId) ?? [],
-  }))
+  return Listing.of(snapshots.map((row) => row.studentId).sort(), async (studentId) => [
+    {
+      studentId,
+      comments: approvedText(await selectComments(sql, id, studentId)),
+      history: await selectHistory(sql, period, studentId),
+    },
+  ])
 }
 
 export async function myResults(caller: StudentCaller, id: string): Promise<Answer<'myResults'>> {

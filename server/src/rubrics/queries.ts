@@ -1,54 +1,56 @@
-import { nullIfBlank, type Rubric, type RubricContent } from '@classround/core'
-import { groupBy, type Sql } from '../db/store'
+import { LIMITS, nullIfBlank, type Rubric, type RubricContent } from '@classround/core'
+import type { Sql } from '../db/store'
 import { fromJson, toJson, type Tables } from '../db/tables'
 
 export type StoredRubric = Omit<Rubric, 'usedBy'>
 
 /** One statement, so that a rubric and its criteria are always read from the same version. */
-export async function selectRubrics(
-  sql: Sql,
-  by: 'id' | 'teacherId',
-  value: string,
-): Promise<StoredRubric[]> {
+export async function findRubric(sql: Sql, id: string): Promise<StoredRubric | undefined> {
   const rows = await sql
     .selectFrom('rubrics')
     .innerJoin('criteria', 'criteria.rubricId', 'rubrics.id')
     .selectAll('rubrics')
     .select(['criteria.id as criterionId', 'position', 'title', 'description', 'weight', 'levels'])
-    .where(`rubrics.${by}`, '=', value)
+    .where('rubrics.id', '=', id)
     .orderBy('position')
     .execute()
-  return [...groupBy(rows, (row) => row.id).values()].map((group) => {
-    const { id, teacherId, name, scaleMin, scaleMax, scaleLabels, locked, version, updatedAt } =
-      group[0]!
-    return {
-      ...{ id, teacherId, name, scaleMin, scaleMax, version, updatedAt },
-      scaleLabels: fromJson<string>(scaleLabels),
-      locked: !!locked,
-      criteria: group.map(({ criterionId, position, title, description, weight, levels }) => ({
-        ...{ id: criterionId, position, title, description, weight },
-        levels: fromJson<string>(levels),
-      })),
-    }
-  })
+  if (!rows[0]) return undefined
+  const { teacherId, name, scaleMin, scaleMax, scaleLabels, locked, version, updatedAt } = rows[0]
+  return {
+    ...{ id, teacherId, name, scaleMin, scaleMax, version, updatedAt },
+    scaleLabels: fromJson<string>(scaleLabels),
+    locked: !!locked,
+    criteria: rows.map(({ criterionId, position, title, description, weight, levels }) => ({
+      ...{ id: criterionId, position, title, description, weight },
+      levels: fromJson<string>(levels),
+    })),
+  }
 }
 
-export const selectUses = (
+export const selectRubricNames = (
   sql: Sql,
   teacherId: string,
-): Promise<(Rubric['usedBy'][number] & { rubricId: string })[]> =>
+): Promise<Pick<Rubric, 'id' | 'name'>[]> =>
   sql
-    .selectFrom('classes')
-    .innerJoin('periods', 'periods.classId', 'classes.id')
+    .selectFrom('rubrics')
+    .select(['id', 'name'])
+    .where('teacherId', '=', teacherId)
+    .orderBy('id')
+    .execute()
+
+export const selectUses = (sql: Sql, rubricId: string): Promise<Rubric['usedBy']> =>
+  sql
+    .selectFrom('periods')
+    .innerJoin('classes', 'classes.id', 'periods.classId')
     .select([
-      'periods.rubricId',
       'periods.id as periodId',
       'periods.title',
       'periods.classId',
       'classes.name as className',
     ])
-    .where('classes.teacherId', '=', teacherId)
+    .where('periods.rubricId', '=', rubricId)
     .orderBy('periods.createdAt')
+    .limit(LIMITS.periods)
     .execute()
 
 /** Creates the rubric, or replaces it and all its criteria. */

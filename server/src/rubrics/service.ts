@@ -4,6 +4,7 @@ import type { Rubric, RubricContent, RubricView } from '@classround/core'
 import { stillThere } from '../access'
 import { instant, type TeacherCaller } from '../context'
 import type { Sql } from '../db/store'
+import { Listing } from '../paging'
 import { requireRoom } from '../quotas'
 import * as queries from './queries'
 
@@ -15,34 +16,25 @@ const lockedRubrics = new Map<string, RubricView>()
 export async function rubricOfPeriod(sql: Sql, rubricId: string): Promise<RubricView> {
   const remembered = lockedRubrics.get(rubricId)
   if (remembered) return remembered
-  const [rubric] = await queries.selectRubrics(sql, 'id', rubricId)
+  const rubric = await queries.findRubric(sql, rubricId)
   if (!rubric) throw notFound('rubric')
   if (lockedRubrics.size >= REMEMBERED_RUBRICS) lockedRubrics.clear()
   if (rubric.locked) lockedRubrics.set(rubricId, rubric)
   return rubric
 }
 
-async function withUses(
-  sql: Sql,
-  teacherId: string,
-  rubrics: queries.StoredRubric[],
-): Promise<Rubric[]> {
-  const uses = await queries.selectUses(sql, teacherId)
-  return rubrics.map((rubric) => ({
-    ...rubric,
-    usedBy: uses.filter((use) => use.rubricId === rubric.id),
-  }))
+async function findRubric(sql: Sql, id: string): Promise<Rubric | undefined> {
+  const rubric = await queries.findRubric(sql, id)
+  return rubric && { ...rubric, usedBy: await queries.selectUses(sql, id) }
 }
 
-async function readRubric({ teacherId }: TeacherCaller, sql: Sql, id: string): Promise<Rubric> {
-  const [rubric] = await withUses(sql, teacherId, await queries.selectRubrics(sql, 'id', id))
-  return stillThere(rubric, 'rubric')
-}
+const readRubric = async (sql: Sql, id: string): Promise<Rubric> =>
+  stillThere(await findRubric(sql, id), 'rubric')
 
 /** A rubric, kept from being edited, locked or deleted until `tx` ends. */
 export async function holdRubric(caller: TeacherCaller, tx: Sql, id: string): Promise<Rubric> {
   await caller.store.lock(tx, { key: `rubric:${id}` })
-  return readRubric(caller, tx, id)
+  return readRubric(tx, id)
 }
 
 async function save(
@@ -54,20 +46,21 @@ async function save(
 ): Promise<Rubric> {
   const { teacherId, now } = caller
   await queries.saveRubric(tx, { id, teacherId, version, updatedAt: instant(now()) }, content)
-  return readRubric(caller, tx, id)
+  return readRubric(tx, id)
 }
 
-export async function listRubrics({ store, teacherId }: TeacherCaller): Promise<Rubric[]> {
-  const rubrics = await queries.selectRubrics(store.sql, 'teacherId', teacherId)
-  return withUses(
-    store.sql,
-    teacherId,
-    rubrics.sort((a, b) => compareText(a.name, b.name)),
+export async function listRubrics({
+  store: { sql },
+  teacherId,
+}: TeacherCaller): Promise<Listing<Rubric>> {
+  const names = (await queries.selectRubricNames(sql, teacherId)).sort((a, b) =>
+    compareText(a.name, b.name),
   )
+  return Listing.of(names, async ({ id }) => [(await findRubric(sql, id)) ?? []].flat())
 }
 
 export const getRubric = (caller: TeacherCaller, id: string): Promise<Rubric> =>
-  readRubric(caller, caller.store.sql, id)
+  readRubric(caller.store.sql, id)
 
 export const createRubric = (caller: TeacherCaller, content: RubricContent): Promise<Rubric> =>
   caller.commit(async (tx) => {

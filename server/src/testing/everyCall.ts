@@ -103,7 +103,8 @@ const ARGUMENTS: { [N in EndpointName]: (room: Room) => CallArgs<N> | Promise<Ca
   getProgress: open,
 
   openReview: closed,
-  approveAll: (room) => hiddenComment(room).then(() => [room.periodId]),
+  listComments: reviewed,
+  approveAll: async (room) => [room.periodId, { ids: [await hiddenComment(room)] }],
   moderateComment: async (room) => [await hiddenComment(room), { status: 'approved' }],
   getReport: released,
   getSheets: async (room) => [...(await released(room)), { studentId: room.seats[0]!.id }],

@@ -26,7 +26,7 @@ export const httpTransport =
   (url: string): Transport =>
   async ({ path, ...init }) => {
     const answer = await fetch(url + path, init)
-    return { status: answer.status, text: await answer.text() }
+    return { status: answer.status, text: await answer.text(), link: answer.headers.get('link') }
   }
 
 /** Runs the command line with only the given settings. */

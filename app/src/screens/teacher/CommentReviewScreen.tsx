@@ -73,7 +73,9 @@ function Review({ periodId, comments, students, onDone }: ReviewProps): ReactNod
       body: 'Students will be able to read them once the results are released.',
       label: 'Unhide and approve',
       async run() {
-        await api.approveAll(periodId)
+        await api.approveAll(periodId, {
+          ids: comments.filter(({ status }) => status === 'hidden').map(({ id }) => id),
+        })
         amend('openReview', [periodId], (all) =>
           all.map((comment) => ({ ...comment, status: 'approved' })),
         )
