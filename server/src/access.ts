@@ -3,7 +3,7 @@ import { sql as raw, type RawBuilder } from 'kysely'
 import type { TeacherCaller } from './context'
 
 const ofClass = (classId: unknown): RawBuilder<unknown> =>
-  raw`(select "teacherId" from classes where id = ${classId})`
+  raw`(select "teacherId" from classes where id = ${classId} and "deletedAt" is null)`
 const classOf = (table: 'students' | 'periods', id: unknown): RawBuilder<unknown> =>
   raw`(select "classId" from ${raw.table(table)} where id = ${id})`
 

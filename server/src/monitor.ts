@@ -1,29 +1,31 @@
-import { byName, type Progress } from '@classround/core'
+import type { Progress } from '@classround/core'
 import { nameOfClass } from './classes/queries'
 import type { TeacherCaller } from './context'
-import { selectParticipants, selectTotals } from './periods/participationQueries'
+import { readStandings, withShowableComments } from './participation'
 import { readPeriod } from './periods/queries'
 import { factsAbout } from './periods/transition'
 import { countHiddenComments } from './results/commentQueries'
 
 /** Counts only. Nothing here may depend on what a submission says. */
-export async function getProgress(caller: TeacherCaller, id: string): Promise<Progress> {
-  const { sql } = caller.store
-  const period = await readPeriod(sql, id, caller.now())
-  const className = await nameOfClass(sql, period.classId)
-  const participants = await selectParticipants(sql, id)
+export async function getProgress(
+  { store: { sql }, now }: TeacherCaller,
+  id: string,
+): Promise<Progress> {
+  const period = await readPeriod(sql, id, now())
+  const { students, ...totals } = await readStandings(sql, id)
+  const inReview = period.state === 'closed' && period.reviewed
   return {
-    ...(await factsAbout(sql, period, caller.now())),
-    ...(await selectTotals(sql, [id]))(id),
+    ...(await factsAbout(sql, period, now())),
+    ...totals,
     state: period.state,
-    className,
-    hiddenComments:
-      period.state === 'closed' && period.reviewed ? await countHiddenComments(sql, id) : 0,
-    students: participants.sort(byName).map((row) => ({
-      ...row,
-      id: row.studentId,
-      active: !!row.active,
-      signedIn: !!row.codeUsed,
+    className: await nameOfClass(sql, period.classId),
+    hiddenComments: inReview
+      ? await countHiddenComments(sql, id, withShowableComments(students))
+      : 0,
+    students: students.map((one) => ({
+      ...one,
+      active: one.status === 'active',
+      signedIn: !!one.codeUsed,
     })),
   }
 }

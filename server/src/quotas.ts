@@ -4,7 +4,7 @@ import type { TeacherCaller } from './context'
 import type { Sql } from './db/store'
 
 const classesOf = (teacherId: string): RawBuilder<unknown> =>
-  raw`classes where "teacherId" = ${teacherId}`
+  raw`classes where "teacherId" = ${teacherId} and "deletedAt" is null`
 
 const QUOTAS = {
   classes: {

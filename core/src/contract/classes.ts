@@ -35,6 +35,15 @@ export const addStudentsInput = z.object({
 
 export const named = { displayName: z.string(), namesake: z.number() }
 
+/** The signed-in student, as they are called now. */
+export const me = z.object({ ...named, className: z.string() })
+
+export const departureAnswer = z.object({
+  fallShort: z.array(
+    z.object({ periodId: z.string(), title: z.string(), students: z.array(z.object(named)) }),
+  ),
+})
+
 export const classAnswer = z.object({
   id: z.string(),
   teacherId: z.string(),
@@ -63,4 +72,5 @@ export const addStudentsAnswer = z.object({
 })
 
 export type SchoolClass = z.output<typeof classAnswer>
+export type Me = z.output<typeof me>
 export type Student = z.output<typeof studentAnswer>

@@ -46,6 +46,7 @@ export const ENDPOINTS = {
   getStudent:      { role: 'teacher', kind: 'read',  route: 'GET /students/:id', answer: classes.studentAnswer },
   updateStudent:   { role: 'teacher', kind: 'write', route: 'PATCH /students/:id', body: classes.studentChange, answer: classes.studentAnswer },
   deleteStudent:   { role: 'teacher', kind: 'write', route: 'DELETE /students/:id', answer: done },
+  getDeparture:    { role: 'teacher', kind: 'read',  route: 'GET /students/:id/departure', answer: classes.departureAnswer },
   regenerateCode:  { role: 'teacher', kind: 'write', route: 'POST /students/:id/regenerate', answer: classes.studentAnswer },
 
   listRubrics:     { role: 'teacher', kind: 'read',  route: 'GET /rubrics', answer: z.array(rubrics.rubricAnswer) },
@@ -76,6 +77,7 @@ export const ENDPOINTS = {
 
   enterCode:       { role: 'anyone',  kind: 'write', route: 'POST /session', body: accounts.codeInput, answer: accounts.studentSessionAnswer },
   studentSignOut:  { role: 'student', kind: 'write', route: 'DELETE /session', answer: done },
+  myHome:          { role: 'student', kind: 'read',  route: 'GET /me', answer: evaluations.myHomeAnswer },
   myPeriods:       { role: 'student', kind: 'read',  route: 'GET /me/periods', answer: evaluations.myPeriodsAnswer },
   myPeriod:        { role: 'student', kind: 'read',  route: 'GET /me/periods/:id', answer: evaluations.myPeriodAnswer },
   submit:          { role: 'student', kind: 'write', route: 'POST /me/periods/:id/submissions', body: evaluations.submissionInput, answer: done },

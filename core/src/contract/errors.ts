@@ -10,6 +10,7 @@ export const ERROR_STATUS = {
   code_disabled: 403,
   code_not_recognised: 404,
   not_found: 404,
+  not_assigned: 404,
   email_taken: 409,
   wrong_state: 409,
   already_submitted: 409,

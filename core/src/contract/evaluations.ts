@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { LIMITS } from '../limits'
 import { paragraphText } from '../text'
-import { named } from './classes'
+import { me, named } from './classes'
 import { periodState } from './periods'
 import { rubricView } from './rubrics'
 
@@ -18,13 +18,17 @@ const studentPeriod = z.object({
   title: z.string(),
   state: periodState,
   closesAt: z.string().nullable(),
+  /** It can never be reopened, so nothing more can be sent. */
+  final: z.boolean(),
+  done: z.number(),
+  total: z.number(),
 })
 
-export const myPeriodsAnswer = z.array(
-  studentPeriod.extend({ done: z.number(), total: z.number() }),
-)
+export const myPeriodsAnswer = z.array(studentPeriod)
+export const myHomeAnswer = z.object({ me, periods: myPeriodsAnswer })
 
 export const myPeriodAnswer = studentPeriod.extend({
+  me,
   commentsClosed: z.boolean(),
   rubric: rubricView,
   targets: z.array(z.object({ id: z.string(), ...named, done: z.boolean() })),

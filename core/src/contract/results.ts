@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { LIMITS } from '../limits'
 import { boundedList } from '../text'
-import { named } from './classes'
+import { me, named } from './classes'
 import { periodAnswer } from './periods'
 import { rubricView } from './rubrics'
 
@@ -63,6 +63,7 @@ export const sheetsAnswer = z.array(
 )
 
 export const myResultsAnswer = outcome.extend({
+  me,
   title: z.string(),
   allowSelf: z.boolean(),
   rubric: rubricView,

@@ -1,15 +1,9 @@
 import type { RandomInt } from '../codes'
 import { MIN_EVALUATORS } from '../limits'
+import { drawLists, shuffled } from './draw'
+import { coverageOf, FORM, formOf, setForm, workloadOf, type Participant } from './participants'
 
-/** For each giver, a set of targets. */
-export type Pairs = Map<string, Set<string>>
-
-export interface AssignmentState {
-  /** The students who take part now, and which of them are joining with this change. */
-  active: string[]
-  joining: string[]
-  done: Pairs
-  pending: Pairs
+export interface AssignmentRules {
   peersEach: number | null
   allowSelf: boolean
 }
@@ -17,78 +11,96 @@ export interface AssignmentState {
 export const formsEach = (students: number, peersEach: number | null, allowSelf: boolean): number =>
   Math.max(0, Math.min(peersEach ?? Infinity, students - 1)) + (allowSelf ? 1 : 0)
 
-function shuffled(ids: string[], random: RandomInt): string[] {
-  const result: string[] = []
-  for (const id of ids) result.splice(random(result.length + 1), 0, id)
-  return result
+const isFree = (giver: Participant, target: Participant): boolean =>
+  formOf(giver, target) === FORM.none
+
+function assign(giver: Participant, target: Participant): void {
+  if (isFree(giver, target)) setForm(giver, target, FORM.pending)
+}
+
+/** Cancels pending work to and from everyone who is not active. */
+export function cancelLeaversWork(everyone: Participant[]): void {
+  const cancel = (giver: Participant, target: Participant): void => {
+    if (formOf(giver, target) === FORM.pending) setForm(giver, target, FORM.none)
+  }
+  for (const leaver of everyone.filter(({ status }) => status !== 'active')) {
+    for (const other of everyone) {
+      cancel(leaver, other)
+      cancel(other, leaver)
+    }
+  }
+}
+
+/** Gives out single forms, each to or about whoever has the fewest so far. */
+function balancer(
+  everyone: Participant[],
+  active: Participant[],
+): Record<'findTargets' | 'findRaters', (person: Participant, total: number) => void> {
+  const gives = new Map(
+    active.map((one) => [one, workloadOf(one).assigned - (isFree(one, one) ? 0 : 1)]),
+  )
+  const gets = new Map(
+    active.map((one) => {
+      const { received, awaited } = coverageOf(one, everyone)
+      return [one, received + awaited]
+    }),
+  )
+  const add = (giver: Participant, target: Participant): void => {
+    assign(giver, target)
+    gives.set(giver, gives.get(giver)! + 1)
+    gets.set(target, gets.get(target)! + 1)
+  }
+  const lightest = (
+    load: typeof gives,
+    wanted: number,
+    fits: (one: Participant) => boolean,
+  ): Participant[] =>
+    wanted > 0
+      ? active
+          .filter(fits)
+          .sort((a, b) => load.get(a)! - load.get(b)!)
+          .slice(0, wanted)
+      : []
+  return {
+    findTargets: (giver, total) =>
+      lightest(
+        gets,
+        total - gives.get(giver)!,
+        (one) => one !== giver && isFree(giver, one),
+      ).forEach((target) => add(giver, target)),
+    findRaters: (target, total) =>
+      lightest(
+        gives,
+        total - gets.get(target)!,
+        (one) => one !== target && isFree(one, target),
+      ).forEach((giver) => add(giver, target)),
+  }
 }
 
 /**
- * The pending work after a start, a join or a leave. Work between students who both remain never
- * moves; work to or from a leaver is cancelled.
+ * Brings the pending work up to date after a start, a join or a leave. Work between students who
+ * both remain never moves.
  */
-export function planPending(state: AssignmentState, random: RandomInt): Pairs {
-  const { done, peersEach, joining } = state
-  const active = shuffled(state.active, random)
-  const remains = new Set(active)
-  const pending: Pairs = new Map(
-    active.map((id) => [
-      id,
-      new Set([...(state.pending.get(id) ?? [])].filter((t) => remains.has(t))),
-    ]),
+export function assignWork(
+  everyone: Participant[],
+  joining: Participant[],
+  { peersEach, allowSelf }: AssignmentRules,
+  random: RandomInt,
+): void {
+  cancelLeaversWork(everyone)
+  const active = shuffled(
+    everyone.filter(({ status }) => status === 'active'),
+    random,
   )
-
-  const gives = new Map<string, number>()
-  const gets = new Map<string, number>()
-  const count = (giver: string, target: string): void => {
-    if (giver === target) return
-    gives.set(giver, (gives.get(giver) ?? 0) + 1)
-    gets.set(target, (gets.get(target) ?? 0) + 1)
-  }
-  for (const [giver, targets] of [...done, ...pending]) targets.forEach((t) => count(giver, t))
-
-  const isFree = (giver: string, target: string): boolean =>
-    !done.get(giver)?.has(target) && !pending.get(giver)?.has(target)
-  const assign = (giver: string, target: string): void => {
-    if (!isFree(giver, target)) return
-    pending.get(giver)?.add(target)
-    count(giver, target)
-  }
-  const lightest = (
-    load: Map<string, number>,
-    wanted: number,
-    fits: (id: string) => boolean,
-  ): string[] =>
-    wanted <= 0
-      ? []
-      : active
-          .filter(fits)
-          .sort((a, b) => (load.get(a) ?? 0) - (load.get(b) ?? 0))
-          .slice(0, wanted)
-  const findRaters = (target: string, total: number): void =>
-    lightest(
-      gives,
-      total - (gets.get(target) ?? 0),
-      (id) => id !== target && isFree(id, target),
-    ).forEach((giver) => assign(giver, target))
-  const findTargets = (giver: string, total: number): void =>
-    lightest(
-      gets,
-      total - (gives.get(giver) ?? 0),
-      (id) => id !== giver && isFree(giver, id),
-    ).forEach((target) => assign(giver, target))
-
-  if (peersEach === null || gives.size === 0) {
-    // Around a shuffled circle, everyone gives and receives the same number.
-    const each = formsEach(active.length, peersEach, false)
-    active.forEach((giver, seat) => {
-      for (let step = 1; step <= each; step++) assign(giver, active[(seat + step) % active.length]!)
-    })
+  if (peersEach === null || joining.length === everyone.length) {
+    drawLists(active.length, formsEach(active.length, peersEach, false), random).forEach(
+      (list, giver) => list.forEach((target) => assign(active[giver]!, active[target]!)),
+    )
   } else {
-    for (const id of joining) findTargets(id, peersEach)
-    for (const id of joining) findRaters(id, peersEach)
-    for (const id of active) findRaters(id, MIN_EVALUATORS)
+    const { findTargets, findRaters } = balancer(everyone, active)
+    for (const one of joining) findTargets(one, peersEach)
+    for (const one of joining) findRaters(one, peersEach)
+    for (const one of active) findRaters(one, MIN_EVALUATORS)
   }
-  if (state.allowSelf) for (const id of active) assign(id, id)
-  return pending
+  if (allowSelf) for (const one of active) assign(one, one)
 }

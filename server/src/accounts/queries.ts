@@ -95,16 +95,3 @@ export async function deleteExpired(sql: Sql, now: string): Promise<void> {
   ] as const
   for (const table of tables) await sql.deleteFrom(table).where('expiresAt', '<=', now).execute()
 }
-
-/** Foreign keys take everything else. Classes go first because their periods hold the rubrics. */
-export async function purgeDeletedAccounts(sql: Sql): Promise<void> {
-  const leaving = await sql
-    .selectFrom('teachers')
-    .select('id')
-    .where('deletionRequestedAt', 'is not', null)
-    .execute()
-  for (const { id } of leaving) {
-    await sql.deleteFrom('classes').where('teacherId', '=', id).execute()
-    await sql.deleteFrom('teachers').where('id', '=', id).execute()
-  }
-}

@@ -6,7 +6,12 @@ import type { Tables } from '../db/tables'
 type ClassRow = Tables['classes']
 
 export const findClass = (sql: Sql, id: string): Promise<ClassRow | undefined> =>
-  sql.selectFrom('classes').selectAll().where('id', '=', id).executeTakeFirst()
+  sql
+    .selectFrom('classes')
+    .selectAll()
+    .where('id', '=', id)
+    .where('deletedAt', 'is', null)
+    .executeTakeFirst()
 
 export async function selectClasses(
   sql: Sql,
@@ -35,6 +40,7 @@ export async function selectClasses(
         .as('studentCount'),
     )
     .where(`classes.${by}`, '=', value)
+    .where('classes.deletedAt', 'is', null)
     .execute()
   return rows.map(({ openId, openTitle, ...row }) => ({
     ...row,
@@ -53,10 +59,6 @@ export async function saveClass(
   { id, name, termLabel, archived }: ClassRow,
 ): Promise<void> {
   await sql.updateTable('classes').set({ name, termLabel, archived }).where('id', '=', id).execute()
-}
-
-export async function removeClass(sql: Sql, id: string): Promise<void> {
-  await sql.deleteFrom('classes').where('id', '=', id).execute()
 }
 
 export const nameOfClass = async (sql: Sql, id: string): Promise<string> =>

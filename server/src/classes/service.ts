@@ -4,6 +4,7 @@ import { stillThere } from '../access'
 import { instant, type TeacherCaller } from '../context'
 import { classLock, type Sql } from '../db/store'
 import { flag, type Tables } from '../db/tables'
+import { retireClass, sweepClass } from '../deletion'
 import { requireRoom } from '../quotas'
 import * as queries from './queries'
 
@@ -49,6 +50,7 @@ export const createClass = (
       termLabel: input.termLabel || null,
       createdAt: instant(caller.now()),
       archived: 0,
+      deletedAt: null,
     })
     return readClass(tx, id, caller.now())
   })
@@ -69,5 +71,7 @@ export const updateClass = (
     return readClass(tx, id, caller.now())
   })
 
-export const deleteClass = (caller: TeacherCaller, id: string): Promise<void> =>
-  changeClass(caller, id, (tx) => queries.removeClass(tx, id))
+export async function deleteClass(caller: TeacherCaller, id: string): Promise<void> {
+  await changeClass(caller, id, (tx) => retireClass(tx, id, caller.now()))
+  await sweepClass(caller, id)
+}

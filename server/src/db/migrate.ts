@@ -2,6 +2,7 @@ import { Migrator, sql as raw, type Migration } from 'kysely'
 import { SetupError } from '../context'
 import { firstFormat } from './migrations/001-first-format'
 import { receiptsAndDevices } from './migrations/002-receipts-and-devices'
+import { formsBySeat } from './migrations/003-forms-by-seat'
 import type { Sql, Store } from './store'
 
 export type Migrations = Record<string, (dialect: Store['dialect']) => Migration>
@@ -9,6 +10,7 @@ export type Migrations = Record<string, (dialect: Store['dialect']) => Migration
 export const MIGRATIONS: Migrations = {
   '001-first-format': firstFormat,
   '002-receipts-and-devices': receiptsAndDevices,
+  '003-forms-by-seat': formsBySeat,
 }
 
 /** Stands in for the foreign keys that are off meanwhile: a broken one undoes the migration. */

@@ -1,4 +1,4 @@
-import type { CommentStatus, PeriodState } from '@classround/core'
+import type { CommentStatus, Participant, PeriodState } from '@classround/core'
 
 // Both databases hold the same shapes: instants are ISO text, flags are 0 or 1, lists are JSON.
 export type Flag = 0 | 1
@@ -8,12 +8,6 @@ interface Token {
   tokenHash: string
   createdAt: string
   expiresAt: string
-}
-
-interface Pair {
-  periodId: string
-  giverStudentId: string
-  targetStudentId: string
 }
 
 export interface Tables {
@@ -39,6 +33,8 @@ export interface Tables {
     termLabel: string | null
     createdAt: string
     archived: Flag
+    /** Set while its rows are being swept. */
+    deletedAt: string | null
   }
   students: {
     id: string
@@ -91,20 +87,23 @@ export interface Tables {
     revealed: Flag
     commentsClosed: Flag
   }
-  /** Running counts for each student in a period, so that the monitor reads one row each. */
+  /** Each one's forms in a period. Only the participation module touches this and the ledger. */
   participants: {
     periodId: string
-    studentId: string
-    active: Flag
+    id: string
+    seat: number
+    status: Participant['status']
+    /** One letter of `FORM` for each seat. */
+    forms: string
     given: number
     assigned: number
-    received: number
-    awaited: number
-    selfRated: Flag
+    /** Had 3 raters at the first review. Otherwise no comment about them leaves the server. */
+    commentsCleared: Flag
+    /** The student has been deleted, and the sweep has yet to reach this period. */
+    erasing: Flag
   }
-  pending_ratings: Pair
   /** Who has rated whom. It has no time or sequence, and is never joined to submissions. */
-  giver_ledger: Pair
+  giver_ledger: { periodId: string; giverStudentId: string; targetStudentId: string }
   submissions: {
     periodId: string
     targetStudentId: string
@@ -114,7 +113,7 @@ export interface Tables {
     scores: string
     comment: string | null
     commentStatus: CommentStatus
-    /** Set when comment review first opens. A comment without it never leaves the server. */
+    /** Puts a comment in the index of ids. Set for a review, so that submits need not pay for it. */
     listed: Flag
   }
   result_snapshots: {

@@ -1,42 +1,56 @@
 import { randomUUID } from 'node:crypto'
-import { ApiError, byName, notFound, scoresProblem } from '@classround/core'
-import type { Answer, Body, MyPeriod } from '@classround/core'
+import { ApiError, scoresProblem } from '@classround/core'
+import type { Answer, Body, MyPeriod, Period, Workload } from '@classround/core'
+import { stillThere } from '../access'
 import { instant, MINUTE, type StudentCaller } from '../context'
 import { classLock } from '../db/store'
-import { joinedPeriod } from '../periods/transition'
-import { selectPeriods } from '../periods/queries'
+import { readList, readWorkloads, recordRating } from '../participation'
+import { readPeriod, selectPeriods } from '../periods/queries'
 import { rubricOfPeriod } from '../rubrics/service'
-import * as queries from './queries'
+import { readNames } from '../students/queries'
+import { blendIn } from './blendIn'
 
-export async function myPeriods({
+type Summary = Answer<'myPeriods'>[number]
+
+const summary = (period: Period, { given, assigned }: Workload): Period & Summary => ({
+  ...period,
+  final: period.revealed,
+  done: given,
+  total: assigned,
+})
+
+async function joinedPeriods({
   store: { sql },
   studentId,
   classId,
   now,
-}: StudentCaller): Promise<Answer<'myPeriods'>> {
-  const joined = await queries.joinedPeriodIds(sql, studentId)
-  const periods = (await selectPeriods(sql, classId, now())).filter(
-    ({ id, state }) => joined.includes(id) && (state === 'open' || state === 'released'),
-  )
-  const targets = await queries.selectTargets(
-    sql,
-    studentId,
-    periods.map(({ id }) => id),
-  )
-  return periods.map((period) => {
-    const own = targets.filter(({ periodId }) => periodId === period.id)
-    return { ...period, done: own.filter(({ done }) => done).length, total: own.length }
+}: StudentCaller): Promise<Summary[]> {
+  const workloads = new Map((await readWorkloads(sql, studentId)).map((row) => [row.periodId, row]))
+  return (await selectPeriods(sql, classId, now())).flatMap((period) => {
+    const workload = workloads.get(period.id)
+    return workload ? summary(period, workload) : []
   })
 }
 
-export async function myPeriod(caller: StudentCaller, id: string): Promise<MyPeriod> {
-  const { sql } = caller.store
-  const period = await joinedPeriod(caller, id)
-  const targets = await queries.selectTargets(sql, caller.studentId, [id])
+export const myHome = async (caller: StudentCaller): Promise<Answer<'myHome'>> => ({
+  me: await readNames(caller.store.sql, caller.studentId),
+  periods: await joinedPeriods(caller),
+})
+
+export const myPeriods = async (caller: StudentCaller): Promise<Summary[]> =>
+  (await joinedPeriods(caller)).filter(({ state }) => state !== 'closed')
+
+export async function myPeriod(
+  { store: { sql }, studentId, now }: StudentCaller,
+  id: string,
+): Promise<MyPeriod> {
+  const list = stillThere(await readList(sql, id, studentId), 'period')
+  const period = await readPeriod(sql, id, now())
   return {
-    ...period,
+    ...summary(period, list),
+    me: await readNames(sql, studentId),
     rubric: await rubricOfPeriod(sql, period.rubricId),
-    targets: targets.sort(byName),
+    targets: list.targets,
   }
 }
 
@@ -47,23 +61,17 @@ export function submit(
 ): Promise<void> {
   const { store, studentId: giverStudentId, classId } = caller
   const { targetStudentId, scores } = input
-  const pair = { periodId, giverStudentId, targetStudentId }
-  // Both students' counts change. A fixed order keeps two who rate each other from deadlocking.
-  const studentLocks = [giverStudentId, targetStudentId]
-    .sort()
-    .map((id) => ({ key: `student:${classId}:${id}` }))
+  // The giver's forms and the target's submissions are both rewritten. Givers always come first.
+  const locks = [
+    { key: `giver:${giverStudentId}` },
+    { key: `target:${classId}:${targetStudentId}` },
+  ]
 
   return caller.commit(async (tx) => {
-    await store.lock(tx, classLock(classId, true), ...studentLocks)
-    const period = await joinedPeriod(caller, periodId, tx)
-    // First, so that a retry after a lost response hears this even once the period has closed.
-    if (!(await queries.enterInLedger(tx, pair)))
-      throw new ApiError('already_submitted', 'Already submitted')
-    if (!(await queries.takePending(tx, pair))) {
-      throw giverStudentId === targetStudentId
-        ? new ApiError('invalid', 'You cannot rate yourself in this period.')
-        : notFound('classmate')
-    }
+    await store.lock(tx, classLock(classId, true), ...locks)
+    // First, so that a retry after a lost answer hears "Already submitted" even after the close.
+    await recordRating(tx, { periodId, giverStudentId, targetStudentId })
+    const period = await readPeriod(tx, periodId, caller.now())
     if (period.state !== 'open') throw new ApiError('wrong_state', 'This period has closed.')
     if (input.comment && period.commentsClosed) {
       throw new ApiError(
@@ -75,8 +83,7 @@ export function submit(
     const problem = scoresProblem(rubric, scores)
     if (problem) throw new ApiError('invalid', problem)
 
-    await queries.countRating(tx, pair)
-    await queries.blendIn(tx, {
+    await blendIn(tx, {
       periodId,
       targetStudentId,
       id: randomUUID(),
@@ -84,7 +91,6 @@ export function submit(
       scores: JSON.stringify(rubric.criteria.map(({ id }) => scores[id])),
       comment: input.comment || null,
       commentStatus: 'approved',
-      listed: 0,
     })
   })
 }

@@ -17,6 +17,7 @@ import * as comments from '../results/comments'
 import * as results from '../results/service'
 import * as rubrics from '../rubrics/service'
 import * as site from '../site'
+import * as departure from '../students/departure'
 import * as students from '../students/service'
 import * as studentSessions from '../students/sessions'
 
@@ -46,6 +47,7 @@ export const SERVICES: Services = {
   ...accounts,
   ...classes,
   ...students,
+  ...departure,
   ...studentSessions,
   ...rubrics,
   ...periods,

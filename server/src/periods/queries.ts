@@ -1,6 +1,6 @@
 import { asOf, type Period } from '@classround/core'
+import { sql as raw } from 'kysely'
 import { stillThere } from '../access'
-import { compiledOnce } from '../db/compiled'
 import type { Sql } from '../db/store'
 import { flag, type Tables } from '../db/tables'
 
@@ -22,24 +22,19 @@ export async function readPeriod(sql: Sql, id: string, now: number): Promise<Per
   return fromRow(stillThere(row, 'period'), now)
 }
 
-const selectJoined = compiledOnce((sql, { studentId, id }: Record<'studentId' | 'id', string>) =>
-  sql
-    .selectFrom('participants')
-    .innerJoin('periods', 'periods.id', 'participants.periodId')
-    .selectAll('periods')
-    .where('participants.periodId', '=', id)
-    .where('participants.studentId', '=', studentId),
-)
-
-/** A period in which the student takes or took part. */
-export async function findJoinedPeriod(
+export async function findOpenPeriod(
   sql: Sql,
-  studentId: string,
-  id: string,
+  classId: string,
   now: number,
 ): Promise<Period | undefined> {
-  const [row] = (await selectJoined(sql, { studentId, id })).rows
-  return row && fromRow(row, now)
+  const row = await sql
+    .selectFrom('periods')
+    .selectAll()
+    .where('classId', '=', classId)
+    .where(raw<boolean>`state = 'open'`)
+    .executeTakeFirst()
+  const period = row && fromRow(row, now)
+  return period?.state === 'open' ? period : undefined
 }
 
 /** Newest first. */

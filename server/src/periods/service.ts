@@ -4,28 +4,24 @@ import type { Answer, Body, Period } from '@classround/core'
 import { requireAccess } from '../access'
 import { changeClass } from '../classes/service'
 import { instant, type TeacherCaller } from '../context'
+import { Listing } from '../paging'
+import { alignWithRoster, readTotals } from '../participation'
 import { requireRoom } from '../quotas'
 import { markLocked } from '../rubrics/queries'
 import { holdRubric } from '../rubrics/service'
 import { actOnPeriod, movePeriod } from './transition'
-import { alignWithRoster } from './participation'
-import { selectTotals } from './participationQueries'
 import { readPeriod, removePeriod, savePeriod, selectPeriods } from './queries'
 
 const inUtc = (time: string | null | undefined): string | null =>
   time ? instant(Date.parse(time)) : null
 
 export async function listPeriods(
-  caller: TeacherCaller,
+  { store: { sql }, now }: TeacherCaller,
   classId: string,
-): Promise<Answer<'listPeriods'>> {
-  const { sql } = caller.store
-  const periods = await selectPeriods(sql, classId, caller.now())
-  const totalsOf = await selectTotals(
-    sql,
-    periods.map(({ id }) => id),
-  )
-  return periods.map((period) => ({ ...period, ...totalsOf(period.id) }))
+): Promise<Listing<Answer<'listPeriods'>[number]>> {
+  return Listing.of(await selectPeriods(sql, classId, now()), async (period) => [
+    { ...period, ...(await readTotals(sql, period.id)) },
+  ])
 }
 
 export const getPeriod = (caller: TeacherCaller, id: string): Promise<Period> =>
@@ -79,8 +75,10 @@ export async function updatePeriod(
   })
 }
 
-export const deletePeriod = (caller: TeacherCaller, id: string): Promise<void> =>
-  actOnPeriod(caller, id, 'edit', (tx) => removePeriod(tx, id))
+export async function deletePeriod(caller: TeacherCaller, id: string): Promise<void> {
+  await actOnPeriod(caller, id, 'edit', (tx) => removePeriod(tx, id))
+  await caller.store.scrub()
+}
 
 export const startPeriod = (caller: TeacherCaller, id: string): Promise<Period> =>
   movePeriod(caller, id, 'start', async (tx, period) => {

@@ -1,28 +1,17 @@
-import { afterAction, ApiError, notFound, obstacles } from '@classround/core'
+import { afterAction, ApiError, obstacles } from '@classround/core'
 import type { Obstacle, Period, PeriodAction, PeriodFacts } from '@classround/core'
 import { changeClass } from '../classes/service'
-import { instant, type StudentCaller, type TeacherCaller } from '../context'
+import { instant, type TeacherCaller } from '../context'
 import type { Sql } from '../db/store'
-import { activeStudentIds } from '../students/queries'
+import { activeStudentIds, finishErasures } from '../participation'
 import * as queries from './queries'
 
-export async function joinedPeriod(
-  caller: StudentCaller,
-  id: string,
-  sql = caller.store.sql,
-): Promise<Period> {
-  const period = await queries.findJoinedPeriod(sql, caller.studentId, id, caller.now())
-  if (!period) throw notFound('period')
-  return period
-}
-
 export async function factsAbout(sql: Sql, period: Period, now: number): Promise<PeriodFacts> {
-  const siblings = await queries.selectPeriods(sql, period.classId, now)
+  const open = await queries.findOpenPeriod(sql, period.classId, now)
   return {
     period,
     activeStudents: (await activeStudentIds(sql, period.classId)).length,
-    otherOpen:
-      siblings.find(({ id, state }) => state === 'open' && id !== period.id)?.title ?? null,
+    otherOpen: open && open.id !== period.id ? open.title : null,
   }
 }
 
@@ -43,6 +32,7 @@ export async function actOnPeriod<T>(
   return changeClass(caller, classId, async (tx) => {
     const now = caller.now()
     await queries.closeDuePeriods(tx, instant(now), classId)
+    await finishErasures(tx, id)
     const before = await queries.readPeriod(tx, id, now)
     const found = obstacles(action, await factsAbout(tx, before, now), now)
     if (found.length > 0) throw refusal(found)

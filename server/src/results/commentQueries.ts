@@ -1,26 +1,22 @@
-import { MIN_EVALUATORS, type CommentStatus, type ReviewComment } from '@classround/core'
+import type { CommentStatus, ReviewComment } from '@classround/core'
 import { sql as raw } from 'kysely'
 import type { Sql } from '../db/store'
 
-// A literal, so that the planner can use the partial index.
+// Literals, so that the planner can use the partial indexes.
 const isListed = raw<boolean>`listed = 1`
+const isHidden = raw<boolean>`"commentStatus" = 'hidden'`
 
-/** Marks the comments that may ever be shown: those about students who are not withheld. */
-export async function markShowable(sql: Sql, periodId: string): Promise<void> {
+/** Lets the comments about one student be found by their ids. */
+export async function indexComments(
+  sql: Sql,
+  periodId: string,
+  targetStudentId: string,
+): Promise<void> {
   await sql
     .updateTable('submissions')
     .set({ listed: 1 })
-    .where('periodId', '=', periodId)
+    .where((eb) => eb.and({ periodId, targetStudentId, listed: 0 }))
     .where('comment', 'is not', null)
-    .where(
-      'targetStudentId',
-      'in',
-      sql
-        .selectFrom('participants')
-        .select('studentId')
-        .where('periodId', '=', periodId)
-        .where('received', '>=', MIN_EVALUATORS),
-    )
     .execute()
 }
 
@@ -36,17 +32,26 @@ export const selectComments = (
     .$castTo<ReviewComment>()
     .where('periodId', '=', periodId)
     .where('targetStudentId', '=', studentId)
-    .where(isListed)
+    .where('comment', 'is not', null)
     .orderBy('id')
     .execute()
 
-export async function countHiddenComments(sql: Sql, periodId: string): Promise<number> {
-  const { count } = await sql
+export async function countHiddenComments(
+  sql: Sql,
+  periodId: string,
+  about: string[],
+): Promise<number> {
+  const rows = await sql
     .selectFrom('submissions')
-    .select((eb) => eb.fn.countAll<number>().as('count'))
-    .where((eb) => eb.and({ periodId, commentStatus: 'hidden' }))
-    .executeTakeFirstOrThrow()
-  return count
+    .select(({ fn }) => ['targetStudentId', fn.countAll<number>().as('count')])
+    .where('periodId', '=', periodId)
+    .where(isHidden)
+    .groupBy('targetStudentId')
+    .execute()
+  return rows.reduce(
+    (total, row) => total + (about.includes(row.targetStudentId) ? row.count : 0),
+    0,
+  )
 }
 
 export const findComment = (sql: Sql, id: string): Promise<{ periodId: string } | undefined> =>

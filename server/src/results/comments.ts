@@ -1,19 +1,36 @@
 import { ApiError, stateObstacle, type Body, type ReviewComment } from '@classround/core'
 import { stillThere } from '../access'
 import type { TeacherCaller } from '../context'
+import { classLock, type Sql } from '../db/store'
+import { inSteps } from '../pacing'
 import { Listing } from '../paging'
-import { selectParticipants } from '../periods/participationQueries'
+import { clearComments, readStandings, withShowableComments } from '../participation'
 import { readPeriod } from '../periods/queries'
 import { actOnPeriod, refusal } from '../periods/transition'
 import * as queries from './commentQueries'
 
 /** Answers as `listComments` does. */
-export const openReview = (caller: TeacherCaller, id: string): Promise<void> =>
-  actOnPeriod(caller, id, 'review', async (tx, _, before) => {
-    // Only the first review lists comments. If a student reaches three raters after a reopen, the
-    // latecomers wrote none, so any comment about them would point to one or two known classmates.
-    if (!before.commentsClosed) await queries.markShowable(tx, id)
+export async function openReview(caller: TeacherCaller, id: string): Promise<void> {
+  const { store } = caller
+  const indexer = async (sql: Sql): Promise<(tx: Sql) => Promise<boolean>> => {
+    const { students } = await readStandings(sql, id)
+    return async (tx) => {
+      const student = students.pop()
+      if (student) await queries.indexComments(tx, id, student.id)
+      return !!student
+    }
+  }
+  // The slow part changes nothing that anyone can see, so it is done beforehand, in steps.
+  const seen = await readPeriod(store.sql, id, caller.now())
+  const prepared = seen.state === 'closed' && !seen.reviewed
+  if (prepared) await inSteps(store, classLock(seen.classId), await indexer(store.sql))
+  await actOnPeriod(caller, id, 'review', async (tx, _, before) => {
+    if (!before.commentsClosed) await clearComments(tx, id)
+    if (before.reviewed || (prepared && before.closedAt === seen.closedAt)) return
+    // It has been closed since the look above.
+    for (const step = await indexer(tx); await step(tx););
   })
+}
 
 export async function listComments(
   { store: { sql }, now }: TeacherCaller,
@@ -23,7 +40,7 @@ export async function listComments(
   const wrongState = stateObstacle('review', period.state)
   if (wrongState) throw refusal([wrongState])
   if (!period.reviewed) throw new ApiError('review_not_opened', 'Open the comment review first.')
-  const recipients = (await selectParticipants(sql, id)).map(({ studentId }) => studentId).sort()
+  const recipients = withShowableComments((await readStandings(sql, id)).students)
   return Listing.of(recipients, (studentId) => queries.selectComments(sql, id, studentId))
 }
 

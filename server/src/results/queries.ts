@@ -1,4 +1,5 @@
 import type { Period, StudentSheet } from '@classround/core'
+import { sql as raw } from 'kysely'
 import type { Sql } from '../db/store'
 import type { Tables } from '../db/tables'
 
@@ -9,12 +10,13 @@ export async function selectScores(
   periodId: string,
   targetStudentId: string,
 ): Promise<number[][]> {
-  const rows = await sql
+  // One text for all of them: far quicker to fetch and parse than a row each.
+  const { lists } = await sql
     .selectFrom('submissions')
-    .select('scores')
+    .select(raw<string>`string_agg(scores, ',')`.as('lists'))
     .where((eb) => eb.and({ periodId, targetStudentId }))
-    .execute()
-  return rows.map(({ scores }) => JSON.parse(scores))
+    .executeTakeFirstOrThrow()
+  return JSON.parse(`[${lists}]`)
 }
 
 export async function insertSnapshots(sql: Sql, snapshots: Snapshot[]): Promise<void> {

@@ -1,19 +1,23 @@
-import { ApiError, byName, notFound } from '@classround/core'
-import type { Answer, Body, Period, Report, ReviewComment, StudentSheet } from '@classround/core'
+import { ApiError, notFound } from '@classround/core'
+import type { Answer, Body, Period, Report, StudentSheet } from '@classround/core'
+import { stillThere } from '../access'
 import { nameOfClass } from '../classes/queries'
 import type { StudentCaller, TeacherCaller } from '../context'
-import { groupBy } from '../db/store'
+import { groupBy, type Sql } from '../db/store'
 import { Listing } from '../paging'
-import { joinedPeriod, movePeriod } from '../periods/transition'
+import { hasShowableComments, readStandings, type Standing } from '../participation'
+import { movePeriod } from '../periods/transition'
 import { readPeriod } from '../periods/queries'
-import { selectParticipants, selectTotals } from '../periods/participationQueries'
 import { rubricOfPeriod } from '../rubrics/service'
+import { readNames } from '../students/queries'
 import { selectComments } from './commentQueries'
 import { selectHistory, selectSnapshots } from './queries'
 import { outcomeOf, takeSnapshots } from './snapshots'
 
-const approvedText = (comments: ReviewComment[]): string[] =>
-  comments.filter(({ status }) => status === 'approved').map(({ text }) => text)
+async function approvedText(sql: Sql, { periodId, id, ...student }: Standing): Promise<string[]> {
+  const comments = hasShowableComments(student) ? await selectComments(sql, periodId, id) : []
+  return comments.filter(({ status }) => status === 'approved').map(({ text }) => text)
+}
 
 const showScores =
   (action: 'reveal' | 'release') =>
@@ -33,16 +37,17 @@ export async function getReport(caller: TeacherCaller, id: string): Promise<Repo
   const period = await readPeriod(sql, id, caller.now())
   const className = await nameOfClass(sql, period.classId)
   const rubric = await rubricOfPeriod(sql, period.rubricId)
-  const participants = await selectParticipants(sql, id)
+  const { students, ...totals } = await readStandings(sql, id)
   const snapshots = groupBy(await selectSnapshots(sql, id), (row) => row.studentId)
   return {
-    ...(await selectTotals(sql, [id]))(id),
+    ...totals,
     period,
     className,
     rubric,
-    rows: participants.sort(byName).map((row) => ({
+    rows: students.map((row) => ({
       ...row,
-      ...outcomeOf(rubric, row.received, snapshots.get(row.studentId)?.[0]),
+      studentId: row.id,
+      ...outcomeOf(rubric, row.received, snapshots.get(row.id)?.[0]),
     })),
   }
 }
@@ -56,30 +61,39 @@ export async function getSheets(
   const { sql } = caller.store
   const period = await readPeriod(sql, id, caller.now())
   if (!period.revealed) throw new ApiError('wrong_state', 'Scores have not been shown yet.')
-  const snapshots = await selectSnapshots(sql, id, studentId)
-  if (studentId && snapshots.length === 0) throw notFound('student')
-  return Listing.of(snapshots.map((row) => row.studentId).sort(), async (studentId) => [
+  const students = (await readStandings(sql, id)).students.filter(
+    (one) => one.id === (studentId ?? one.id),
+  )
+  if (studentId && students.length === 0) throw notFound('student')
+  return Listing.of(students, async (student) => [
     {
-      studentId,
-      comments: approvedText(await selectComments(sql, id, studentId)),
-      history: await selectHistory(sql, period, studentId),
+      studentId: student.id,
+      comments: await approvedText(sql, student),
+      history: await selectHistory(sql, period, student.id),
     },
   ])
 }
 
-export async function myResults(caller: StudentCaller, id: string): Promise<Answer<'myResults'>> {
-  const { sql } = caller.store
-  const period = await joinedPeriod(caller, id)
-  if (period.state !== 'released') {
+export async function myResults(
+  { store: { sql }, studentId, now }: StudentCaller,
+  id: string,
+): Promise<Answer<'myResults'>> {
+  const { students } = await readStandings(sql, id)
+  const student = stillThere(
+    students.find((one) => one.id === studentId),
+    'period',
+  )
+  const period = await readPeriod(sql, id, now())
+  if (period.state !== 'released')
     throw new ApiError('wrong_state', 'Your teacher has not released these results yet.')
-  }
   const rubric = await rubricOfPeriod(sql, period.rubricId)
-  const [snapshot] = await selectSnapshots(sql, id, caller.studentId)
+  const [snapshot] = await selectSnapshots(sql, id, studentId)
   return {
-    ...outcomeOf(rubric, snapshot?.evaluatorCount ?? 0, snapshot),
+    ...outcomeOf(rubric, student.received, snapshot),
+    me: await readNames(sql, studentId),
     title: period.title,
     allowSelf: period.allowSelf,
     rubric,
-    comments: approvedText(await selectComments(sql, id, caller.studentId)),
+    comments: await approvedText(sql, student),
   }
 }

@@ -2,7 +2,7 @@ import { criterionMeans, isWithheld, weightedTotal } from '@classround/core'
 import type { Outcome, Period, RubricView } from '@classround/core'
 import type { Sql } from '../db/store'
 import { flag, fromJson, toJson } from '../db/tables'
-import { selectParticipants } from '../periods/participationQueries'
+import { readStandings } from '../participation'
 import { rubricOfPeriod } from '../rubrics/service'
 import { insertSnapshots, selectScores, type Snapshot } from './queries'
 
@@ -10,7 +10,8 @@ import { insertSnapshots, selectScores, type Snapshot } from './queries'
 export async function takeSnapshots(tx: Sql, period: Period): Promise<void> {
   const weights = (await rubricOfPeriod(tx, period.rubricId)).criteria.map(({ weight }) => weight)
   const snapshots: Snapshot[] = []
-  for (const { periodId, studentId, received } of await selectParticipants(tx, period.id)) {
+  for (const { periodId, id: studentId, received } of (await readStandings(tx, period.id))
+    .students) {
     const withheld = isWithheld(received)
     const means = withheld ? null : criterionMeans(await selectScores(tx, periodId, studentId))
     snapshots.push({

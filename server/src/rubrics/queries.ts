@@ -49,9 +49,18 @@ export const selectUses = (sql: Sql, rubricId: string): Promise<Rubric['usedBy']
       'classes.name as className',
     ])
     .where('periods.rubricId', '=', rubricId)
+    .where('classes.deletedAt', 'is', null)
     .orderBy('periods.createdAt')
     .limit(LIMITS.periods)
     .execute()
+
+export const isReferredTo = async (sql: Sql, rubricId: string): Promise<boolean> =>
+  !!(await sql
+    .selectFrom('periods')
+    .select('id')
+    .where('rubricId', '=', rubricId)
+    .limit(1)
+    .executeTakeFirst())
 
 /** Creates the rubric, or replaces it and all its criteria. */
 export async function saveRubric(

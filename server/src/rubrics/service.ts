@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { ApiError, clipText, compareText, LIMITS, notFound } from '@classround/core'
+import { ApiError, clipText, compareText, LIMITS } from '@classround/core'
 import type { Rubric, RubricContent, RubricView } from '@classround/core'
 import { stillThere } from '../access'
 import { instant, type TeacherCaller } from '../context'
@@ -9,19 +9,10 @@ import { requireRoom } from '../quotas'
 import * as queries from './queries'
 
 const COPY_SUFFIX = ' (copy)'
-const REMEMBERED_RUBRICS = 500
-const lockedRubrics = new Map<string, RubricView>()
 
-/** A period's rubric, for a caller who may see that period. Locked ones never change. */
-export async function rubricOfPeriod(sql: Sql, rubricId: string): Promise<RubricView> {
-  const remembered = lockedRubrics.get(rubricId)
-  if (remembered) return remembered
-  const rubric = await queries.findRubric(sql, rubricId)
-  if (!rubric) throw notFound('rubric')
-  if (lockedRubrics.size >= REMEMBERED_RUBRICS) lockedRubrics.clear()
-  if (rubric.locked) lockedRubrics.set(rubricId, rubric)
-  return rubric
-}
+/** For a caller who may see a period with this rubric. */
+export const rubricOfPeriod = async (sql: Sql, rubricId: string): Promise<RubricView> =>
+  stillThere(await queries.findRubric(sql, rubricId), 'rubric')
 
 async function findRubric(sql: Sql, id: string): Promise<Rubric | undefined> {
   const rubric = await queries.findRubric(sql, id)
@@ -99,8 +90,8 @@ export async function duplicateRubric(caller: TeacherCaller, id: string): Promis
   })
 }
 
-export const deleteRubric = (caller: TeacherCaller, id: string): Promise<void> =>
-  caller.commit(async (tx) => {
+export async function deleteRubric(caller: TeacherCaller, id: string): Promise<void> {
+  await caller.commit(async (tx) => {
     const [use] = (await holdRubric(caller, tx, id)).usedBy
     if (use) {
       throw new ApiError(
@@ -108,5 +99,13 @@ export const deleteRubric = (caller: TeacherCaller, id: string): Promise<void> =
         `This rubric cannot be deleted: "${use.title}" in ${use.className} uses it.`,
       )
     }
+    if (await queries.isReferredTo(tx, id)) {
+      throw new ApiError(
+        'rubric_in_use',
+        'A deleted class that used this rubric is still being erased. Try again in a few minutes.',
+      )
+    }
     await queries.removeRubric(tx, id)
   })
+  await caller.store.scrub()
+}

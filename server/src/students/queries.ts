@@ -1,4 +1,5 @@
-import { compiledOnce } from '../db/compiled'
+import type { Me } from '@classround/core'
+import { stillThere } from '../access'
 import type { Sql } from '../db/store'
 import type { Tables } from '../db/tables'
 
@@ -7,18 +8,22 @@ export type StudentRow = Tables['students']
 export const selectStudents = (sql: Sql, classId: string): Promise<StudentRow[]> =>
   sql.selectFrom('students').selectAll().where('classId', '=', classId).execute()
 
-export async function activeStudentIds(sql: Sql, classId: string): Promise<string[]> {
-  const rows = await sql
-    .selectFrom('students')
-    .select('id')
-    .where('classId', '=', classId)
-    .where('codeActive', '=', 1)
-    .execute()
-  return rows.map(({ id }) => id)
-}
+export const readStudent = async (sql: Sql, id: string): Promise<StudentRow> =>
+  stillThere(
+    await sql.selectFrom('students').selectAll().where('id', '=', id).executeTakeFirst(),
+    'student',
+  )
 
-export const findStudent = (sql: Sql, id: string): Promise<StudentRow | undefined> =>
-  sql.selectFrom('students').selectAll().where('id', '=', id).executeTakeFirst()
+export const readNames = async (sql: Sql, id: string): Promise<Me> =>
+  stillThere(
+    await sql
+      .selectFrom('students')
+      .innerJoin('classes', 'classes.id', 'students.classId')
+      .select(['displayName', 'namesake', 'classes.name as className'])
+      .where('students.id', '=', id)
+      .executeTakeFirst(),
+    'student',
+  )
 
 export async function issuedAmong(sql: Sql, codes: string[]): Promise<string[]> {
   const rows = await sql
@@ -74,15 +79,18 @@ export const findCodeHolder = (
     .where('teachers.deletionRequestedAt', 'is', null)
     .executeTakeFirst()
 
-export const selectStudentSession = compiledOnce(
-  (sql, { tokenHash, now }: Record<'tokenHash' | 'now', string>) =>
-    sql
-      .selectFrom('student_sessions')
-      .innerJoin('students', 'students.id', 'student_sessions.studentId')
-      .innerJoin('classes', 'classes.id', 'students.classId')
-      .innerJoin('teachers', 'teachers.id', 'classes.teacherId')
-      .select(['student_sessions.studentId', 'students.classId'])
-      .where('student_sessions.tokenHash', '=', tokenHash)
-      .where('student_sessions.expiresAt', '>', now)
-      .where('teachers.deletionRequestedAt', 'is', null),
-)
+export const findStudentSession = (
+  sql: Sql,
+  tokenHash: string,
+  now: string,
+): Promise<{ studentId: string; classId: string } | undefined> =>
+  sql
+    .selectFrom('student_sessions')
+    .innerJoin('students', 'students.id', 'student_sessions.studentId')
+    .innerJoin('classes', 'classes.id', 'students.classId')
+    .innerJoin('teachers', 'teachers.id', 'classes.teacherId')
+    .select(['student_sessions.studentId', 'students.classId'])
+    .where('student_sessions.tokenHash', '=', tokenHash)
+    .where('student_sessions.expiresAt', '>', now)
+    .where('teachers.deletionRequestedAt', 'is', null)
+    .executeTakeFirst()

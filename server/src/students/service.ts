@@ -11,28 +11,31 @@ import {
   studentInput,
 } from '@classround/core'
 import type { Answer, Body, Student } from '@classround/core'
-import { stillThere } from '../access'
 import { changeClass } from '../classes/service'
 import { instant, type TeacherCaller } from '../context'
 import type { Sql } from '../db/store'
 import { flag } from '../db/tables'
-import { followRoster } from '../periods/participation'
-import { forgetStudentPairs } from '../periods/participationQueries'
+import { sweepClass } from '../deletion'
+import { alignWithRoster, markForErasure } from '../participation'
+import { findOpenPeriod } from '../periods/queries'
 import * as queries from './queries'
 import type { StudentRow } from './queries'
 
 const present = (row: StudentRow): Student => ({ ...row, codeActive: !!row.codeActive })
 
-const readStudent = async (sql: Sql, id: string): Promise<StudentRow> =>
-  stillThere(await queries.findStudent(sql, id), 'student')
+/** Only an open period follows the roster, so closed ones cost nothing. */
+async function followRoster(tx: Sql, classId: string, now: number): Promise<void> {
+  const open = await findOpenPeriod(tx, classId, now)
+  if (open) await alignWithRoster(tx, open)
+}
 
 async function changeRoster<T>(
   caller: TeacherCaller,
   id: string,
   work: (tx: Sql, row: StudentRow) => Promise<T>,
 ): Promise<T> {
-  const { classId } = await readStudent(caller.store.sql, id)
-  return changeClass(caller, classId, async (tx) => work(tx, await readStudent(tx, id)))
+  const { classId } = await queries.readStudent(caller.store.sql, id)
+  return changeClass(caller, classId, async (tx) => work(tx, await queries.readStudent(tx, id)))
 }
 
 async function unusedCodes(sql: Sql, count: number): Promise<string[]> {
@@ -49,7 +52,7 @@ export async function listStudents(caller: TeacherCaller, classId: string): Prom
 }
 
 export const getStudent = async (caller: TeacherCaller, id: string): Promise<Student> =>
-  present(await readStudent(caller.store.sql, id))
+  present(await queries.readStudent(caller.store.sql, id))
 
 export const addStudents = (
   caller: TeacherCaller,
@@ -128,9 +131,12 @@ export const regenerateCode = (caller: TeacherCaller, id: string): Promise<Stude
     return present(saved)
   })
 
-export const deleteStudent = (caller: TeacherCaller, id: string): Promise<void> =>
-  changeRoster(caller, id, async (tx, { classId }) => {
-    await forgetStudentPairs(tx, id, randomUUID())
+export async function deleteStudent(caller: TeacherCaller, id: string): Promise<void> {
+  const { classId } = await queries.readStudent(caller.store.sql, id)
+  await changeClass(caller, classId, async (tx) => {
     await queries.removeStudent(tx, id)
+    await markForErasure(tx, id)
     await followRoster(tx, classId, caller.now())
   })
+  await sweepClass(caller, classId)
+}

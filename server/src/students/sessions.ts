@@ -15,7 +15,7 @@ export async function identifyStudent(
 ): Promise<StudentCaller | undefined> {
   const tokenHash = digest(token)
   const now = instant(context.now())
-  const [session] = (await queries.selectStudentSession(context.store.sql, { tokenHash, now })).rows
+  const session = await queries.findStudentSession(context.store.sql, tokenHash, now)
   return session && { ...context, ...session, tokenHash }
 }
 

@@ -81,6 +81,7 @@ const ARGUMENTS: { [N in EndpointName]: (room: Room) => CallArgs<N> | Promise<Ca
   getStudent: aStudent,
   updateStudent: (room) => [...aStudent(room), { ...STUDENT, codeActive: false }],
   deleteStudent: aStudent,
+  getDeparture: aStudent,
   regenerateCode: aStudent,
 
   listRubrics: none,
@@ -111,6 +112,7 @@ const ARGUMENTS: { [N in EndpointName]: (room: Room) => CallArgs<N> | Promise<Ca
 
   enterCode: ({ seats }) => [{ code: seats[0]!.accessCode }],
   studentSignOut: none,
+  myHome: none,
   myPeriods: none,
   myPeriod: open,
   submit: ({ periodId, seats, rubric }) => [
