@@ -1,4 +1,4 @@
-import { sum } from '@classround/core'
+import { meanOf, sum } from '@classround/core'
 import fc from 'fast-check'
 import { expect, it } from 'vitest'
 import { setUpClassroom } from '../testing/classroom'
@@ -17,6 +17,7 @@ async function teacherView({ teacher, classId, periodId }) {
     teacher.getReport(periodId),
     outcome(teacher.getSheets(periodId, {})),
     outcome(teacher.openReview(periodId)),
+    outcome(teacher.listComments(periodId)),
   ])
   return JSON.stringify(answers, (key, value) => (COUNTS.includes(key) ? 0 : value))
 }
@@ -26,9 +27,17 @@ const STEPS = {
     const mine = await room.seats[seat].api.myPeriod(room.periodId).catch(() => null)
     const pending = mine?.state === 'open' ? mine.targets.filter(({ done }) => !done) : []
     if (pending.length === 0) return
-    const target = room.seats.findIndex(({ id }) => id === pending[pick % pending.length].id)
     const before = await teacherView(room)
-    await room.rate(seat, target, [1 + (pick % 5)], 'A remark')
+    for (const { id } of pending.slice(0, 1 + (pick % 4))) {
+      const score = 1 + ((pick + room.ratings.length) % 5)
+      await room.rate(
+        seat,
+        room.seats.findIndex((other) => other.id === id),
+        [score],
+        mine.commentsClosed ? undefined : 'A remark',
+      )
+      room.ratings.push({ giver: room.seats[seat].id, target: id, score })
+    }
     expect(await teacherView(room)).toBe(before)
   },
   join: (room) => room.join('Latecomer'),
@@ -36,44 +45,98 @@ const STEPS = {
     outcome(room.teacher.updateStudent(room.seats[seat].id, { codeActive: false })),
   enable: (room, seat) =>
     outcome(room.teacher.updateStudent(room.seats[seat].id, { codeActive: true })),
-  remove: (room, seat) => outcome(room.teacher.deleteStudent(room.seats[seat].id)),
+  remove(room, seat) {
+    room.deleted.add(room.seats[seat].id)
+    return outcome(room.teacher.deleteStudent(room.seats[seat].id))
+  },
   close: (room) => outcome(room.teacher.closePeriod(room.periodId)),
   reopen: (room) => outcome(room.teacher.reopenPeriod(room.periodId)),
+  review: (room) => outcome(room.teacher.openReview(room.periodId)),
+  reveal: (room) => outcome(room.teacher.revealScores(room.periodId)),
+  release: (room) => outcome(room.teacher.releaseResults(room.periodId)),
+}
+const ROSTER_CHANGES = ['join', 'disable', 'enable', 'remove']
+
+/** What must hold after every step, against the test's own record of who sent what. */
+async function check(room) {
+  const { teacher, periodId, ratings, deleted } = room
+  const { received, expected, students, state, period } = await teacher.getProgress(periodId)
+  const { rows } = await teacher.getReport(periodId)
+  const stored = async (table) =>
+    (await room.sql.selectFrom(table).selectAll().where('periodId', '=', periodId).execute()).length
+  const kept = ratings.filter(({ target }) => !deleted.has(target))
+  expect([await stored('submissions'), await stored('giver_ledger')]).toEqual([
+    kept.length,
+    kept.length,
+  ])
+
+  if (period.revealed) {
+    room.shown ??= rows
+    expect(rows).toEqual(room.shown.filter(({ studentId }) => !deleted.has(studentId)))
+    if (room.shown !== rows) return
+  }
+  expect(received).toBe(kept.length)
+  expect(sum(students.map((s) => s.assigned - s.given))).toBe(expected - received)
+  const active = students.filter((s) => s.active)
+  for (const [index, { id, ...student }] of students.entries()) {
+    const theirs = kept.filter(({ target }) => target === id)
+    const raters = theirs.filter(({ giver }) => giver !== id && !deleted.has(giver)).length
+    expect(student).toMatchObject({
+      received: raters,
+      given: kept.filter(({ giver }) => giver === id).length,
+    })
+    expect(rows[index]).toMatchObject({
+      evaluatorCount: raters,
+      weightedTotal:
+        period.revealed && raters >= 3 ? meanOf(theirs.map(({ score }) => score)) : null,
+    })
+    if (state === 'open' && student.active) {
+      expect(student.received + student.awaited).toBeGreaterThanOrEqual(
+        Math.min(3, active.length - 1),
+      )
+    }
+    const own = await room.seats
+      .find((seat) => seat.id === id)
+      .api.myPeriod(periodId)
+      .catch(() => null)
+    if (own)
+      expect([own.targets.filter((t) => t.done).length, own.targets.length]).toEqual([
+        student.given,
+        student.assigned,
+      ])
+  }
 }
 
-it('keeps the counts true through any joins, leaves, submits, closes and reopens', async () => {
+it('keeps counts and results true through any roster changes, submits and steps of a period', async () => {
   const api = await testApi()
-  const kinds = fc.constantFrom(...Object.keys(STEPS), 'reopen', ...Array(8).fill('submit'))
-  const steps = fc.array(fc.tuple(kinds, fc.nat(50), fc.nat(50)), { minLength: 20, maxLength: 40 })
-  const periods = fc.record({ peersEach: fc.constantFrom(null, 3, 4), allowSelf: fc.boolean() })
-  await fc.assert(
-    fc.asyncProperty(periods, steps, async (period, script) => {
-      const room = await setUpClassroom(api.client, { size: 6, period })
-      const rowsIn = async (table) =>
-        (
-          await api.context.store.sql
-            .selectFrom(table)
-            .selectAll()
-            .where('periodId', '=', room.periodId)
-            .execute()
-        ).length
-      for (const [kind, seat, pick] of script) {
-        await STEPS[kind](room, seat % room.seats.length, pick)
-        const { received, expected, students, state } = await room.teacher.getProgress(
-          room.periodId,
-        )
-        expect(received).toBe(await rowsIn('submissions'))
-        expect(received).toBe(await rowsIn('giver_ledger'))
-        expect(expected).toBe(received + (await rowsIn('pending_ratings')))
-        expect(sum(students.map((s) => s.assigned - s.given))).toBe(expected - received)
-        const active = students.filter((s) => s.active)
-        for (const student of state === 'open' ? active : []) {
-          expect(student.received + student.awaited).toBeGreaterThanOrEqual(
-            Math.min(3, active.length - 1),
-          )
-        }
-      }
-    }),
-    { numRuns: 15 },
+  const steps = (kinds, length) =>
+    fc.array(fc.tuple(fc.constantFrom(...kinds), fc.nat(50), fc.nat(50)), {
+      minLength: length,
+      maxLength: length,
+    })
+  const scripts = fc.tuple(
+    steps(
+      [...ROSTER_CHANGES, 'close', 'review', 'reopen', 'reopen', ...Array(10).fill('submit')],
+      24,
+    ),
+    steps(Object.keys(STEPS), 6),
+    fc.constant(['close', 'review', 'release'].map((kind) => [kind, 0, 0])),
+    steps(Object.keys(STEPS), 4),
   )
+  const periods = fc.record({ peersEach: fc.constantFrom(null, 3, 4), allowSelf: fc.boolean() })
+  let scored = 0
+  await fc.assert(
+    fc.asyncProperty(periods, scripts, async (period, script) => {
+      const room = await setUpClassroom(api.client, { size: 6, period })
+      Object.assign(room, { sql: api.context.store.sql, ratings: [], deleted: new Set() })
+      for (const [kind, seat, pick] of script.flat()) {
+        await STEPS[kind](room, seat % room.seats.length, pick)
+        await check(room)
+      }
+      expect((await room.teacher.getPeriod(room.periodId)).state).toBe('released')
+      scored += room.shown.filter((row) => !row.withheld).length
+    }),
+    { numRuns: 12 },
+  )
+  expect(scored).toBeGreaterThan(12)
 })
