@@ -65,12 +65,15 @@ export const studentAnswer = z.object({
   createdAt: z.string(),
 })
 
+const skipCode = z.enum(['invalid', 'class_full', 'id_taken'])
+
 export const addStudentsAnswer = z.object({
   added: z.array(studentAnswer),
   skipped: z.number(),
-  reasons: z.array(z.object({ index: z.number(), reason: z.string() })),
+  reasons: z.array(z.object({ index: z.number(), code: skipCode, reason: z.string() })),
 })
 
 export type SchoolClass = z.output<typeof classAnswer>
+export type SkipCode = z.output<typeof skipCode>
 export type Me = z.output<typeof me>
 export type Student = z.output<typeof studentAnswer>

@@ -12,6 +12,7 @@ export const ERROR_STATUS = {
   not_found: 404,
   not_assigned: 404,
   email_taken: 409,
+  id_taken: 409,
   wrong_state: 409,
   already_submitted: 409,
   review_not_opened: 409,

@@ -1,6 +1,6 @@
 import { LIMITS } from '../limits'
 import { nameKey } from '../names'
-import { CLASS_FULL, type RosterRow } from './readRoster'
+import { NO_ROOM, type RosterRow } from './readRoster'
 
 export interface PlannedRow extends RosterRow {
   /** Where the same name already stands. Duplicates are allowed, but flagged. */
@@ -14,7 +14,7 @@ export function planImport(rows: RosterRow[], existing: { displayName: string }[
   let room = LIMITS.classSize - existing.length
   return rows.map((row) => {
     if (row.skipped) return row
-    if (room-- <= 0) return { ...row, skipped: CLASS_FULL }
+    if (room-- <= 0) return { ...row, ...NO_ROOM }
     const key = nameKey(row.displayName)
     const duplicate = inClass.has(key) ? 'class' : inFile.has(key) ? 'file' : undefined
     inFile.add(key)

@@ -1,4 +1,4 @@
-import { OLD_ENCODING, studentInput } from '../contract/classes'
+import { OLD_ENCODING, studentInput, type SkipCode } from '../contract/classes'
 import type { CsvRecord } from '../csv/parse'
 import { filledCount, headingKey, readTable, type Problem, type Table } from '../csv/readTable'
 import { LIMITS } from '../limits'
@@ -11,10 +11,14 @@ export interface RosterRow {
   externalId?: string
   /** Why the row will not be added. */
   skipped?: string
+  skipCode?: SkipCode | 'blank'
 }
 
+type Skip = Required<Pick<RosterRow, 'skipped' | 'skipCode'>>
+
 export const CLASS_FULL = `A class can have at most ${LIMITS.classSize} students.`
-const BLANK_ROW = 'Blank row: there is no name.'
+export const NO_ROOM: Skip = { skipCode: 'class_full', skipped: CLASS_FULL }
+const BLANK_ROW: Skip = { skipCode: 'blank', skipped: 'Blank row: there is no name.' }
 const NOT_A_NAME = /^(#\s|```|[-=_*]{3,}$|(grand )?totals?:?$)/i
 /** Past this many faulty rows the file as a whole is wrong, and listing them helps nobody. */
 const MOST_FAULTY_ROWS = 1000
@@ -66,21 +70,26 @@ function rowReader(table: Table, columns: RosterColumns): (record: CsvRecord) =>
       const whole = parts.filter((part) => part.trim() && !part.includes('@')).join(',')
       displayName = nameIn([whole], { ...columns, full: 0 })
     } else if (!namesOnly && extra > 0 && cells.slice(width).some((cell) => cell.trim())) {
-      return { line, displayName, skipped: EXTRA_CELLS }
+      return { line, displayName, skipCode: 'invalid', skipped: EXTRA_CELLS }
     }
     const id = cells[columns.id]?.trim()
     return id && !id.includes('@') ? { line, displayName, externalId: id } : { line, displayName }
   }
 }
 
-function reasonToSkip(row: RosterRow, room: boolean): string | undefined {
-  if (row.displayName === '') return BLANK_ROW
-  if (!room) return CLASS_FULL
+function faultIn(row: RosterRow): string | undefined {
   if (NOT_A_NAME.test(row.displayName)) return 'This looks like a note or a total, not a name.'
   if (row.externalId?.includes('\ufffd')) return OLD_ENCODING
   if (/\S@[^\s@]+\.\S/.test(row.displayName.slice(0, 400)))
     return 'This has an email address, not a name.'
   return firstProblem(studentInput, row)
+}
+
+function reasonToSkip(row: RosterRow, room: boolean): Skip | undefined {
+  if (row.displayName === '') return BLANK_ROW
+  if (!room) return NO_ROOM
+  const skipped = faultIn(row)
+  return skipped ? { skipCode: 'invalid', skipped } : undefined
 }
 
 /** The students in a roster file. Nothing but names and IDs is taken from it. */
@@ -98,17 +107,16 @@ export function readRoster(bytes: Uint8Array): { rows: RosterRow[] } | Problem {
   let faulty = 0
   for (const record of body) {
     if (filledCount(record) === 0) {
-      rows.push({ line: record.line, displayName: '', skipped: BLANK_ROW })
+      rows.push({ line: record.line, displayName: '', ...BLANK_ROW })
       continue
     }
     const row = readRow(record)
     if (isGradebookFiller(record, row.displayName, keys)) continue
-    const skipped = row.skipped ?? reasonToSkip(row, accepted < LIMITS.classSize)
-    if (skipped) row.skipped = skipped
-    else accepted++
-    if (skipped && skipped !== CLASS_FULL && skipped !== BLANK_ROW && ++faulty > MOST_FAULTY_ROWS) {
+    if (!row.skipCode) Object.assign(row, reasonToSkip(row, accepted < LIMITS.classSize))
+    if (!row.skipCode) accepted++
+    if (row.skipCode === 'invalid' && ++faulty > MOST_FAULTY_ROWS) {
       return {
-        problem: `More than ${MOST_FAULTY_ROWS} rows cannot be read. Line ${row.line}: ${skipped}`,
+        problem: `More than ${MOST_FAULTY_ROWS} rows cannot be read. Line ${row.line}: ${row.skipped}`,
       }
     }
     rows.push(row)

@@ -4,13 +4,12 @@ import {
   byName,
   CLASS_FULL,
   drawCode,
-  firstProblem,
   LIMITS,
   nameKey,
   nextNamesake,
   studentInput,
 } from '@classround/core'
-import type { Answer, Body, Student } from '@classround/core'
+import type { Answer, Body, SkipCode, Student } from '@classround/core'
 import { changeClass } from '../classes/service'
 import { instant, type TeacherCaller } from '../context'
 import type { Sql } from '../db/store'
@@ -20,6 +19,11 @@ import { alignWithRoster, markForErasure } from '../participation'
 import { findOpenPeriod } from '../periods/queries'
 import * as queries from './queries'
 import type { StudentRow } from './queries'
+
+const ID_TAKEN = 'Another student in this class has this ID.'
+
+const holdsId = (roster: StudentRow[], externalId: string | null | undefined): boolean =>
+  !!externalId && roster.some((row) => row.externalId === externalId)
 
 const present = (row: StudentRow): Student => ({ ...row, codeActive: !!row.codeActive })
 
@@ -60,37 +64,40 @@ export const addStudents = (
   { students }: Body<'addStudents'>,
 ): Promise<Answer<'addStudents'>> =>
   changeClass(caller, classId, async (tx) => {
-    const problems = students.map((student) => firstProblem(studentInput, student))
-    if (problems.every(Boolean))
-      throw new ApiError('invalid', problems[0] ?? 'Add at least one student.')
+    const parsed = students.map((student) => studentInput.safeParse(student))
+    if (parsed.every(({ error }) => error)) {
+      throw new ApiError(
+        'invalid',
+        parsed[0]?.error?.issues[0]?.message ?? 'Add at least one student.',
+      )
+    }
 
     const roster = await queries.selectStudents(tx, classId)
     const known = roster.length
     const codes = await unusedCodes(tx, Math.min(students.length, LIMITS.classSize - known))
-    const added: StudentRow[] = []
     const reasons: Answer<'addStudents'>['reasons'] = []
-    students.forEach((student, index) => {
-      const skip = (reason: string): void => void reasons.push({ index, reason })
-      if (problems[index]) return skip(problems[index])
+    parsed.forEach(({ data, error }, index) => {
+      const skip = (code: SkipCode, reason: string): void =>
+        void reasons.push({ index, code, reason })
+      if (error) return skip('invalid', error.issues[0]!.message)
+      if (holdsId(roster, data.externalId)) return skip('id_taken', ID_TAKEN)
       const accessCode = codes.pop()
-      if (!accessCode) return skip(CLASS_FULL)
-      const { displayName, externalId } = studentInput.parse(student)
-      const row: StudentRow = {
+      if (!accessCode) return skip('class_full', CLASS_FULL)
+      roster.push({
         id: randomUUID(),
         classId,
-        displayName,
-        namesake: nextNamesake(displayName, roster),
-        externalId: externalId || null,
+        displayName: data.displayName,
+        namesake: nextNamesake(data.displayName, roster),
+        externalId: data.externalId || null,
         accessCode,
         codeActive: 1,
         codeUsed: 0,
         createdAt: instant(caller.now()),
-      }
-      roster.push(row)
-      added.push(row)
+      })
     })
-    if (roster.length > known) {
-      await queries.insertStudents(tx, roster.slice(known))
+    const added = roster.slice(known)
+    if (added.length > 0) {
+      await queries.insertStudents(tx, added)
       await followRoster(tx, classId, caller.now())
     }
     return { added: added.map(present), skipped: reasons.length, reasons }
@@ -107,12 +114,14 @@ export const updateStudent = (
       externalId = row.externalId,
       codeActive = !!row.codeActive,
     } = change
+    const roster = await queries.selectStudents(tx, row.classId)
+    // Only a change is checked: two students may have come to share an ID before that was refused.
+    if (externalId !== row.externalId && holdsId(roster, externalId))
+      throw new ApiError('id_taken', ID_TAKEN)
     const renamed = nameKey(displayName) !== nameKey(row.displayName)
     const saved = await queries.changeStudent(tx, id, {
       displayName,
-      namesake: renamed
-        ? nextNamesake(displayName, await queries.selectStudents(tx, row.classId))
-        : row.namesake,
+      namesake: renamed ? nextNamesake(displayName, roster) : row.namesake,
       externalId: externalId || null,
       codeActive: flag(codeActive),
     })
