@@ -10,11 +10,19 @@ interface Pair {
 
 /** Folds a period's ledger and pending rows into one string of forms for each participant. */
 async function convert(db: Kysely<unknown>, periodId: string, revealed: number): Promise<void> {
-  const read = async <Row>(table: string): Promise<Row[]> =>
-    (await sql<Row>`select * from ${sql.table(table)} where "periodId" = ${periodId}`.execute(db))
-      .rows
+  // By name: PostgreSQL refuses a prepared `select *` once its table's columns have changed.
+  const read = async <Row>(
+    table: string,
+    columns = '"giverStudentId", "targetStudentId"',
+  ): Promise<Row[]> =>
+    (
+      await sql<Row>`select ${sql.raw(columns)} from ${sql.table(table)} where "periodId" = ${periodId}`.execute(
+        db,
+      )
+    ).rows
   const known = await read<{ id: string; active: number; given: number; assigned: number }>(
     'participants',
+    'id, active, given, assigned',
   )
   const ledger = await read<Pair>('giver_ledger')
   const pending = await read<Pair>('pending_ratings')
