@@ -26,25 +26,27 @@ export const nearestLevel = (rubric: RubricView, levels: string[] | null, mean: 
 
 export interface Trend {
   basis: string
-  points: { periodId: string; title: string; text: string; share: number }[]
+  /** A share is the way up the period's own scale, from 0 to 1. A withheld period has none. */
+  points: { periodId: string; title: string; text: string; share: number | null }[]
 }
 
-/** Totals side by side when every period has one scale; otherwise percentages. Null below two. */
+/** Totals side by side when every score has one scale; otherwise percentages. Null below two. */
 export function trendOf(history: StudentSheet['history']): Trend | null {
-  const [first, second] = history
-  if (!first || !second) return null
-  const oneScale = history.every((entry) => scaleRange(entry) === scaleRange(first))
+  if (history.length < 2) return null
+  const ranges = new Set(history.filter((entry) => entry.weightedTotal !== null).map(scaleRange))
+  const [range] = ranges
+  const mixed = ranges.size > 1
   return {
-    basis: oneScale
-      ? `Weighted totals, all on the ${scaleRange(first)} scale.`
-      : "The scales differ, so each total is a percentage of its scale's maximum.",
-    points: history.map(({ periodId, title, weightedTotal, scaleMax }) => ({
-      periodId,
-      title,
-      text: oneScale
-        ? twoPlaces(weightedTotal)
-        : `${twoPlaces(percentOf(weightedTotal, scaleMax))}%`,
-      share: weightedTotal / scaleMax,
-    })),
+    basis: mixed
+      ? 'The scales differ, so each total is a percentage of the way from its lowest score (0%) to its highest (100%).'
+      : range
+        ? `Weighted totals, all on the ${range} scale.`
+        : 'Too few classmates gave a rating in each of these periods.',
+    points: history.map(({ periodId, title, weightedTotal, scaleMin, scaleMax }) => {
+      if (weightedTotal === null) return { periodId, title, text: 'Withheld', share: null }
+      const [above, span] = [weightedTotal - scaleMin, scaleMax - scaleMin]
+      const text = mixed ? `${twoPlaces(percentOf(above, span))}%` : twoPlaces(weightedTotal)
+      return { periodId, title, text, share: above / span }
+    }),
   }
 }
