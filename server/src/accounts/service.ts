@@ -6,7 +6,7 @@ import type { Caller, Context, TeacherCaller, Visitor } from '../context'
 import type { Lock, Sql } from '../db/store'
 import * as allowances from './allowances'
 import { rememberDevice, targetOf } from './devices'
-import type { Mail } from './mailer'
+import { describeMailFault, type Mail } from './mailer'
 import * as queries from './queries'
 import * as throttle from './throttle'
 import { digest, issueToken } from './tokens'
@@ -130,7 +130,9 @@ export async function requestReset(
   })
   // Not awaited: the reply is the same, and as quick, whether or not the account exists.
   if (mail)
-    mailer.send(mail).catch((error) => log(`A reset message was not sent: ${describeFault(error)}`))
+    mailer
+      .send(mail)
+      .catch((error) => log(`A reset message was not sent: ${describeMailFault(error)}`))
   return answer
 }
 
@@ -184,8 +186,10 @@ export async function getAccount(caller: TeacherCaller): Promise<Answer<'getAcco
 }
 
 /** The mark ends the teacher's and their students' access; housekeeping then purges the rows. */
-export const deleteAccount = ({ store, commit, teacherId, now }: TeacherCaller): Promise<void> =>
-  commit(async (tx) => {
+export async function deleteAccount(caller: TeacherCaller): Promise<void> {
+  const { store, mailer, teacherId, now, log } = caller
+  const { email } = await getAccount(caller)
+  await caller.commit(async (tx) => {
     await store.lock(tx, accountLock(teacherId))
     // Giving up the address lets it sign up again before the purge.
     await queries.updateTeacher(tx, teacherId, {
@@ -194,3 +198,8 @@ export const deleteAccount = ({ store, commit, teacherId, now }: TeacherCaller):
     })
     await queries.deleteTeacherTokens(tx, teacherId)
   })
+  // The account is gone whatever happens here, and the outbox empties itself within the hour.
+  await mailer
+    .discardTo(email)
+    .catch((error) => log(`The outbox was not cleared: ${describeFault(error)}`))
+}

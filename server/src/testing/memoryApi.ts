@@ -53,6 +53,7 @@ export async function createMemoryApi(
       delivery: 'outbox',
       send: async (mail) => void api.mail.push(mail),
       discardBefore: async () => {},
+      discardTo: async () => {},
     },
     publicUrl: null,
     ownUrl: () => 'http://127.0.0.1',
