@@ -9,6 +9,7 @@ import { SetupError, type Context } from '../context'
 import { openDataFolder } from '../db/dataFolder'
 import { migrate } from '../db/migrate'
 import { openPostgres } from '../db/postgres'
+import type { Store } from '../db/store'
 import { scheduleHousekeeping } from '../housekeeping'
 import { buildServer } from '../http/buildServer'
 
@@ -31,10 +32,17 @@ function urlOf(server: FastifyInstance, { host, tls }: Config): string {
   return `${tls ? 'https' : 'http'}://${name}:${(server.server.address() as AddressInfo).port}`
 }
 
-export async function serve(config: Config, demo = false): Promise<Running> {
-  const { host, port, dataDir, databaseUrl, smtpUrl } = config
-  const store = databaseUrl ? openPostgres(databaseUrl) : openDataFolder(dataDir)
+async function openStore({ dataDir, databaseUrl }: Config): Promise<Store> {
+  const store = databaseUrl ? openPostgres(databaseUrl, { patient: true }) : openDataFolder(dataDir)
   await migrate(store)
+  if (!databaseUrl) return store
+  await store.close()
+  return openPostgres(databaseUrl)
+}
+
+export async function serve(config: Config, demo = false): Promise<Running> {
+  const { host, port, dataDir, smtpUrl } = config
+  const store = await openStore(config)
   let url = ''
   const context: Context = {
     store,

@@ -28,6 +28,17 @@ export interface Store {
   close(): Promise<void>
 }
 
+/** No connection could be had, or no answer came. The driver has no one class or code for that. */
+export class DatabaseUnreachable extends Error {
+  override name = 'DatabaseUnreachable'
+  readonly code: string
+
+  constructor(cause: NodeJS.ErrnoException) {
+    super(cause.message || cause.code)
+    this.code = cause.code ?? 'NO_ANSWER'
+  }
+}
+
 /** Guards a class's roster and the states of its periods. Submits share it. */
 export const classLock = (classId: string, shared = false): Lock => ({
   key: `class:${classId}`,

@@ -1,11 +1,13 @@
 import { ApiError, notFound } from '@classround/core'
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
 import { describeFault, type Context } from '../context'
+import { DatabaseUnreachable } from '../db/store'
 
 // SQLite's and PostgreSQL's codes for a full or failing disk.
 const STORAGE_FAULT = /^(SQLITE_(FULL|IOERR|CANTOPEN|READONLY)|53100$|ENOSPC)/
-// Network errors, and PostgreSQL's classes for lost connections, shutdown and lack of resources.
-const CONNECTION_FAULT = /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|SQLITE_BUSY|08|53|57P)/
+// A locked SQLite file, and PostgreSQL's codes for a lost connection, a lack of resources, a
+// shutdown, and a statement or transaction that ran out of time.
+const DATABASE_FAULT = /^(SQLITE_BUSY|08|53|57|25P03)/
 
 function refusalFor(error: FastifyError): ApiError {
   if (error instanceof ApiError) return error
@@ -27,7 +29,7 @@ function refusalFor(error: FastifyError): ApiError {
       'The server cannot save right now: its disk may be full. Tell whoever runs it.',
     )
   }
-  if (CONNECTION_FAULT.test(error.code) || /connect/i.test(error.message)) {
+  if (error instanceof DatabaseUnreachable || DATABASE_FAULT.test(error.code)) {
     return new ApiError(
       'unavailable',
       'The server cannot reach its database. Try again in a moment.',
