@@ -1,6 +1,7 @@
 import Database from 'better-sqlite3'
 import { Kysely, SqliteAdapter, SqliteDialect, type SqliteDatabase } from 'kysely'
 import { groupCommit } from './groupCommit'
+import { scrubber } from './scrub'
 import type { Store } from './store'
 import type { Tables } from './tables'
 
@@ -52,8 +53,7 @@ export function openSqlite(file: string): Store {
     write: groupCommit(database, sql),
     // Writes run one at a time already.
     lock: async () => {},
-    scrub: () =>
-      sql.connection().execute(async () => void database.pragma('wal_checkpoint(TRUNCATE)')),
+    scrub: scrubber(database, sql),
     close: () => sql.destroy(),
   }
 }
