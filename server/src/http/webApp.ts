@@ -18,6 +18,8 @@ export async function serveWebApp(server: FastifyInstance, root: string): Promis
       'cache-control',
       HASHED.test(request.url) ? 'public, max-age=31536000, immutable' : 'no-cache',
     )
+    // The plugin picks a file by this header without saying so.
+    void reply.header('vary', [reply.getHeader('vary') ?? [], 'Accept-Encoding'].flat().join(', '))
   })
   for (const path of APP_PATHS) {
     server.get(path, { schema: { hide: true } }, (_request, reply) => reply.sendFile('index.html'))
