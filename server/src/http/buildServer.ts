@@ -97,7 +97,11 @@ export async function buildServer(
   })
   if (proxies) requireProxyTls(server)
   else if (!tls) {
-    await server.register(cors, { origin: METRO_ORIGIN, methods: '*', exposedHeaders: 'date' })
+    await server.register(cors, {
+      origin: METRO_ORIGIN,
+      methods: '*',
+      exposedHeaders: ['date', 'link'],
+    })
   }
   await server.register(swagger, {
     openapi: {
