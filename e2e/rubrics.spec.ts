@@ -98,7 +98,7 @@ test('scrolls while a criterion is held at the edge, and Save goes to the first 
     viewport: { width: 320, height: 640 },
   })
   await drag(page, 0, 560, 3000)
-  await expect(page.getByTestId('draggable-11')).toContainText(/Point 1\d% ?weight|Point 18%/)
+  await expect(page.getByTestId('draggable-11')).toContainText(/Point 1 ?8\.3%/)
   await tap(page, /^Point 1 /)
   await field(page, 'Weight').fill('heavy')
   await tap(page, /^Point 2 /, 'Save rubric')
@@ -112,8 +112,10 @@ test('keeps labels through a change of range, and undoes a delete', async ({ cla
   const room = await classroom()
   const page = await room.asTeacher('/teacher/rubrics/editor?starter=teamwork')
   await radio(page, '1–4').click()
-  await expect(text(page, /^Never · Rarely · Sometimes · Often$/)).toBeVisible()
-  await radio(page, '1–5').click()
+  await expect(text(page, /^Never · Rarely · Often · Always$/)).toBeVisible()
+  await expect(text(page, 'Saving leaves out 1 label and 4 descriptions.')).toBeVisible()
+  await expect(text(page, 'Contribution: Did some of their share')).toBeVisible()
+  await tap(page, 'Undo')
   await tap(
     page,
     /^Listening/,
@@ -130,6 +132,30 @@ test('keeps labels through a change of range, and undoes a delete', async ({ cla
     weight: 1,
   }))
   expect(await named(room, 'Teamwork')).toMatchObject({ ...expected, criteria })
+})
+
+test('keeps "Excellent" on top through a typed scale and a restart', async ({ classroom }) => {
+  const room = await classroom()
+  const page = await room.asTeacher('/teacher/rubrics/editor?starter=presentation')
+  await radio(page, 'Custom').click()
+  for (const [name, keys] of [
+    ['Lowest score', '0'],
+    ['Highest score', '10'],
+  ]) {
+    await field(page, name).clear()
+    await field(page, name).pressSequentially(keys)
+  }
+  await expect(text(page, 'The wording from 1–4 is now at 0, 3, 7, 10.')).toBeVisible()
+  await expect
+    .poll(() => page.evaluate(() => Object.values(localStorage).join()))
+    .toContain('"scaleMax":"10"')
+  await page.reload()
+  await tap(page, /^Labels/)
+  await expect(field(page, 'Label for 10')).toHaveValue('Excellent')
+  await saveRubric(page)
+  const { scaleLabels, criteria } = await named(room, 'Presentation')
+  expect(scaleLabels.join()).toBe('Beginning,,,Developing,,,,Proficient,,,Excellent')
+  expect(criteria[2].levels[10]).toBe('Held our attention throughout')
 })
 
 test('loses no work to leaving, a restart, a failed save or another device', async ({

@@ -1,12 +1,5 @@
 import { LIMITS } from '@classround/core'
-import {
-  useEffect,
-  useMemo,
-  useRef,
-  type Dispatch,
-  type ReactNode,
-  type SetStateAction,
-} from 'react'
+import { useMemo, type Dispatch, type ReactNode, type SetStateAction } from 'react'
 import { useFieldArray } from 'react-hook-form'
 import { newId } from '../device/newId'
 import { Button } from '../ui/Button'
@@ -14,10 +7,10 @@ import { Card } from '../ui/Card'
 import { Notice } from '../ui/Notice'
 import { Pill } from '../ui/Pill'
 import { ReorderList } from '../ui/ReorderList'
-import { useToast } from '../ui/Toasts'
 import { CriterionEditor, type CriterionActions } from './CriterionEditor'
 import { blankCriterion } from './rubricForm'
 import type { RubricForm } from './ScaleCard'
+import { useUndo } from './useUndo'
 import { WeightBar } from './WeightSummary'
 
 interface CriteriaCardProps {
@@ -29,17 +22,13 @@ interface CriteriaCardProps {
 
 export function CriteriaCard({ form, openId, setOpenId }: CriteriaCardProps): ReactNode {
   const { control, getValues } = form
-  const toast = useToast()
+  const offerUndo = useUndo()
   const { fields, insert, move, remove } = useFieldArray({
     control,
     name: 'criteria',
     keyName: 'key',
   })
   const ids = useMemo(() => fields.map(({ id }) => id), [fields])
-
-  // An Undo must not outlive the editor.
-  const offeredUndo = useRef(false)
-  useEffect(() => () => void (offeredUndo.current && toast(undefined)), [toast])
 
   const actions = useMemo((): CriterionActions => {
     const at = (index: number) => getValues(`criteria.${index}`)
@@ -54,15 +43,12 @@ export function CriteriaCard({ form, openId, setOpenId }: CriteriaCardProps): Re
       remove(index) {
         const removed = at(index)
         remove(index)
-        offeredUndo.current = true
-        toast(`Deleted ${removed.title ? `"${removed.title}"` : 'the criterion'}.`, {
-          label: 'Undo',
-          onPress: () =>
-            insert(Math.min(index, getValues('criteria').length), removed, { shouldFocus: false }),
-        })
+        offerUndo(`Deleted ${removed.title ? `"${removed.title}"` : 'the criterion'}.`, () =>
+          insert(Math.min(index, getValues('criteria').length), removed, { shouldFocus: false }),
+        )
       },
     }
-  }, [getValues, insert, move, remove, setOpenId, toast])
+  }, [getValues, insert, move, remove, setOpenId, offerUndo])
 
   function add(): void {
     const criterion = blankCriterion(newId())

@@ -1,4 +1,4 @@
-import { scalePoints, weightShares } from '@classround/core'
+import { weightShares } from '@classround/core'
 import { memo, useDeferredValue, type ReactNode } from 'react'
 import { useFormState, useWatch, type Control } from 'react-hook-form'
 import { StyleSheet } from 'react-native'
@@ -11,7 +11,7 @@ import { Text } from '../ui/Text'
 import { FormField } from '../ui/TextField'
 import { Touchable } from '../ui/Touchable'
 import type { RubricValues } from './rubricForm'
-import { useTypedScale } from './ScaleCard'
+import { useShownPoints, useTypedScale } from './useScale'
 import { useWeights } from './useWeights'
 
 export interface CriterionActions {
@@ -28,10 +28,11 @@ interface Place {
 
 function Share({ control, index }: Place): ReactNode {
   const weights = useWeights(control)
+  const share = weightShares(weights)[index]
   return (
     <Stack gap="none" style={styles.share}>
       <Text size="small" weight="bold">
-        {weightShares(weights)[index]}%
+        {share ? `${share}%` : '–'}
       </Text>
       <Text size="caption" tone="muted">
         weight {weights[index] || '?'}
@@ -64,6 +65,7 @@ function Summary({ control, index }: Place): ReactNode {
 
 function Levels({ control, index }: Place): ReactNode {
   const scale = useTypedScale(control)
+  const points = useShownPoints(control)
   const labels = useWatch({ control, name: 'scaleLabels' })
   const wrong = !!useFormState({ control, name: `criteria.${index}.levels` }).errors.criteria?.[
     index
@@ -74,8 +76,7 @@ function Levels({ control, index }: Place): ReactNode {
     compute: (levels) => levels?.map(Boolean),
   })
   if (!scale) return null
-  const points = scalePoints(scale)
-  const written = points.filter((point) => filled?.[point]).length
+  const written = points.filter(({ slot }) => filled?.[slot]).length
   return (
     <Disclosure
       title="Level descriptions"
@@ -86,12 +87,12 @@ function Levels({ control, index }: Place): ReactNode {
       }
       insist={wrong}
     >
-      {points.map((point) => (
+      {points.map(({ point, slot }) => (
         <FormField
-          key={point}
+          key={slot}
           control={control}
-          name={`criteria.${index}.levels.${point}`}
-          label={[`Level ${point}`, labels[point]].filter(Boolean).join(' · ')}
+          name={`criteria.${index}.levels.${slot}`}
+          label={[`Level ${point}`, labels[slot]].filter(Boolean).join(' · ')}
           multiline
         />
       ))}

@@ -6,7 +6,9 @@ import { CORNER } from '../theme/measures'
 import { Button } from '../ui/Button'
 import { Card } from '../ui/Card'
 import { Hint, Text } from '../ui/Text'
-import { useTypedScale, type RubricForm } from './ScaleCard'
+import type { RubricForm } from './ScaleCard'
+import { useTypedScale } from './useScale'
+import { useUndo } from './useUndo'
 import { useWeights } from './useWeights'
 
 const SHADES = [1, 0.7, 0.45]
@@ -28,14 +30,26 @@ export function WeightBar({ form }: { form: RubricForm }): ReactNode {
   )
 }
 
-export function WorkedExample({ form: { control, setValue } }: { form: RubricForm }): ReactNode {
+export function WorkedExample({ form }: { form: RubricForm }): ReactNode {
+  const { control, getValues, setValue } = form
+  const offerUndo = useUndo()
   const weights = useWeights(control)
   const scale = useTypedScale(control)
   if (!scale || weights.length < 2 || !weights.every((weight) => weight > 0)) return null
   const { scaleMin, scaleMax } = scale
   const rest = Math.floor((scaleMin + scaleMax) / 2)
-  const equalise = (): void =>
-    weights.forEach((_, index) => setValue(`criteria.${index}.weight`, '1', { shouldDirty: true }))
+
+  function equalise(): void {
+    // By id, since criteria can be moved or deleted before the Undo.
+    const before = new Map(getValues('criteria').map(({ id, weight }) => [id, weight]))
+    const setWeights = (weightOf: (id: string) => string | undefined): void =>
+      getValues('criteria').forEach(({ id, weight }, index) =>
+        setValue(`criteria.${index}.weight`, weightOf(id) ?? weight, { shouldDirty: true }),
+      )
+    setWeights(() => '1')
+    offerUndo('Every weight is now 1.', () => setWeights((id) => before.get(id)))
+  }
+
   return (
     <Card
       title="How the total works"

@@ -1,7 +1,9 @@
-export const SCALE_PRESETS = [
-  { label: '1–4', scaleMin: '1', scaleMax: '4' },
-  { label: '1–5', scaleMin: '1', scaleMax: '5' },
-  { label: '0–10', scaleMin: '0', scaleMax: '10' },
+import { matchPoints, type Scale } from '@classround/core'
+
+export const SCALE_PRESETS: Scale[] = [
+  { scaleMin: 1, scaleMax: 4 },
+  { scaleMin: 1, scaleMax: 5 },
+  { scaleMin: 0, scaleMax: 10 },
 ]
 
 /** Five labels each. A scale with no middle point leaves out the third. */
@@ -11,16 +13,17 @@ export const LABEL_SETS = {
   Proficiency: ['Beginning', 'Developing', 'Competent', 'Proficient', 'Excellent'],
 }
 
-const KEPT: Record<number, number[]> = { 2: [0, 4], 3: [0, 2, 4] }
+const KEPT: Record<number, number[]> = { 2: [0, 4], 3: [0, 2, 4], 4: [0, 1, 3, 4] }
 
-/** Spreads a set evenly over a scale. On a long one, the points in between stay unlabelled. */
-export function spreadLabels(set: string[], points: number): string[] {
-  const kept = KEPT[points] ?? (points % 2 === 0 ? [0, 1, 3, 4] : [0, 1, 2, 3, 4])
-  const labels = Array<string>(points).fill('')
-  kept.forEach((from, index) => {
-    const exact = (index * (points - 1)) / (kept.length - 1)
-    // Halves round away from the middle, which keeps the two sides symmetrical.
-    labels[index < kept.length / 2 ? Math.ceil(exact - 0.5) : Math.round(exact)] = set[from]!
-  })
-  return labels
+/**
+ * Spreads a set over a scale, given which of its points have a level description. On a long scale
+ * each label goes to a described point if there is one near, and the rest stay unlabelled.
+ */
+export function spreadLabels(set: string[], described: boolean[]): string[] {
+  const points = described.length
+  const levels = described.filter(Boolean).length
+  const hasMiddle = points % 2 === 1 || levels === 3 || levels === 5
+  const kept = KEPT[Math.min(points, hasMiddle ? 5 : 4)]?.map((index) => set[index]!) ?? set
+  const places = matchPoints(points, kept.length, (index) => described[index]!)
+  return described.map((_, index) => kept[places.indexOf(index)] ?? '')
 }

@@ -1,5 +1,8 @@
 import { LIMITS, nullIfBlank, readDecimal, rubricInput } from '@classround/core'
-import type { CriterionContent, RubricContent, Scale } from '@classround/core'
+import type { CriterionContent, RubricContent } from '@classround/core'
+import { layoutOf, typedScale, type Layout } from './scaleLayout'
+
+export { typedScale }
 
 export interface CriterionValues {
   id: string
@@ -10,8 +13,8 @@ export interface CriterionValues {
 }
 
 /**
- * The editor's fields, as typed. Labels and levels have a slot for every point from 0 to 10, so
- * they survive any change of range.
+ * The editor's fields, as typed. Labels and levels have eleven slots, and their text never moves:
+ * a change of scale only changes which slot each point shows, so nothing is lost before Save.
  */
 export interface RubricValues {
   name: string
@@ -19,9 +22,11 @@ export interface RubricValues {
   scaleMax: string
   scaleLabels: string[]
   criteria: CriterionValues[]
+  /** Absent until the scale is changed. Each point then shows the slot with its own number. */
+  layout?: Layout
 }
 
-export const intoSlots = (scaleMin: number, list?: readonly string[] | null): string[] =>
+const intoSlots = (scaleMin: number, list?: readonly string[] | null): string[] =>
   Array.from({ length: LIMITS.scalePoint + 1 }, (_, point) => list?.[point - scaleMin] ?? '')
 
 export const blankCriterion = (id: string): CriterionValues => ({
@@ -60,21 +65,11 @@ export const toValues = ({
   })),
 })
 
-/** The typed range, when it is a usable one. */
-export function typedScale(min: string, max: string): Scale | undefined {
-  const [scaleMin, scaleMax] = [readDecimal(min), readDecimal(max)]
-  const usable =
-    Number.isInteger(scaleMin) &&
-    Number.isInteger(scaleMax) &&
-    scaleMin < scaleMax &&
-    scaleMax <= LIMITS.scalePoint
-  return usable ? { scaleMin, scaleMax } : undefined
-}
-
 export function toContent(values: RubricValues): RubricContent {
   const scale = typedScale(values.scaleMin, values.scaleMax)
-  const inRange = (slots: string[]): string[] | null =>
-    scale ? nullIfBlank(slots.slice(scale.scaleMin, scale.scaleMax + 1)) : null
+  const { slots } = layoutOf(values).shown
+  const inRange = (texts: string[]): string[] | null =>
+    scale ? nullIfBlank(slots.map((slot) => texts[slot] ?? '')) : null
   return {
     name: values.name,
     scaleMin: readDecimal(values.scaleMin),
@@ -95,11 +90,11 @@ export interface FieldProblem {
 
 /** What the server's schema says is wrong, by field name, from the top of the form down. */
 export function problemsIn(values: RubricValues): FieldProblem[] {
-  const content = toContent(values)
-  const issues = rubricInput.safeParse(content).error?.issues ?? []
+  const { slots } = layoutOf(values).shown
+  const issues = rubricInput.safeParse(toContent(values)).error?.issues ?? []
   const problems = issues.map(({ path, message }) => {
     const perPoint = path.at(-2) === 'levels' || path.at(-2) === 'scaleLabels'
-    const field = perPoint ? [...path.slice(0, -1), Number(path.at(-1)) + content.scaleMin] : path
+    const field = perPoint ? [...path.slice(0, -1), slots[Number(path.at(-1))]] : path
     return { field: field.join('.'), message }
   })
   const section = ({ field }: FieldProblem): number =>
