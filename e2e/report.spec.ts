@@ -44,10 +44,7 @@ test('shows scores on request, then sorts, filters, searches and prints', async 
   )
   await tap(page, 'Print or share as PDF', /^All student sheets/)
   await expect((await printed(page)).locator('section > h1')).toHaveText([
-    '<i>Adam</i>',
-    'émile',
-    'Sam',
-    'Sam (2)',
+    ...['<i>Adam</i>', 'émile', 'Sam', 'Sam (2)'].flatMap((name) => [name, name]),
     'Zoe',
   ])
 })

@@ -2,27 +2,19 @@ import {
   distribution,
   figureOf,
   figuresOf,
-  plural,
   scaleRange,
   shownName,
   summariseClass,
   TOTAL,
   twoPlaces,
   WITHHELD_MARK,
-  workedTotal,
 } from '@classround/core'
-import type { ClassSummary, Report, ReportRow, StudentSheet } from '@classround/core'
-import {
-  figureText,
-  methodText,
-  nearestLevel,
-  participationText,
-  selfRatingText,
-  trendOf,
-  withheldText,
-} from './wording'
+import type { ClassSummary, Report } from '@classround/core'
+import { figureText, methodText, participationText, selfRatingText } from './wording'
 import { PAPER } from '../theme/looks'
 import { markup, printDocument, type Html } from '../printing/html'
+
+export { studentSheets } from './studentSheets'
 
 const figure = (value: number | null | undefined): Html =>
   markup`<td class="figure">${figureText(value)}</td>`
@@ -65,51 +57,5 @@ export function classReportSheet(report: Report): string {
       <p class="muted">${methodText(rubric)} ${selfRatingText(period.allowSelf)}</p>`,
     `.marks { font-size: 8.5pt } .who { overflow-wrap: anywhere } .marks td:nth-child(3) { font-weight: 700 } ol { margin: 0 }
      .bin { margin: 0; font-size: 9pt } .bin i { display: inline-block; border-top: 7pt solid ${PAPER.accent} }`,
-  )
-}
-
-function studentResults(
-  { rubric, period }: Report,
-  summary: ClassSummary | null,
-  row: ReportRow,
-  sheet: StudentSheet,
-): Html {
-  if (row.weightedTotal === null)
-    return markup`<h2>Not enough evaluations yet</h2><p>${withheldText(row.evaluatorCount)}</p>`
-  const means = rubric.criteria.map(({ id }) => figureOf(row, id) ?? 0)
-  const trend = trendOf(sheet.history)
-  return markup`<h2>Weighted total ${twoPlaces(row.weightedTotal)} of ${rubric.scaleMax}</h2>
-    <p>Rated by ${plural(row.evaluatorCount, 'classmate')}. The class mean is ${figureText(summary?.mean)}.</p>
-    <table>
-      <thead><tr><th>Criterion</th><th class="figure">Mean</th><th class="figure">Class</th></tr></thead>
-      ${rubric.criteria.map(
-        ({ title, levels }, index) =>
-          markup`<tr><td><b>${title}</b> <span class="muted">${nearestLevel(rubric, levels, means[index]!)}</span></td>${figure(means[index])}${figure(summary?.criteria[index]?.mean)}</tr>`,
-      )}
-    </table>
-    ${trend && markup`<h2>Over time</h2><p>${trend.points.map(({ title, text }) => `${title}: ${text}`).join(' → ')}</p><p class="muted">${trend.basis}</p>`}
-    ${sheet.comments.length > 0 && markup`<h2>Comments</h2><ul>${sheet.comments.map((comment) => markup`<li class="typed">${comment}</li>`)}</ul>`}
-    <h2>How this is calculated</h2>
-    <p class="muted">${methodText(rubric)} ${selfRatingText(period.allowSelf)}</p>
-    <p>${workedTotal(
-      means,
-      rubric.criteria.map(({ weight }) => weight),
-    )}</p>`
-}
-
-/** Each student's sheet starts a new page and has no other student's name or figures on it. */
-export function studentSheets(report: Report, sheets: StudentSheet[]): string {
-  const summary = summariseClass(report)
-  const pages = report.rows.map((row) => {
-    const sheet = sheets.find(({ studentId }) => studentId === row.studentId)
-    return (
-      sheet &&
-      markup`<section><h1>${shownName(row)}</h1><p class="muted">${report.className} · ${report.period.title}</p>${studentResults(report, summary, row, sheet)}</section>`
-    )
-  })
-  return printDocument(
-    `${report.className} ${report.period.title}`,
-    pages,
-    'section + section { break-before: page } td:first-child { overflow-wrap: anywhere } ul { margin: 0 }',
   )
 }
