@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native'
-import { classroom, launchAsTeacher, sees, tap } from '../../testing/driver'
+import { classroom, launchAsTeacher, sees, tap, type } from '../../testing/driver'
 import { phone } from '../../testing/phone'
 
 async function openClass(options) {
@@ -73,4 +73,13 @@ test('cards print; a cancel is no error; without printing there is the PDF', asy
   await tap('Back', 'Back', 'Settings', 'Sign out')
   await sees('I have a code')
   expect(phone.files.size).toBe(0)
+})
+
+test('deleting the only match of a search brings the roster back', async () => {
+  await openClass({ size: 9 })
+  await type('Find a student', 'Bram')
+  expect(screen.queryByText(/Adam Rask/)).toBeNull()
+  await tap('Actions for Bram Oyelaran', 'Delete student and data', 'Delete student')
+  await sees('8 students')
+  await sees('Adam Rask')
 })

@@ -20,6 +20,8 @@ import { Heading } from '../../ui/Text'
 import { SearchField } from '../../ui/TextField'
 import { useSearch } from '../../ui/useSearch'
 
+const LONGEST_UNSEARCHED = 8
+
 const renderStudent = (student: Student): ReactNode => <RosterEntry student={student} />
 
 function Roster({
@@ -33,6 +35,9 @@ function Roster({
 }): ReactNode {
   const { navigate } = useNavigation()
   const { found, field } = useSearch(students, studentText)
+  const searchable = students.length > LONGEST_UNSEARCHED
+  // A filter must not outlast its box.
+  if (!searchable && field.value) field.onChange('')
   const open = schoolClass?.openPeriod
   const any = students.length > 0
   return (
@@ -79,7 +84,7 @@ function Roster({
               />
             )}
           </Line>
-          {students.length > 8 && <SearchField label="Find a student" {...field} />}
+          {searchable && <SearchField label="Find a student" {...field} />}
           {any && <Heading>{plural(students.length, 'student')}</Heading>}
         </>
       }
