@@ -30,7 +30,7 @@ export const resetLinkInput = z.object({ token: z.string().max(100) })
 export const newPasswordInput = resetLinkInput.extend({ password: newPassword })
 export const codeInput = z.object({ code: z.string().max(64) })
 
-export const tokenAnswer = z.object({ token: z.string() })
+export const teacherSessionAnswer = z.object({ token: z.string(), teacherId: z.string() })
 export const resetAnswer = z.object({ delivery: z.enum(['email', 'outbox']) })
 export const accountAnswer = z.object({
   id: z.string(),
@@ -38,7 +38,8 @@ export const accountAnswer = z.object({
   displayName: z.string(),
   createdAt: z.string(),
 })
-export const studentSessionAnswer = tokenAnswer.extend({
+export const studentSessionAnswer = z.object({
+  token: z.string(),
   studentId: z.string(),
   displayName: z.string(),
   namesake: z.number(),

@@ -29,8 +29,6 @@ export const addStudentsInput = z.object({
     LIMITS.studentsPerRequest,
     `Send at most ${LIMITS.studentsPerRequest} students at a time.`,
   ),
-  /** Sending the same request id again adds nobody twice. */
-  requestId: z.guid().optional(),
 })
 
 export const named = { displayName: z.string(), namesake: z.number() }

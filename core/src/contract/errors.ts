@@ -50,6 +50,10 @@ export class ApiError extends Error {
 export const hasCode = (error: unknown, ...codes: ErrorCode[]): error is ApiError =>
   error instanceof ApiError && codes.includes(error.code)
 
+/** The server understood and said no: nothing was done, and the same request would fail again. */
+export const wasRefused = (error: unknown): error is ApiError =>
+  error instanceof ApiError && error.status >= 400 && error.status < 500
+
 /** Also the answer for someone else's record, so that its existence stays private. */
 export const notFound = (what: string): ApiError =>
   new ApiError('not_found', `That ${what} was not found.`)

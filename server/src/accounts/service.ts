@@ -22,11 +22,11 @@ async function openSession(
   visitor: Visitor,
   tx: Sql,
   teacherId: string,
-): Promise<{ token: string }> {
+): Promise<Answer<'signIn'>> {
   const { token, row } = issueToken(visitor.now(), SESSION_LIFETIME)
   await queries.insertToken(tx, 'teacher_sessions', { ...row, teacherId })
   await rememberDevice(visitor, tx, teacherId)
-  return { token }
+  return { token, teacherId }
 }
 
 export async function identifyTeacher(

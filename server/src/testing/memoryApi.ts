@@ -76,8 +76,8 @@ export async function createMemoryApi(
     async fetch(url, { method, headers, body, signal }) {
       if (api.delayMs > 0) await pause(api.delayMs, signal)
       if (api.offline) throw new TypeError('Network request failed')
-      const path = new URL(url).pathname
-      const index = faults.findIndex(({ route }) => route.test(`${method} ${path}`))
+      const { pathname, search } = new URL(url)
+      const index = faults.findIndex(({ route }) => route.test(`${method} ${pathname}`))
       const fault = index < 0 ? undefined : faults.splice(index, 1)[0]?.fault
       if (fault && fault !== 'lost') {
         return Response.json(
@@ -85,16 +85,16 @@ export async function createMemoryApi(
           { status: ERROR_STATUS[fault] },
         )
       }
-      const { status, text } = await send({
+      const { status, text, link } = await send({
         method: method as Method,
-        path,
+        path: pathname + search,
         headers: { ...headers } as Record<string, string>,
         body: body as string | undefined,
       })
       if (fault) throw new TypeError('Network request failed')
       return new Response(text, {
         status,
-        headers: { date: new Date(context.now()).toUTCString() },
+        headers: { date: new Date(context.now()).toUTCString(), ...(link && { link }) },
       })
     },
     close: () => server.close().then(() => store.close()),
