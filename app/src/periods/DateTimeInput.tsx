@@ -7,15 +7,21 @@ import { Line } from '../ui/Stack'
 
 export interface DateTimeProps {
   label: string
-  value: Date
-  onChange: (value: Date) => void
+  /** An instant, or `NO_DATE` where dates are typed. */
+  value: string
+  invalid: boolean
+  onChange: (value: string) => void
 }
 
 /** A local date and time, picked with the platform's own controls. */
-export function DateTimeInput({ label, value, onChange }: DateTimeProps): ReactNode {
+export function DateTimeInput({ label, value: instant, onChange }: DateTimeProps): ReactNode {
   const { dark } = useLook()
   const { accent } = useInk()
-  const picker = { value, onValueChange: (_event: unknown, picked: Date) => onChange(picked) }
+  const value = new Date(instant)
+  const picker = {
+    value,
+    onValueChange: (_event: unknown, picked: Date) => onChange(picked.toISOString()),
+  }
   if (Platform.OS === 'ios') {
     return (
       <DateTimePicker

@@ -2,30 +2,28 @@ import { useState, type ReactNode } from 'react'
 import { useInk, useLook } from '../theme/LookProvider'
 import { CORNER, FACES, GAP, TAP_SIZE, TEXT_SIZES } from '../theme/measures'
 import type { DateTimeProps } from './DateTimeInput'
+import { instantOf, localText } from './localTime'
 
-const localText = (date: Date): string =>
-  new Date(date.getTime() - date.getTimezoneOffset() * 60_000).toISOString().slice(0, 16)
-
-export function DateTimeInput({ label, value, onChange }: DateTimeProps): ReactNode {
+export function DateTimeInput({ label, value, invalid, onChange }: DateTimeProps): ReactNode {
   const { dark } = useLook()
   const ink = useInk()
-  // A half-typed date has no value yet, and must not be overwritten while it is being typed.
-  const [typed, setTyped] = useState<string>()
+  // What was typed stays as it is, even when it is no date, until the value is set another way.
+  const [typed, setTyped] = useState('')
   return (
     <input
       type="datetime-local"
       aria-label={label}
+      aria-invalid={invalid}
       max="2999-12-31T23:59"
-      value={typed ?? localText(value)}
-      onBlur={() => setTyped(undefined)}
+      value={instantOf(typed) === value ? typed : localText(value)}
       onChange={({ target }) => {
         setTyped(target.value)
-        if (target.value) onChange(new Date(target.value))
+        onChange(instantOf(target.value))
       }}
       style={{
         minHeight: TAP_SIZE,
         padding: `0 ${GAP.md}px`,
-        border: `1px solid ${ink.outline}`,
+        border: `1px solid ${invalid ? ink.danger : ink.outline}`,
         borderRadius: CORNER.input,
         background: ink.field,
         color: ink.text,

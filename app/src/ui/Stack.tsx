@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import type { ReactNode, Ref } from 'react'
 import { StyleSheet, View, type ViewProps } from 'react-native'
 import { useInk } from '../theme/LookProvider'
 import { GAP } from '../theme/measures'
@@ -6,6 +6,7 @@ import { GAP } from '../theme/measures'
 interface StackProps extends ViewProps {
   gap?: keyof typeof GAP | 'none'
   grow?: boolean
+  ref?: Ref<View>
 }
 
 /** Children one below another. */
