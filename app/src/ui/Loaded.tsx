@@ -54,6 +54,12 @@ export function Loaded<T>({ query, ownStaleLine, children }: LoadedProps<T>): Re
       </>
     )
   }
+  return <Unloaded query={query} />
+}
+
+/** In place of an answer that is on its way, or has failed to come. */
+export function Unloaded({ query }: { query: UseQueryResult }): ReactNode {
+  const { error } = query
   return (
     <Page centred>
       {error ? (

@@ -1,22 +1,17 @@
 import { useNavigation } from '@react-navigation/native'
-import { useMutation } from '@tanstack/react-query'
-import { createContext, use, useEffect, useMemo, useRef, useState, type ReactNode } from 'react'
+import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react'
 import { Platform, StyleSheet, View } from 'react-native'
-import { Button } from './Button'
+import { Confirmation, type Question } from './Confirmation'
 import { Row, Rows, type RowProps } from './Row'
 import { SheetFrame } from './SheetFrame'
-import { SubmitButton } from './SubmitButton'
 import { Text } from './Text'
-import { useToast } from './Toasts'
 
-interface Question {
+export type { Question }
+
+interface Sheet {
   title: string
-  body: ReactNode
-  label: string
-  cancelLabel?: string
-  danger?: boolean
-  /** A failure is shown in the sheet, with Retry. */
-  run: () => unknown
+  content: ReactNode
+  busy?: boolean
 }
 
 type MenuItem = RowProps & { onPress: () => void }
@@ -31,39 +26,11 @@ interface SheetControl {
 const SheetContext = createContext<SheetControl | null>(null)
 export const useSheet = (): SheetControl => use(SheetContext)!
 
-function Confirmation({ question, onDone }: { question: Question; onDone: () => void }): ReactNode {
-  const { body, label, cancelLabel = 'Cancel', danger, run } = question
-  const toast = useToast()
-  const showing = useRef(false)
-  useEffect(() => {
-    showing.current = true
-    return () => void (showing.current = false)
-  }, [])
-  const write = useMutation({
-    mutationFn: async () => run(),
-    onSuccess: onDone,
-    // The sheet may have been dismissed while the call was on its way.
-    onError: ({ message }) => showing.current || toast(message),
-  })
-  return (
-    <>
-      {typeof body === 'string' ? <Text>{body}</Text> : body}
-      <SubmitButton
-        write={write}
-        label={label}
-        busyLabel="One moment…"
-        danger={danger}
-        onPress={write.mutate}
-      />
-      <Button kind="outline" label={cancelLabel} onPress={onDone} />
-    </>
-  )
-}
-
 /** One sheet at a time, above every screen. */
 export function SheetHost({ children }: { children: ReactNode }): ReactNode {
-  const [sheet, setSheet] = useState<{ title: string; content: ReactNode }>()
+  const [sheet, setSheet] = useState<Sheet>()
   const control = useMemo((): SheetControl => {
+    let asked = 0
     const close = (): void => setSheet(undefined)
     const show: SheetControl['show'] = (title, content) => setSheet({ title, content })
     return {
@@ -92,13 +59,18 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
           </>,
         ),
       confirm(question) {
-        // The action may have opened another sheet, which must stay.
-        const onDone = (): void =>
-          setSheet((open) => (open?.title === question.title ? undefined : open))
-        show(
-          question.title,
-          <Confirmation key={question.title} question={question} onDone={onDone} />,
+        // The action may have opened another sheet, which must stay as it is.
+        const change = (next: (open: Sheet) => Sheet | undefined): void =>
+          setSheet((open) => (open?.content === content ? next(open) : open))
+        const content = (
+          <Confirmation
+            key={++asked}
+            question={question}
+            onBusy={(busy) => change((open) => ({ ...open, busy }))}
+            onDone={() => change(() => undefined)}
+          />
         )
+        show(question.title, content)
       },
     }
   }, [])
@@ -111,7 +83,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
         {children}
       </View>
       {sheet && (
-        <SheetFrame label={sheet.title} onClose={control.close}>
+        <SheetFrame label={sheet.title} onClose={() => sheet.busy || control.close()}>
           {sheet.content}
         </SheetFrame>
       )}

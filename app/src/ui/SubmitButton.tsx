@@ -1,14 +1,11 @@
-import { ApiError } from '@classround/core'
+import { wasRefused } from '@classround/core'
 import type { ReactNode } from 'react'
 import { Button, type ButtonProps } from './Button'
 import { Notice } from './Notice'
+import type { TaskState } from './useTask'
 
-/** False when the server understood and said no, so the same request would fail again. */
-export const worthRetrying = (error: Error): boolean =>
-  !(error instanceof ApiError) || error.status === 0 || error.status >= 500
-
-interface SubmitButtonProps extends Omit<ButtonProps, 'busy'> {
-  write: { isPending: boolean; error: Error | null }
+export interface SubmitButtonProps extends Omit<ButtonProps, 'busy'> {
+  write: TaskState
   busyLabel?: string
 }
 
@@ -24,7 +21,7 @@ export function SubmitButton({
       {error && <Notice kind="danger" text={error.message} />}
       <Button
         {...rest}
-        label={error && worthRetrying(error) ? 'Retry' : label}
+        label={error && !wasRefused(error) ? 'Retry' : label}
         busy={isPending && busyLabel}
       />
     </>

@@ -1,10 +1,11 @@
 import { charCount } from '@classround/core'
-import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react'
+import { use, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react'
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form'
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native'
 import { useInk, useLook } from '../theme/LookProvider'
 import { CORNER, GAP, TAP_SIZE, TEXT_SIZES } from '../theme/measures'
 import { Icon } from './Icon'
+import { Locked } from './locked'
 import { usePageScroll } from './pageScroll'
 import { Line, Stack } from './Stack'
 import { faceOf, Text } from './Text'
@@ -28,6 +29,7 @@ function Input({
   return (
     <TextInput
       {...rest}
+      readOnly={use(Locked) || rest.readOnly}
       aria-invalid={invalid}
       placeholderTextColor={ink.muted}
       keyboardAppearance={useLook().dark ? 'dark' : 'light'}

@@ -1,10 +1,10 @@
+import { wasRefused } from '@classround/core'
 import { createContext, use, useCallback, useEffect, useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { COLUMN, GAP } from '../theme/measures'
 import { Button } from './Button'
 import { Card } from './Card'
-import { worthRetrying } from './SubmitButton'
 import { Text } from './Text'
 import { useAnnouncement } from './useAnnouncement'
 
@@ -25,7 +25,7 @@ export function useAttempt(): (action: () => Promise<unknown>) => void {
       action().catch((error: Error) =>
         toast(
           error.message,
-          worthRetrying(error) ? { label: 'Retry', onPress: () => attempt(action) } : undefined,
+          wasRefused(error) ? undefined : { label: 'Retry', onPress: () => attempt(action) },
         ),
       )
     },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { use, type ReactNode } from 'react'
 import {
   Platform,
   Pressable,
@@ -9,6 +9,7 @@ import {
 } from 'react-native'
 import { useAppearance } from '../theme/LookProvider'
 import { MOTION_MS, TAP_SIZE } from '../theme/measures'
+import { Locked } from './locked'
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>
@@ -18,9 +19,11 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
 /** The base of every control: big enough for a thumb, and it shows that it was pressed. */
 export function Touchable({ role = 'button', style, onPress, ...rest }: TouchableProps): ReactNode {
   const { reducedMotion } = useAppearance()
+  const disabled = use(Locked) || rest.disabled
   // react-native-web gives the space bar to buttons only.
   const spaceBar = Platform.OS === 'web' &&
-    role === 'radio' && {
+    role === 'radio' &&
+    !disabled && {
       onKeyDown(event: KeyboardEvent) {
         if (event.key !== ' ') return
         event.preventDefault()
@@ -32,6 +35,7 @@ export function Touchable({ role = 'button', style, onPress, ...rest }: Touchabl
       {...rest}
       {...spaceBar}
       role={role}
+      disabled={disabled}
       onPress={() => onPress()}
       style={({ pressed }) => [
         styles.target,
