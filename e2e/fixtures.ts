@@ -50,7 +50,12 @@ export const test = base.extend({
         return page
       }
       return Object.assign(room, {
-        asTeacher: (path, settings) => open(path, { role: 'teacher', token: room.token }, settings),
+        asTeacher: (path, settings) =>
+          open(
+            path,
+            { role: 'teacher', token: room.token, teacherId: room.rubric.teacherId },
+            settings,
+          ),
         asStudent: (seat, path = '/student', settings) =>
           open(path, studentSession(room, seat), settings),
       })

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native'
 import App from '../App'
 import { phone } from './phone'
@@ -50,7 +51,11 @@ export function launch(session) {
   running = render(<App />)
 }
 
-export const launchAsTeacher = ({ token }) => launch({ role: 'teacher', token })
+export const launchAsTeacher = ({ token, rubric }) =>
+  launch({ role: 'teacher', token, teacherId: rubric.teacherId })
+
+export const storedDrafts = async () =>
+  (await AsyncStorage.getAllKeys()).filter((key) => key.includes('draft'))
 
 export function launchAsStudent({ seats }, seat) {
   const { token, id, displayName } = seats[seat]

@@ -1,3 +1,4 @@
+import { shownName, type Me } from '@classround/core'
 import type { ReactNode } from 'react'
 import { useStudent } from '../api/SessionProvider'
 import { Button } from '../ui/Button'
@@ -8,7 +9,7 @@ import { Text } from '../ui/Text'
 import { useSignOut } from './useSignOut'
 
 /** On every student screen, because devices are shared. */
-export function SignedInAs(): ReactNode {
+export function SignedInAs({ me }: { me: Me | undefined }): ReactNode {
   const { name } = useStudent()
   return (
     <Line style={useColumn()}>
@@ -16,7 +17,7 @@ export function SignedInAs(): ReactNode {
       <Text size="small" grow numberOfLines={2}>
         Signed in as{' '}
         <Text size="small" weight="bold">
-          {name}
+          {me ? shownName(me) : name}
         </Text>
       </Text>
       <Button kind="bare" label="Sign out" onPress={useSignOut()} />

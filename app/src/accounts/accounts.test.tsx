@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 import {
   backend,
   choose,
@@ -76,9 +76,40 @@ test('a slow save times out after 15 seconds and keeps the input', async () => {
   await tap('New class')
   await type('Class name', '9A')
   backend.api.delayMs = 60_000
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] })
   await tap('Save class')
-  await screen.findByText('The server took too long to answer.', {}, { timeout: 20_000 })
+  await act(() => jest.advanceTimersByTimeAsync(14_000))
+  expect(screen.queryByRole('alert')).toBeNull()
+  await act(() => jest.advanceTimersByTimeAsync(1100))
+  jest.useRealTimers()
+  expect(screen.getByText('The server took too long to answer.')).toBeOnTheScreen()
   backend.api.delayMs = 0
   await tap('Retry')
   expect(await sees('9A')).toBeOnTheScreen()
+})
+
+test('a 401 from a proxy ends no session', async () => {
+  launchAsTeacher(await classroom())
+  await sees('8B Science')
+  globalThis.fetch = async () => new Response('<h1>Authorization required</h1>', { status: 401 })
+  await tap('Rubrics')
+  await sees('not answering properly')
+  expect(phone.keychain.size).toBe(1)
+})
+
+test('deleting the account just as the session ends says that it was not deleted', async () => {
+  const room = await classroom()
+  launchAsTeacher(room)
+  await tap('Settings', 'Delete my account and data')
+  await room.teacher.teacherSignOut()
+  await tap('Delete everything')
+  expect(await sees('Your account was not deleted')).toBeOnTheScreen()
+})
+
+test('a deletion whose answer is lost is shown as done after Retry', async () => {
+  launchAsTeacher(await classroom())
+  backend.api.failNext(/^DELETE \/account/, 'lost')
+  await tap('Settings', 'Delete my account and data', 'Delete everything', 'Retry')
+  await sees('I have a code')
+  expect(screen.queryByText(/not deleted/)).toBeNull()
 })

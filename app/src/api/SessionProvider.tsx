@@ -1,88 +1,97 @@
-import { createApi, hasCode, type Api, type Transport } from '@classround/core'
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query'
+import { createApi, DEVICE_HEADER, ENDPOINTS, hasCode, IDEMPOTENCY_HEADER } from '@classround/core'
+import type { EndpointName } from '@classround/core'
+import { QueryClientProvider } from '@tanstack/react-query'
 import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react'
 import { watchPresence } from '../device/presence'
-import { writeVault } from '../storage/vault'
-import { forgetPerson, type Session, type StudentSession } from './session'
+import { storeArea, type StoreArea } from '../storage/deviceStore'
+import { createCache, type Cache } from './cache'
+import { deviceId } from './deviceId'
+import {
+  forgetSession,
+  personalArea,
+  storeSession,
+  type Session,
+  type StudentSession,
+} from './session'
 import { send } from './transport'
+import { writersFor, type Call, type Writer } from './writer'
 
-interface Visit {
+interface SessionState {
   /** Counts sign-ins and sign-outs. Nothing on screen or in memory survives a change of it. */
-  number: number
+  generation: number
   session: Session | null
-  /** Whose session the server has just ended. */
-  expired?: Session['role']
+  /** Whose session the server has just ended, and the call that it turned away. */
+  expired?: { role: Session['role']; during: EndpointName }
 }
 
-interface SessionTools extends Visit {
-  api: Api
-  /** The same calls, each resolving once what is on screen has been fetched again. */
-  refreshing: Api
-  /** False once this session has ended, when nothing more may be stored for it. */
-  isCurrent: () => boolean
+interface SessionTools extends SessionState {
+  /** This person's drafts and cached answers. It takes nothing more once the session has ended. */
+  area: StoreArea
   begin: (session: Session) => Promise<void>
   end: () => Promise<void>
 }
 
-const SessionContext = createContext<SessionTools | null>(null)
+/** For the hooks in this folder. Screens reach the server through those. */
+interface Connection {
+  call: Call
+  cache: Cache
+  newWriter: () => Writer
+}
+
+const SessionContext = createContext<(SessionTools & Connection) | null>(null)
 
 export const useSession = (): SessionTools => use(SessionContext)!
+export const useConnection = (): Connection => use(SessionContext)!
 export const useStudent = (): StudentSession => useSession().session as StudentSession
 
-const newQueryClient = (): QueryClient =>
-  new QueryClient({
-    defaultOptions: {
-      // Calls fail at once when offline, rather than waiting unseen.
-      mutations: { networkMode: 'always', gcTime: 0 },
-      queries: {
-        networkMode: 'always',
-        refetchOnReconnect: true,
-        retry: (failures, error) => failures < 1 && hasCode(error, 'network', 'unavailable'),
-        retryDelay: 500,
-      },
-    },
-  })
-
 function toolsFor(
-  visit: Visit,
-  queries: QueryClient,
-  setVisit: (visit: Visit) => void,
-): SessionTools {
-  const { session } = visit
+  state: SessionState,
+  setState: (state: SessionState) => void,
+): SessionTools & Connection {
+  const { session } = state
   let current = true
-  const leave = async (next: Omit<Visit, 'number'>): Promise<void> => {
+  async function leave(next: Omit<SessionState, 'generation'>, signedOut?: Session): Promise<void> {
     current = false
-    await forgetPerson()
-    if (next.session) {
-      // If the token cannot be stored, the session still lasts until the app closes.
-      await writeVault(JSON.stringify(next.session)).catch(() => {})
+    await forgetSession(signedOut)
+    if (next.session) await storeSession(next.session)
+    setState({ ...next, generation: state.generation + 1 })
+  }
+
+  const call: Call = async (name, args, key) => {
+    const extra = {
+      // A key that reached a log beside a submit would name its giver.
+      ...(key && name !== 'submit' && { [IDEMPOTENCY_HEADER]: key }),
+      ...(!session && { [DEVICE_HEADER]: deviceId() }),
     }
-    setVisit({ ...next, number: visit.number + 1 })
+    const api = createApi(
+      (request) => send({ ...request, headers: { ...request.headers, ...extra } }),
+      ENDPOINTS[name].role === 'anyone' ? undefined : session?.token,
+    )
+    try {
+      return await (api[name] as (...args: unknown[]) => Promise<unknown>)(...args)
+    } catch (error) {
+      // Our own word for it, and not a 401 from a proxy on the way.
+      if (hasCode(error, 'no_session') && session && current)
+        await leave({ session: null, expired: { role: session.role, during: name } })
+      throw error
+    }
   }
-  const watched: Transport = async (request) => {
-    const answer = await send(request)
-    if (answer.status === 401 && session && current)
-      await leave({ session: null, expired: session.role })
-    return answer
+
+  const stored = session ? personalArea(session) : storeArea('2.visitor.')
+  const area: StoreArea = {
+    ...stored,
+    write: async (key, value) => (current ? stored.write(key, value) : undefined),
   }
-  const api = createApi(watched, session?.token)
+  const cache = createCache(area)
   return {
-    ...visit,
-    api,
-    refreshing: createApi(async (request) => {
-      const answer = await watched(request)
-      // After a refusal too: it usually means that the screen is out of date.
-      await queries.invalidateQueries()
-      return answer
-    }, session?.token),
-    isCurrent: () => current,
+    ...state,
+    ...{ area, call, cache },
+    newWriter: writersFor(call, cache),
     begin: (next) => leave({ session: next }),
     async end() {
-      const left = leave({ session: null })
+      const left = leave({ session: null }, session!)
       // Not awaited: signing out of a shared device must work offline.
-      void (session?.role === 'teacher' ? api.teacherSignOut() : api.studentSignOut()).catch(
-        () => {},
-      )
+      call(`${session!.role}SignOut`, []).catch(() => {})
       await left
     },
   }
@@ -95,15 +104,13 @@ export function SessionProvider({
   restored: Session | null
   children: ReactNode
 }): ReactNode {
-  const [visit, setVisit] = useState<Visit>({ number: 0, session: restored })
-  const { queries, tools } = useMemo(() => {
-    const client = newQueryClient()
-    return { queries: client, tools: toolsFor(visit, client, setVisit) }
-  }, [visit])
+  const [state, setState] = useState<SessionState>({ generation: 0, session: restored })
+  const tools = useMemo(() => toolsFor(state, setState), [state])
+  const { queries } = tools.cache
   useEffect(watchPresence, [])
   useEffect(() => () => queries.clear(), [queries])
   return (
-    <QueryClientProvider key={visit.number} client={queries}>
+    <QueryClientProvider key={state.generation} client={queries}>
       <SessionContext value={tools}>{children}</SessionContext>
     </QueryClientProvider>
   )

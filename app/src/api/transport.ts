@@ -12,7 +12,11 @@ export const send: Transport = async ({ path, ...init }) => {
   try {
     const response = await fetch(serverUrl + path, { ...init, signal: controller.signal })
     noteServerDate(response.headers.get('date'))
-    return { status: response.status, text: await response.text() }
+    return {
+      status: response.status,
+      text: await response.text(),
+      link: response.headers.get('link'),
+    }
   } catch {
     throw controller.signal.aborted
       ? new ApiError('timeout', 'The server took too long to answer.')

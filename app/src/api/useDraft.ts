@@ -1,5 +1,4 @@
 import { useMemo } from 'react'
-import { belongings } from '../storage/deviceStore'
 import { useToast } from '../ui/Toasts'
 import { useSession } from './SessionProvider'
 
@@ -12,15 +11,15 @@ export interface Draft<T> {
 
 /** Unsent work that survives a restart, until it is discarded or its owner signs out. */
 export function useDraft<T>(key: string): Draft<T> {
-  const { isCurrent } = useSession()
+  const { area } = useSession()
   const toast = useToast()
 
   return useMemo(() => {
     const warn = (): void => toast('This device could not store your draft. Keep the app open.')
     return {
-      restored: belongings.read<T>(key),
-      keep: (value) => void (isCurrent() && belongings.write(key, value).catch(warn)),
-      discard: () => void belongings.remove(key).catch(() => {}),
+      restored: area.read<T>(key),
+      keep: (value) => void area.write(key, value).catch(warn),
+      discard: () => void area.remove(key).catch(() => {}),
     }
-  }, [key, isCurrent, toast])
+  }, [key, area, toast])
 }

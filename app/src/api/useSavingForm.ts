@@ -1,11 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import { useMutation, type UseMutationResult } from '@tanstack/react-query'
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form'
 import type { z } from 'zod'
-import { useLeaveGuard, type Leave } from './useLeaveGuard'
+import { useLeaveGuard, type Leave } from '../ui/useLeaveGuard'
+import type { Task } from '../ui/useTask'
+import { useWrite } from './useWrite'
+import type { Writer } from './writer'
 
 interface SavingForm<In extends FieldValues, Out> extends UseFormReturn<In, unknown, Out> {
-  write: UseMutationResult<unknown, Error, Out>
+  write: Omit<Task<unknown>, 'start'>
   submit: () => void
 }
 
@@ -16,13 +18,17 @@ interface SavingForm<In extends FieldValues, Out> extends UseFormReturn<In, unkn
 export function useSavingForm<In extends FieldValues, Out extends FieldValues>(
   schema: z.ZodType<Out, In>,
   defaultValues: NoInfer<DefaultValues<In>>,
-  save: (values: Out, form: UseFormReturn<In, unknown, Out> & { leave: Leave }) => Promise<unknown>,
+  save: (api: Writer, values: Out, leave: Leave) => Promise<unknown>,
   { quick = false } = {},
 ): SavingForm<In, Out> {
   const form = useForm<In, unknown, Out>({ resolver: zodResolver(schema), defaultValues })
-  const leave = useLeaveGuard(!quick && form.formState.isDirty)
-  const write = useMutation({ mutationFn: (values: Out) => save(values, { ...form, leave }) })
-  const submit = (): void =>
-    void form.handleSubmit((values) => write.isPending || write.mutate(values))()
-  return { ...form, write, submit }
+  const write = useWrite((api, { values, leave }: { values: Out; leave: Leave }) =>
+    save(api, values, leave),
+  )
+  const leave = useLeaveGuard(quick ? {} : { changed: form.formState.isDirty, write })
+  return {
+    ...form,
+    write,
+    submit: () => void form.handleSubmit((values) => write.start({ values, leave }))(),
+  }
 }

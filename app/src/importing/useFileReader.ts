@@ -1,7 +1,7 @@
 import type { Problem } from '@classround/core'
-import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 import { pickFile, type PickedFile } from '../device/pickFile'
+import { useTask } from '../ui/useTask'
 
 interface FileReading<T> {
   file?: T & { name: string }
@@ -15,20 +15,22 @@ export function useFileReader<T extends object>(
   read: (file: PickedFile) => T | Problem,
 ): FileReading<T> {
   const [file, setFile] = useState<T & { name: string }>()
-  const picking = useMutation({
-    async mutationFn() {
+  const picking = useTask(async () => {
+    try {
       const picked = await pickFile()
       if (!picked) return
       const result = read(picked)
       if ('problem' in result) throw new Error(result.problem)
       setFile({ ...result, name: picked.name })
-    },
-    onError: () => setFile(undefined),
+    } catch (error) {
+      setFile(undefined)
+      throw error
+    }
   })
   return {
     file,
     problem: picking.error?.message,
     busy: picking.isPending && 'Reading…',
-    pick: picking.mutate,
+    pick: picking.start,
   }
 }

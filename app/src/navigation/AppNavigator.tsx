@@ -13,17 +13,19 @@ const Stack = createNativeStackNavigator<Routes>()
 
 /** The one stack. It starts afresh whenever someone signs in or out. */
 export function AppNavigator(): ReactNode {
-  const { session, number, expired } = useSession()
+  const { session, generation, expired } = useSession()
   const { look, reducedMotion } = useAppearance()
   const audience = session?.role ?? 'visitor'
   const linking = useMemo(() => webAddresses(audience), [audience])
-  const firstScreens = [homeOf(audience), expired && SIGN_IN_SCREEN[expired]]
+  const firstScreens = [homeOf(audience), expired && SIGN_IN_SCREEN[expired.role]]
   return (
     <NavigationContainer
       linking={linking}
       // Only the app's first start follows the browser's address.
       initialState={
-        number > 0 ? { routes: firstScreens.flatMap((name) => (name ? { name } : [])) } : undefined
+        generation > 0
+          ? { routes: firstScreens.flatMap((name) => (name ? { name } : [])) }
+          : undefined
       }
       theme={{
         ...DefaultTheme,

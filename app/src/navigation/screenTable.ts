@@ -37,6 +37,7 @@ const CLASS = 'teacher/classes/:classId'
 const PERIOD = `${CLASS}/periods/:periodId`
 
 const FOR_EVERYONE: ScreenTable = {
+  ResetPassword: ['teacher/sign-in/reset', ResetPasswordScreen],
   NewPassword: ['teacher/new-password', NewPasswordScreen],
   Privacy: ['student/privacy', PrivacyScreen],
 }
@@ -46,7 +47,6 @@ export const SCREENS: Record<Audience, ScreenTable> = {
   visitor: {
     Welcome: ['', WelcomeScreen],
     TeacherSignIn: ['teacher/sign-in', TeacherSignInScreen],
-    ResetPassword: ['teacher/sign-in/reset', ResetPasswordScreen],
     CodeEntry: ['student/code', CodeEntryScreen],
     ...FOR_EVERYONE,
   },

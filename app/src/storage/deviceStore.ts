@@ -1,53 +1,60 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 
 // The keys and values are a stored format: see docs/architecture.md before changing them.
-const PREFIX = 'classround.1.'
-const mirror = new Map<string, string>()
+const ROOT = 'classround.'
+let inMemory = new Map<string, string>()
+
+const storedKeys = async (stem: string): Promise<string[]> =>
+  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(stem))
 
 /** Reads everything once at start-up, so that a draft is there in a screen's first frame. */
 export async function loadDeviceStore(): Promise<void> {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX))
-  mirror.clear()
-  for (const [key, value] of await AsyncStorage.multiGet(keys)) {
-    if (value !== null) mirror.set(key, value)
-  }
+  const entries = await AsyncStorage.multiGet(await storedKeys(ROOT))
+  inMemory = new Map(entries.flatMap(([key, value]) => (value === null ? [] : [[key, value]])))
 }
 
-export interface Shelf {
+/** The keys that share a prefix. Reads come from memory, which lacks what another tab has written. */
+export interface StoreArea {
   read<T>(key: string): T | undefined
   write(key: string, value: unknown): Promise<void>
   keys(startingWith: string): string[]
   remove(...keys: string[]): Promise<void>
+  /** Asks the storage itself, so it finds other tabs' keys too. */
+  storedKeys(startingWith: string): Promise<string[]>
 }
 
-function shelf(name: string): Shelf {
-  const stem = `${PREFIX}${name}.`
+export function storeArea(prefix: string): StoreArea {
+  const stem = ROOT + prefix
+  const shorten = (key: string): string => key.slice(stem.length)
   return {
     read(key) {
       try {
-        return JSON.parse(mirror.get(stem + key) ?? '')
+        return JSON.parse(inMemory.get(stem + key) ?? '')
       } catch {
         return undefined
       }
     },
     write(key, value) {
       const text = JSON.stringify(value)
-      mirror.set(stem + key, text)
+      inMemory.set(stem + key, text)
       return AsyncStorage.setItem(stem + key, text)
     },
     keys: (start) =>
-      [...mirror.keys()]
-        .filter((key) => key.startsWith(stem + start))
-        .map((key) => key.slice(stem.length)),
+      [...inMemory.keys()].filter((key) => key.startsWith(stem + start)).map(shorten),
     async remove(...keys) {
-      const stored = keys.map((key) => stem + key).filter((key) => mirror.delete(key))
-      if (stored.length > 0) await AsyncStorage.multiRemove(stored)
+      for (const key of keys) inMemory.delete(stem + key)
+      if (keys.length > 0) await AsyncStorage.multiRemove(keys.map((key) => stem + key))
     },
+    storedKeys: async (start) => (await storedKeys(stem + start)).map(shorten),
   }
 }
 
-/** Choices that belong to the device. */
-export const preferences = shelf('preference')
+export async function emptyArea(area: StoreArea): Promise<void> {
+  await Promise.all([
+    area.remove(...area.keys('')),
+    area.storedKeys('').then((keys) => area.remove(...keys)),
+  ])
+}
 
-/** Drafts and cached answers. They belong to whoever is signed in, and go when they do. */
-export const belongings = shelf('private')
+/** Choices that belong to the device. */
+export const preferences = storeArea('1.preference.')

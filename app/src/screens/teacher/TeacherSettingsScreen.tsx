@@ -3,25 +3,25 @@ import { ThemeChoice } from '../../accounts/ThemeChoice'
 import { useSignOut } from '../../accounts/useSignOut'
 import { useSession } from '../../api/SessionProvider'
 import { useRead } from '../../api/useRead'
+import { useWriteActions } from '../../api/useWrite'
 import type { ScreenProps } from '../../navigation/routes'
 import { Card } from '../../ui/Card'
 import { Page } from '../../ui/Page'
 import { Row, Rows } from '../../ui/Row'
 import { Screen } from '../../ui/Screen'
-import { useSheet } from '../../ui/Sheets'
 
 export function TeacherSettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
-  const { api, end } = useSession()
-  const sheet = useSheet()
+  const { end } = useSession()
+  const { confirm } = useWriteActions()
   // Signing out must work offline, so the screen does not wait for this.
   const account = useRead('getAccount', []).data
   const askToDelete = (): void =>
-    sheet.confirm({
+    confirm({
       title: 'Delete your account and data?',
       body: 'You and your students lose access at once. Your classes, students, rubrics and results are then erased. This cannot be undone.',
       label: 'Delete everything',
       danger: true,
-      run: () => api.deleteAccount().then(end),
+      run: (api) => api.deleteAccount().then(end),
     })
   return (
     <Screen title="Settings">

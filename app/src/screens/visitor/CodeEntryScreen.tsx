@@ -6,10 +6,10 @@ import {
   shownName,
   tidyCode,
 } from '@classround/core'
-import { useMutation } from '@tanstack/react-query'
 import { useState, type ReactNode } from 'react'
 import { useSession } from '../../api/SessionProvider'
 import { useOnline } from '../../api/useOnline'
+import { useWrite } from '../../api/useWrite'
 import { Card } from '../../ui/Card'
 import { CodeCells } from '../../ui/CodeCells'
 import { Notice } from '../../ui/Notice'
@@ -19,17 +19,15 @@ import { SubmitButton } from '../../ui/SubmitButton'
 import { Hint } from '../../ui/Text'
 
 export function CodeEntryScreen(): ReactNode {
-  const { api, begin, expired } = useSession()
+  const { begin, expired } = useSession()
   const online = useOnline()
   const [typed, setTyped] = useState('')
   const code = tidyCode(typed)
-  const write = useMutation({
-    async mutationFn() {
-      if (code.length < CODE_LENGTH)
-        throw new ApiError('invalid', `Enter all ${CODE_LENGTH} characters.`)
-      const { token, studentId, className, ...student } = await api.enterCode({ code })
-      await begin({ role: 'student', token, studentId, className, name: shownName(student) })
-    },
+  const write = useWrite(async (api) => {
+    if (code.length < CODE_LENGTH)
+      throw new ApiError('invalid', `Enter all ${CODE_LENGTH} characters.`)
+    const { token, studentId, className, ...student } = await api.enterCode({ code })
+    await begin({ role: 'student', token, studentId, className, name: shownName(student) })
   })
   const type = (text: string): void => {
     if (tidyCode(text).length > CODE_LENGTH) return
@@ -46,7 +44,7 @@ export function CodeEntryScreen(): ReactNode {
             label="Continue"
             busyLabel="Checking…"
             disabled={!online}
-            onPress={write.mutate}
+            onPress={write.start}
           />
         }
       >
@@ -57,7 +55,7 @@ export function CodeEntryScreen(): ReactNode {
             text="Offline. Connect to the internet to sign in."
           />
         )}
-        {expired === 'student' && (
+        {expired?.role === 'student' && (
           <Notice text="You have been signed out. If your code no longer works, ask your teacher for a new one." />
         )}
         <Card title="Access code">
@@ -67,7 +65,7 @@ export function CodeEntryScreen(): ReactNode {
             code={code}
             typed={typed}
             onType={type}
-            onSubmit={() => write.mutate()}
+            onSubmit={() => write.start()}
           />
           {misread && (
             <Notice kind="warning" text="Check the card: codes never contain I, L, O, 0 or 1." />

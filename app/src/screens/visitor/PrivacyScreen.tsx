@@ -11,7 +11,8 @@ const SECTIONS = {
     'Students have no account. The app stores no student email and sends them none.',
   ],
   'What cannot be promised': [
-    'The teacher sees who took part.',
+    "The teacher sees who took part. From the live counts they can tell who was among a student's raters, but not what each gave.",
+    'If every rater gives the top score, or every rater the bottom one, the mean shows it.',
     'The wording of a comment can give away who wrote it.',
     "Raters who compare notes, or a teacher who signs in with students' codes, can work out what another rater gave.",
     "Whoever runs the server can read its database's log of recent changes.",

@@ -1,15 +1,14 @@
 import { resetRequestInput } from '@classround/core'
 import { useState, type ReactNode } from 'react'
 import { EMAIL_INPUT } from '../../accounts/fields'
-import { useSession } from '../../api/SessionProvider'
+import { useSavingForm } from '../../api/useSavingForm'
 import type { ScreenProps } from '../../navigation/routes'
 import { Card } from '../../ui/Card'
 import { Message } from '../../ui/Message'
+import { FormPage } from '../../ui/FormPage'
 import { Page } from '../../ui/Page'
 import { Screen } from '../../ui/Screen'
-import { SubmitButton } from '../../ui/SubmitButton'
 import { FormField } from '../../ui/TextField'
-import { useSavingForm } from '../../ui/useSavingForm'
 
 const SENT = {
   email: {
@@ -23,12 +22,11 @@ const SENT = {
 }
 
 export function ResetPasswordScreen({ navigation }: ScreenProps<'ResetPassword'>): ReactNode {
-  const { api } = useSession()
   const [delivery, setDelivery] = useState<keyof typeof SENT>()
   const { control, write, submit } = useSavingForm(
     resetRequestInput,
     { email: '' },
-    async (values) => setDelivery((await api.requestReset(values)).delivery),
+    async (api, values) => setDelivery((await api.requestReset(values)).delivery),
     { quick: true },
   )
   return (
@@ -42,16 +40,7 @@ export function ResetPasswordScreen({ navigation }: ScreenProps<'ResetPassword'>
           />
         </Page>
       ) : (
-        <Page
-          footer={
-            <SubmitButton
-              write={write}
-              label="Send reset link"
-              busyLabel="Sending…"
-              onPress={submit}
-            />
-          }
-        >
+        <FormPage write={write} label="Send reset link" busyLabel="Sending…" onPress={submit}>
           <Card>
             <FormField
               control={control}
@@ -61,7 +50,7 @@ export function ResetPasswordScreen({ navigation }: ScreenProps<'ResetPassword'>
               onSubmitEditing={submit}
             />
           </Card>
-        </Page>
+        </FormPage>
       )}
     </Screen>
   )

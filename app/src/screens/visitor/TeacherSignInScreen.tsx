@@ -1,18 +1,17 @@
-import { LIMITS, signInInput, signUpInput } from '@classround/core'
+import { ENDPOINTS, LIMITS, signInInput, signUpInput, type EndpointName } from '@classround/core'
 import { useState, type ReactNode } from 'react'
 import { z } from 'zod'
 import { EMAIL_INPUT, passwordInput } from '../../accounts/fields'
 import { useSession } from '../../api/SessionProvider'
+import { useSavingForm } from '../../api/useSavingForm'
 import type { ScreenProps } from '../../navigation/routes'
 import { Button } from '../../ui/Button'
 import { Card } from '../../ui/Card'
 import { Choices } from '../../ui/Choices'
 import { Notice } from '../../ui/Notice'
-import { Page } from '../../ui/Page'
+import { FormPage } from '../../ui/FormPage'
 import { Screen } from '../../ui/Screen'
-import { SubmitButton } from '../../ui/SubmitButton'
 import { FormField } from '../../ui/TextField'
-import { useSavingForm } from '../../ui/useSavingForm'
 
 const MODES = [
   { value: false, label: 'I have an account' },
@@ -20,15 +19,22 @@ const MODES = [
 ]
 const returningInput = signInInput.extend({ displayName: z.string() })
 
+function afterExpiry(during: EndpointName): string {
+  if (during === 'deleteAccount') return 'Your account was not deleted. Sign in to try again.'
+  if (ENDPOINTS[during].kind === 'write')
+    return 'Your last change was not saved. Sign in to try again.'
+  return 'Sign in again to continue.'
+}
+
 export function TeacherSignInScreen({ navigation }: ScreenProps<'TeacherSignIn'>): ReactNode {
-  const { api, begin, expired } = useSession()
+  const { begin, expired } = useSession()
   const [isNew, setIsNew] = useState(false)
   const { control, write, submit, clearErrors } = useSavingForm(
     isNew ? signUpInput : returningInput,
     { displayName: '', email: '', password: '' },
-    async (values) => {
-      const { token } = await (isNew ? api.signUp(values) : api.signIn(values))
-      await begin({ role: 'teacher', token })
+    async (api, values) => {
+      const session = await (isNew ? api.signUp(values) : api.signIn(values))
+      await begin({ role: 'teacher', ...session })
     },
     { quick: true },
   )
@@ -39,18 +45,17 @@ export function TeacherSignInScreen({ navigation }: ScreenProps<'TeacherSignIn'>
   }
   return (
     <Screen title="Teacher sign-in">
-      <Page
-        footer={
-          <SubmitButton
-            write={write}
-            label={isNew ? 'Create account' : 'Sign in'}
-            busyLabel="Signing in…"
-            onPress={submit}
-          />
-        }
+      <FormPage
+        write={write}
+        label={isNew ? 'Create account' : 'Sign in'}
+        busyLabel="Signing in…"
+        onPress={submit}
       >
-        {expired === 'teacher' && (
-          <Notice text="You have been signed out. Sign in again to continue." />
+        {expired?.role === 'teacher' && (
+          <Notice
+            kind={ENDPOINTS[expired.during].kind === 'write' ? 'warning' : 'info'}
+            text={`You have been signed out. ${afterExpiry(expired.during)}`}
+          />
         )}
         <Choices label="Account" options={MODES} value={isNew} onChange={switchMode} />
         <Card>
@@ -80,7 +85,7 @@ export function TeacherSignInScreen({ navigation }: ScreenProps<'TeacherSignIn'>
             onPress={() => navigation.navigate('ResetPassword')}
           />
         )}
-      </Page>
+      </FormPage>
     </Screen>
   )
 }
