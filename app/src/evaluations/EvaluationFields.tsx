@@ -4,46 +4,45 @@ import { useNavigation } from '@react-navigation/native'
 import { useCallback, useEffect, useLayoutEffect, useState, type ReactNode } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 import { z } from 'zod'
-import { useSession, useStudent } from '../api/SessionProvider'
 import { useDraft } from '../api/useDraft'
 import { useOnline } from '../api/useOnline'
-import { useAmend } from '../api/useRead'
+import { useWriteActions } from '../api/useWrite'
+import type { Writer } from '../api/writer'
 import { RubricQuestions, scoreText } from '../rubrics/RubricQuestions'
 import { Button } from '../ui/Button'
 import { Card } from '../ui/Card'
 import { Notice } from '../ui/Notice'
 import { Page } from '../ui/Page'
-import { useSheet } from '../ui/Sheets'
 import { Line } from '../ui/Stack'
 import { Hint, Text } from '../ui/Text'
 import { FormField } from '../ui/TextField'
-import { evaluationDraftKey, type EvaluationDraft } from './drafts'
+import { useEvaluationDrafts, type EvaluationDraft } from './drafts'
 
 const BLANK: EvaluationDraft = { scores: {}, comment: '' }
 const draftSchema = z.object({ scores: z.record(z.string(), z.number()), comment: commentText })
+
+export type Outcome = 'submitted' | 'already_submitted' | 'not_assigned'
 
 interface EvaluationFieldsProps {
   period: MyPeriod
   target: Classmate
   name: string
-  onDone: (alreadySubmitted: boolean) => void
+  onSending: () => void
+  onDone: (outcome: Outcome) => void
 }
 
 export function EvaluationFields({
   period,
   target,
   name,
+  onSending,
   onDone,
 }: EvaluationFieldsProps): ReactNode {
   const { rubric, commentsClosed } = period
-  const { api } = useSession()
   const { navigate } = useNavigation()
-  const sheet = useSheet()
-  const amend = useAmend()
+  const { confirm: ask } = useWriteActions()
   const online = useOnline()
-  const draft = useDraft<EvaluationDraft>(
-    evaluationDraftKey(useStudent().studentId, period.id, target.id),
-  )
+  const draft = useDraft<EvaluationDraft>(useEvaluationDrafts().keyOf(period.id, target.id))
   const { control, handleSubmit, setValue, getValues, subscribe, reset } = useForm<EvaluationDraft>(
     {
       resolver: commentsClosed ? undefined : zodResolver(draftSchema),
@@ -72,25 +71,27 @@ export function EvaluationFields({
     firstMissing: string
   }>()
 
-  async function send(comment: string): Promise<void> {
-    let repeated = false
+  async function send(api: Writer, comment: string, isRetry: boolean): Promise<void> {
+    onSending()
+    let outcome: Outcome = 'submitted'
     try {
       await api.submit(period.id, { targetStudentId: target.id, scores, comment })
     } catch (error) {
-      if (hasCode(error, 'comments_closed')) {
-        // The form says so and keeps the draft; the student confirms again without the comment.
-        return amend('myPeriod', [period.id], (old) => ({ ...old, commentsClosed: true }))
-      }
-      if (!hasCode(error, 'already_submitted')) throw error
-      repeated = true
+      // The form says so and keeps the draft; the student confirms again without the comment.
+      if (hasCode(error, 'comments_closed')) return
+      if (hasCode(error, 'not_assigned')) outcome = 'not_assigned'
+      else if (!hasCode(error, 'already_submitted')) throw error
+      // On a retry it was this very form that got there.
+      else if (!isRetry) outcome = 'already_submitted'
     }
     draft.discard()
-    onDone(repeated)
+    onDone(outcome)
   }
 
   function confirm(values: EvaluationDraft): void {
     const comment = commentsClosed ? '' : values.comment
-    sheet.confirm({
+    let tries = 0
+    ask({
       title: `Submit for ${name}?`,
       body: (
         <>
@@ -108,7 +109,7 @@ export function EvaluationFields({
       ),
       label: 'Yes, submit',
       cancelLabel: 'Go back',
-      run: () => send(comment),
+      run: (api) => send(api, comment, tries++ > 0),
     })
   }
 
@@ -149,7 +150,7 @@ export function EvaluationFields({
     >
       <Notice
         icon="eye-off-outline"
-        text="Ratings carry no name, but your teacher sees who took part and wording can give you away."
+        text="Nobody is shown what you gave. Your teacher can tell whom you rated, and wording can give you away."
         action={{ label: 'More', onPress: () => navigate('Privacy') }}
       />
       <RubricQuestions

@@ -1,13 +1,34 @@
 import type { Classmate } from '@classround/core'
-import { belongings } from '../storage/deviceStore'
+import { useMemo } from 'react'
+import { DRAFTS } from '../api/session'
+import { useSession, useStudent } from '../api/SessionProvider'
 
 export interface EvaluationDraft {
   scores: Record<string, number>
   comment: string
 }
 
-export const evaluationDraftKey = (studentId: string, periodId: string, targetId: string): string =>
-  `draft.evaluation.${studentId}.${periodId}.${targetId}`
+interface EvaluationDrafts {
+  keyOf(periodId: string, targetId: string): string
+  has(periodId: string, target: Classmate): boolean
+  /** Drops a period's drafts, except those about these classmates. */
+  keepOnly(periodId: string, targetIds: string[]): void
+}
 
-export const hasDraft = (studentId: string, periodId: string, target: Classmate): boolean =>
-  !target.done && belongings.read(evaluationDraftKey(studentId, periodId, target.id)) !== undefined
+export function useEvaluationDrafts(): EvaluationDrafts {
+  const { area } = useSession()
+  const { studentId } = useStudent()
+  return useMemo(() => {
+    const keyOf: EvaluationDrafts['keyOf'] = (periodId, targetId) =>
+      `${DRAFTS}evaluation.${studentId}.${periodId}.${targetId}`
+    return {
+      keyOf,
+      has: (periodId, { id, done }) => !done && area.read(keyOf(periodId, id)) !== undefined,
+      keepOnly(periodId, targetIds) {
+        const kept = targetIds.map((id) => keyOf(periodId, id))
+        const dead = area.keys(keyOf(periodId, '')).filter((key) => !kept.includes(key))
+        area.remove(...dead).catch(() => {})
+      },
+    }
+  }, [area, studentId])
+}

@@ -2,9 +2,9 @@ import { shownName, type Classmate } from '@classround/core'
 import type { ReactNode } from 'react'
 import { SignedInAs } from '../../accounts/SignedInAs'
 import { useStudent } from '../../api/SessionProvider'
-import { useRead } from '../../api/useRead'
-import { hasDraft } from '../../evaluations/drafts'
+import { useEvaluationDrafts } from '../../evaluations/drafts'
 import { nextPending } from '../../evaluations/nextPending'
+import { useMyPeriod } from '../../evaluations/useMyPeriod'
 import type { ScreenProps } from '../../navigation/routes'
 import { momentText } from '../../time/wording'
 import { Button } from '../../ui/Button'
@@ -25,14 +25,15 @@ export function EvaluateListScreen({
   navigation,
 }: ScreenProps<'EvaluateList'>): ReactNode {
   const { studentId } = useStudent()
-  const query = useRead('myPeriod', [periodId], { offline: true })
+  const query = useMyPeriod(periodId)
+  const drafts = useEvaluationDrafts()
   const open = query.data?.state === 'open'
   const rate = ({ id }: Classmate): void =>
     navigation.navigate('EvaluationForm', { periodId, targetId: id })
   const renderRow = (target: Classmate): ReactNode => (
     <Row
       title={shownName(target) + (target.id === studentId ? ' (you)' : '')}
-      meta={hasDraft(studentId, periodId, target) ? 'Draft kept on this device' : undefined}
+      meta={drafts.has(periodId, target) ? 'Draft kept on this device' : undefined}
       status={
         target.done ? <Pill icon="checkmark" label="Done" /> : <Pill kind="quiet" label="Pending" />
       }
@@ -41,7 +42,7 @@ export function EvaluateListScreen({
   )
   return (
     <Screen title={query.data?.title ?? 'Classmates'}>
-      <SignedInAs />
+      <SignedInAs me={query.data?.me} />
       <Loaded query={query}>
         {({ targets, closesAt }) => {
           const done = targets.filter((target) => target.done).length

@@ -2,10 +2,10 @@ import { shownName, type Classmate } from '@classround/core'
 import { useState, type ReactNode } from 'react'
 import { SignedInAs } from '../../accounts/SignedInAs'
 import { useStudent } from '../../api/SessionProvider'
-import { useAmend, useRead } from '../../api/useRead'
-import { hasDraft } from '../../evaluations/drafts'
-import { EvaluationFields } from '../../evaluations/EvaluationFields'
+import { useEvaluationDrafts } from '../../evaluations/drafts'
+import { EvaluationFields, type Outcome } from '../../evaluations/EvaluationFields'
 import { nextPending } from '../../evaluations/nextPending'
+import { useMyPeriod } from '../../evaluations/useMyPeriod'
 import type { ScreenProps } from '../../navigation/routes'
 import { Loaded } from '../../ui/Loaded'
 import { Message } from '../../ui/Message'
@@ -13,6 +13,13 @@ import { Page } from '../../ui/Page'
 import { Screen } from '../../ui/Screen'
 import { Text } from '../../ui/Text'
 import { useToast } from '../../ui/Toasts'
+import { useGoBack } from '../../ui/useGoBack'
+
+const SAID: Record<Outcome, (name: string) => string> = {
+  submitted: (name) => `Submitted for ${name}.`,
+  already_submitted: (name) => `Already submitted for ${name}.`,
+  not_assigned: (name) => `${name} is no longer on your list.`,
+}
 
 export function EvaluationFormScreen({
   route: { params },
@@ -20,29 +27,33 @@ export function EvaluationFormScreen({
 }: ScreenProps<'EvaluationForm'>): ReactNode {
   const { periodId } = params
   const { studentId } = useStudent()
-  const amend = useAmend()
   const toast = useToast()
-  const query = useRead('myPeriod', [periodId], { offline: true })
+  const goBack = useGoBack()
+  const drafts = useEvaluationDrafts()
+  const query = useMyPeriod(periodId)
   const targets = query.data?.targets ?? []
-  const [targetId, setTargetId] = useState(params.targetId)
+  // Held whole, because a classmate who leaves drops off the list.
+  const [chosen, choose] = useState<Classmate & { sending?: boolean }>()
   // After a reload there is no classmate in the address, so unfinished work comes first.
-  const resumed = targetId
+  const first = chosen
     ? undefined
-    : (targets.find((t) => hasDraft(studentId, periodId, t)) ?? nextPending(targets))
-  if (resumed) setTargetId(resumed.id)
-  const target = targets.find(({ id }) => id === targetId)
+    : (targets.find(({ id }) => id === params.targetId) ??
+      targets.find((one) => drafts.has(periodId, one)) ??
+      nextPending(targets))
+  if (first) choose(first)
+  const listed = targets.find(({ id }) => id === chosen?.id)
+  const target = listed ?? chosen
   const nameOf = (classmate: Classmate): string =>
     shownName(classmate) + (classmate.id === studentId ? ' (you)' : '')
 
-  function moveOn(rated: Classmate, alreadySubmitted: boolean): void {
-    amend('myPeriod', [periodId], (old) => ({
-      ...old,
-      targets: old.targets.map((t) => (t.id === rated.id ? { ...t, done: true } : t)),
-    }))
-    toast(`${alreadySubmitted ? 'Already submitted' : 'Submitted'} for ${nameOf(rated)}.`)
-    const next = nextPending(targets, rated.id)
-    if (next) setTargetId(next.id)
-    else navigation.goBack()
+  function moveOn(): void {
+    const next = nextPending(targets, target?.id)
+    if (next) choose(next)
+    else goBack()
+  }
+  function report(outcome: Outcome): void {
+    toast(SAID[outcome](nameOf(target!)))
+    moveOn()
   }
 
   const done = targets.filter((t) => t.done).length
@@ -58,17 +69,21 @@ export function EvaluationFormScreen({
         )
       }
     >
-      <SignedInAs />
+      <SignedInAs me={query.data?.me} />
       <Loaded query={query}>
-        {(period) =>
-          period.state === 'open' && target && !target.done ? (
-            <EvaluationFields
-              period={period}
-              target={target}
-              name={nameOf(target)}
-              onDone={(repeated) => moveOn(target, repeated)}
-            />
-          ) : (
+        {(period) => {
+          // While it is being sent, the answer says what became of it, and not a poll.
+          if (period.state === 'open' && target && (chosen?.sending || listed?.done === false)) {
+            return (
+              <EvaluationFields
+                {...{ period, target }}
+                name={nameOf(target)}
+                onSending={() => choose({ ...target, sending: true })}
+                onDone={report}
+              />
+            )
+          }
+          return (
             <Page centred>
               {period.state !== 'open' ? (
                 <Message
@@ -76,6 +91,13 @@ export function EvaluationFormScreen({
                   title="This period has closed"
                   text="It takes no more ratings."
                   action={back}
+                />
+              ) : target && !listed ? (
+                <Message
+                  icon="exit-outline"
+                  title={SAID.not_assigned(nameOf(target))}
+                  text="There is nothing to send for them."
+                  action={{ label: 'Move on', onPress: moveOn }}
                 />
               ) : (
                 <Message
@@ -87,7 +109,7 @@ export function EvaluationFormScreen({
               )}
             </Page>
           )
-        }
+        }}
       </Loaded>
     </Screen>
   )

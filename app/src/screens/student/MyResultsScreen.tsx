@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { SignedInAs } from '../../accounts/SignedInAs'
-import { useRead } from '../../api/useRead'
+import { UNCACHED, useRead } from '../../api/useRead'
 import type { ScreenProps } from '../../navigation/routes'
 import { OutcomeCards } from '../../results/OutcomeCards'
 import { Loaded } from '../../ui/Loaded'
@@ -8,10 +8,11 @@ import { Page } from '../../ui/Page'
 import { Screen } from '../../ui/Screen'
 
 export function MyResultsScreen({ route }: ScreenProps<'MyResults'>): ReactNode {
+  const query = useRead('myResults', [route.params.periodId], UNCACHED)
   return (
     <Screen title="My results">
-      <SignedInAs />
-      <Loaded query={useRead('myResults', [route.params.periodId])}>
+      <SignedInAs me={query.data?.me} />
+      <Loaded query={query}>
         {(results) => (
           <Page>
             <OutcomeCards {...results} outcome={results} />

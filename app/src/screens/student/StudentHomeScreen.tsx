@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react'
+import { useEffect, type ReactNode } from 'react'
 import { SignedInAs } from '../../accounts/SignedInAs'
 import { ThemeChoice } from '../../accounts/ThemeChoice'
 import { useStudent } from '../../api/SessionProvider'
-import { useRead } from '../../api/useRead'
+import { useRead, WATCHED } from '../../api/useRead'
+import { useEvaluationDrafts } from '../../evaluations/drafts'
 import type { ScreenProps } from '../../navigation/routes'
 import { momentText } from '../../time/wording'
 import { Button, IconButton } from '../../ui/Button'
@@ -17,15 +18,17 @@ import { Screen } from '../../ui/Screen'
 import { useSheet } from '../../ui/Sheets'
 import { Hint, Text } from '../../ui/Text'
 
-// Students wait on this screen for their teacher to start or release a period.
-const CHECK_EVERY_MS = 15_000
-
 export function StudentHomeScreen({ navigation }: ScreenProps<'StudentHome'>): ReactNode {
   const sheet = useSheet()
-  const query = useRead('myPeriods', [], { offline: true, refetchInterval: CHECK_EVERY_MS })
+  const query = useRead('myHome', [], WATCHED)
+  const { className } = useStudent()
+  const { keepOnly } = useEvaluationDrafts()
+  useEffect(() => {
+    for (const { id, final } of query.data?.periods ?? []) if (final) keepOnly(id, [])
+  }, [query.data, keepOnly])
   return (
     <Screen
-      title={useStudent().className}
+      title={query.data?.me.className ?? className}
       icon="school-outline"
       actions={
         <IconButton
@@ -35,13 +38,13 @@ export function StudentHomeScreen({ navigation }: ScreenProps<'StudentHome'>): R
         />
       }
     >
-      <SignedInAs />
+      <SignedInAs me={query.data?.me} />
       <Loaded query={query}>
-        {(periods) => {
+        {({ periods }) => {
           const released = periods.filter(({ state }) => state === 'released')
           return (
             <Page>
-              {periods.length === 0 && (
+              {periods.every(({ state }) => state === 'closed') && (
                 <Message
                   icon="hourglass-outline"
                   title="Nothing to do yet"
