@@ -1,27 +1,40 @@
 import type { SchoolClass } from '@classround/core'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
-import { useSession } from '../api/SessionProvider'
+import { useReadNow } from '../api/useRead'
+import { useWriteActions } from '../api/useWrite'
 import { IconButton } from '../ui/Button'
 import { useSheet } from '../ui/Sheets'
-import { useAttempt } from '../ui/Toasts'
+import { useGoBack } from '../ui/useGoBack'
 
 export function ClassMenuButton({
   schoolClass: { id, name, archived },
 }: {
   schoolClass: SchoolClass
 }): ReactNode {
-  const { api, refreshing } = useSession()
+  const { confirm, attempt } = useWriteActions()
   const navigation = useNavigation()
   const sheet = useSheet()
-  const attempt = useAttempt()
+  const readNow = useReadNow()
+  const goBack = useGoBack()
   const remove = (): void =>
-    sheet.confirm({
+    confirm({
       title: `Delete ${name}?`,
       body: 'This erases its students, periods and results, and cannot be undone. To keep them, archive the class instead.',
       label: 'Delete class',
       danger: true,
-      run: () => api.deleteClass(id).then(navigation.goBack),
+      run: (api) => api.deleteClass(id).then(goBack),
+    })
+  const toggleArchived = (): void =>
+    attempt(async (api) => {
+      const { openPeriod } = await readNow('getClass', id)
+      if (archived || !openPeriod) return api.updateClass(id, { archived: !archived })
+      confirm({
+        title: `Archive ${name}?`,
+        body: `${openPeriod.title} stays open, and students can still sign in and rate. Archiving only moves the class out of your list.`,
+        label: 'Archive class',
+        run: () => api.updateClass(id, { archived: true }),
+      })
     })
   const open = (): void =>
     sheet.menu(name, [
@@ -33,7 +46,7 @@ export function ClassMenuButton({
       {
         icon: 'archive-outline',
         title: archived ? 'Restore from archive' : 'Archive',
-        onPress: () => attempt(() => refreshing.updateClass(id, { archived: !archived })),
+        onPress: toggleArchived,
       },
       { icon: 'trash-outline', title: 'Delete class and data', danger: true, onPress: remove },
     ])

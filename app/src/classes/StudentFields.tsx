@@ -11,7 +11,7 @@ interface StudentFieldsProps {
 }
 
 export function StudentFields({ control, onSubmit }: StudentFieldsProps): ReactNode {
-  const shared = { control, onSubmitEditing: onSubmit, autoCorrect: false }
+  const shared = { control, onSubmitEditing: onSubmit, autoCorrect: false, blurOnSubmit: false }
   return (
     <Card>
       <FormField

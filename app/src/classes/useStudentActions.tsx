@@ -1,12 +1,12 @@
-import { shownName, type Student } from '@classround/core'
+import { MIN_CLASS_SIZE, MIN_EVALUATORS, plural, shownName, type Student } from '@classround/core'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
-import { useSession } from '../api/SessionProvider'
+import { useReadNow } from '../api/useRead'
+import { useWriteActions } from '../api/useWrite'
 import { Button } from '../ui/Button'
 import { Notice } from '../ui/Notice'
 import { useSheet } from '../ui/Sheets'
-import { Hint } from '../ui/Text'
-import { useAttempt } from '../ui/Toasts'
+import { Hint, Text } from '../ui/Text'
 import { AccessCode } from './AccessCode'
 
 interface StudentActions {
@@ -15,10 +15,10 @@ interface StudentActions {
 }
 
 export function useStudentActions(): StudentActions {
-  const { refreshing } = useSession()
+  const { confirm, attempt } = useWriteActions()
   const navigation = useNavigation()
   const sheet = useSheet()
-  const attempt = useAttempt()
+  const readNow = useReadNow()
 
   const codeSheet = (student: Student): ReactNode => (
     <>
@@ -38,29 +38,76 @@ export function useStudentActions(): StudentActions {
   )
   const showCode = (student: Student): void => sheet.show(shownName(student), codeSheet(student))
 
-  const regenerate = (student: Student): void =>
-    sheet.confirm({
-      title: `New code for ${shownName(student)}?`,
-      body: 'The old code stops working and they are signed out everywhere. What they have submitted stays.',
-      label: 'Regenerate',
-      run: () => refreshing.regenerateCode(student.id).then(showCode),
+  // Each question is put from what the server says now, because it states the effect.
+  const regenerate = ({ id }: Student): void =>
+    attempt(async () => {
+      const student = await readNow('getStudent', id)
+      confirm({
+        title: `New code for ${shownName(student)}?`,
+        body: student.codeActive
+          ? 'The old code stops working and they are signed out everywhere. What they have submitted stays.'
+          : 'Their code is disabled. A new one enables them again, and they join any open period.',
+        label: 'Regenerate',
+        run: (api) => api.regenerateCode(id).then(showCode),
+      })
     })
 
   const disable = (student: Student): void =>
-    sheet.confirm({
-      title: `Disable the code of ${shownName(student)}?`,
-      body: 'They are signed out and leave any open period. Ratings already given still count.',
-      label: 'Disable',
-      run: () => refreshing.updateStudent(student.id, { codeActive: false }),
+    attempt(async () => {
+      const roster = await readNow('listStudents', student.classId)
+      const left = roster.filter(({ id, codeActive }) => codeActive && id !== student.id).length
+      confirm({
+        title: `Disable the code of ${shownName(student)}?`,
+        body: (
+          <>
+            <Text>
+              They are signed out and leave any open period. Ratings already given still count.
+            </Text>
+            {left < MIN_CLASS_SIZE && (
+              <Notice
+                kind="warning"
+                text={`That leaves ${plural(left, 'student')} with an active code: too few to start a period, or for anyone who is still waiting to reach ${MIN_EVALUATORS} raters.`}
+              />
+            )}
+          </>
+        ),
+        label: 'Disable',
+        run: (api) => api.updateStudent(student.id, { codeActive: false }),
+      })
     })
 
   const remove = (student: Student): void =>
-    sheet.confirm({
-      title: `Delete ${shownName(student)}?`,
-      body: "This erases their name, code and every rating they received, and cannot be undone. Other students' results do not change.",
-      label: 'Delete student',
-      danger: true,
-      run: () => refreshing.deleteStudent(student.id),
+    attempt(async () => {
+      const { fallShort } = await readNow('getDeparture', student.id)
+      confirm({
+        title: `Delete ${shownName(student)}?`,
+        body: (
+          <>
+            <Text>
+              This erases their name, code and every rating they received, and cannot be undone.
+              Results that have been shown do not change.
+            </Text>
+            {fallShort.map(({ periodId, title, students }) => (
+              <Notice
+                key={periodId}
+                kind="warning"
+                text={`${title}: ${students.map(shownName).join(', ')} would fall below ${MIN_EVALUATORS} raters and be withheld.`}
+              />
+            ))}
+            {student.codeActive && (
+              <Button
+                kind="outline"
+                icon="ban-outline"
+                label="Disable instead"
+                onPress={() => disable(student)}
+              />
+            )}
+          </>
+        ),
+        label: 'Delete student',
+        danger: true,
+        run: (api) => api.deleteStudent(student.id),
+      })
     })
 
   return {
@@ -84,8 +131,7 @@ export function useStudentActions(): StudentActions {
           : {
               icon: 'checkmark-circle-outline',
               title: 'Enable code',
-              onPress: () =>
-                attempt(() => refreshing.updateStudent(student.id, { codeActive: true })),
+              onPress: () => attempt((api) => api.updateStudent(student.id, { codeActive: true })),
             },
         {
           icon: 'trash-outline',

@@ -1,28 +1,26 @@
 import { classInput, type SchoolClass } from '@classround/core'
 import type { ReactNode } from 'react'
-import { useSession } from '../../api/SessionProvider'
-import { FOR_EDITING, useRead } from '../../api/useRead'
+import { UNCACHED, useRead } from '../../api/useRead'
+import { useSavingForm } from '../../api/useSavingForm'
 import type { ScreenProps } from '../../navigation/routes'
 import { Card } from '../../ui/Card'
 import { Loaded } from '../../ui/Loaded'
-import { Page } from '../../ui/Page'
+import { FormPage } from '../../ui/FormPage'
 import { Screen } from '../../ui/Screen'
-import { SubmitButton } from '../../ui/SubmitButton'
 import { FormField } from '../../ui/TextField'
-import { useSavingForm } from '../../ui/useSavingForm'
 
 function ClassFields({ existing }: { existing?: SchoolClass }): ReactNode {
-  const { api } = useSession()
   const { control, write, submit } = useSavingForm(
     classInput,
     { name: existing?.name ?? '', termLabel: existing?.termLabel ?? '' },
-    async (values, { leave }) => {
-      await (existing ? api.updateClass(existing.id, values) : api.createClass(values))
+    async (api, values, leave) => {
+      const saved = existing ?? (await api.settle('createClass'))
+      await (saved ? api.updateClass(saved.id, values) : api.createClass(values))
       leave()
     },
   )
   return (
-    <Page footer={<SubmitButton write={write} label="Save class" onPress={submit} />}>
+    <FormPage write={write} label="Save class" onPress={submit}>
       <Card>
         <FormField
           control={control}
@@ -42,12 +40,12 @@ function ClassFields({ existing }: { existing?: SchoolClass }): ReactNode {
           onSubmitEditing={submit}
         />
       </Card>
-    </Page>
+    </FormPage>
   )
 }
 
 const StoredClass = ({ id }: { id: string }): ReactNode => (
-  <Loaded query={useRead('getClass', [id], FOR_EDITING)}>
+  <Loaded query={useRead('getClass', [id], UNCACHED)}>
     {(existing) => <ClassFields existing={existing} />}
   </Loaded>
 )

@@ -1,10 +1,9 @@
 import { LIMITS, planImport, plural, readRoster, clipText } from '@classround/core'
 import type { PlannedRow, RosterRow, Student } from '@classround/core'
 import { useNavigation } from '@react-navigation/native'
-import { useMutation } from '@tanstack/react-query'
 import { useState, type ReactNode } from 'react'
-import { useSession } from '../../api/SessionProvider'
 import { useRead } from '../../api/useRead'
+import { useWrite } from '../../api/useWrite'
 import { newId } from '../../device/newId'
 import type { ScreenProps } from '../../navigation/routes'
 import { Button } from '../../ui/Button'
@@ -19,6 +18,7 @@ import { Pill } from '../../ui/Pill'
 import { Row } from '../../ui/Row'
 import { Screen } from '../../ui/Screen'
 import { SubmitButton } from '../../ui/SubmitButton'
+import { useLeaveGuard } from '../../ui/useLeaveGuard'
 import { useFileReader } from '../../importing/useFileReader'
 
 const DUPLICATE = {
@@ -57,34 +57,37 @@ const renderRow = ({
 interface PreviewProps {
   classId: string
   students: Student[]
-  file: { name: string; rows: RosterRow[]; requestId: string }
+  file: { name: string; rows: RosterRow[]; readingId: string }
   onPickAgain: () => void
 }
 
 function Preview({ classId, students, file, onPickAgain }: PreviewProps): ReactNode {
-  const { api } = useSession()
   const navigation = useNavigation()
   // Fixed when the file is read, so that a retry sends exactly the same request.
   const [rows] = useState(() => planImport(file.rows, students))
   const valid = rows.filter((row) => !row.skipped)
-  const write = useMutation({
-    mutationFn: () =>
-      api.addStudents(classId, {
-        requestId: file.requestId,
-        students: valid.map(({ displayName, externalId }) => ({ displayName, externalId })),
-      }),
-  })
-  if (write.data) {
-    const added = write.data.added.length
+  const write = useWrite((api) =>
+    api.addStudents(classId, {
+      students: valid.map(({ displayName, externalId }) => ({ displayName, externalId })),
+    }),
+  )
+  useLeaveGuard({ write })
+  if (write.result) {
+    const { added, reasons } = write.result
     return (
-      <Page centred>
-        <Message
-          icon="checkmark-circle-outline"
-          title={`${added} added, ${rows.length - added} skipped`}
-          text="Each student has a code. Print them from the class page."
-          action={{ label: 'Done', onPress: navigation.goBack }}
-        />
-      </Page>
+      <CardList
+        items={reasons.map(({ index, reason }) => ({ ...valid[index]!, skipped: reason }))}
+        keyOf={lineOf}
+        renderRow={renderRow}
+        above={
+          <Message
+            icon="checkmark-circle-outline"
+            title={`${added.length} added, ${rows.length - added.length} skipped`}
+            text="Each student has a code. Print them from the class page."
+          />
+        }
+        footer={<Button label="Done" onPress={navigation.goBack} />}
+      />
     )
   }
   return (
@@ -112,7 +115,7 @@ function Preview({ classId, students, file, onPickAgain }: PreviewProps): ReactN
           label={`Add ${plural(valid.length, 'student')}`}
           busyLabel="Adding…"
           disabled={valid.length === 0}
-          onPress={write.mutate}
+          onPress={write.start}
         />
       }
     />
@@ -125,14 +128,14 @@ export function ImportRosterScreen({
   },
 }: ScreenProps<'ImportRoster'>): ReactNode {
   const { file, problem, busy, pick } = useFileReader<Omit<PreviewProps['file'], 'name'>>(
-    ({ bytes }) => ({ ...readRoster(bytes), requestId: newId() }),
+    ({ bytes }) => ({ ...readRoster(bytes), readingId: newId() }),
   )
   return (
     <Screen title="Import CSV">
       <Loaded query={useRead('listStudents', [classId])}>
         {(students) =>
           file ? (
-            <Preview key={file.requestId} {...{ classId, students, file }} onPickAgain={pick} />
+            <Preview key={file.readingId} {...{ classId, students, file }} onPickAgain={pick} />
           ) : (
             <Page centred>
               <Message

@@ -1,8 +1,7 @@
-import { plural, shownName } from '@classround/core'
+import { plural, shownName, type Student } from '@classround/core'
 import type { ReactNode } from 'react'
 import { joinAddress } from '../../api/joinAddress'
-import { useSession } from '../../api/SessionProvider'
-import { useRead } from '../../api/useRead'
+import { useRead, type ReadNow } from '../../api/useRead'
 import type { ScreenProps } from '../../navigation/routes'
 import { codeCards } from '../../classes/codeCards'
 import { PrintButtons } from '../../printing/PrintButtons'
@@ -16,19 +15,23 @@ export function PrintCodesScreen({
     params: { classId, studentId },
   },
 }: ScreenProps<'PrintCodes'>): ReactNode {
-  const { api } = useSession()
   const className = useRead('getClass', [classId]).data?.name ?? ''
+  const withCards = (roster: Student[]): Student[] =>
+    roster.filter(({ id, codeActive }) => codeActive && id === (studentId ?? id))
+  async function html(readNow: ReadNow): Promise<string> {
+    const [{ name }, roster, site] = await Promise.all([
+      readNow('getClass', classId),
+      readNow('listStudents', classId),
+      readNow('site'),
+    ])
+    if (withCards(roster).length === 0) throw new Error('There is no active code to print.')
+    return codeCards(name, withCards(roster), joinAddress(site))
+  }
   return (
     <Screen title="Print codes">
       <Loaded query={useRead('listStudents', [classId])}>
         {(roster) => {
-          const students = roster.filter(
-            ({ id, codeActive }) => codeActive && id === (studentId ?? id),
-          )
-          const html = async (): Promise<string> => {
-            const [{ name }, site] = await Promise.all([api.getClass(classId), api.site()])
-            return codeCards(name, students, joinAddress(site))
-          }
+          const students = withCards(roster)
           return students[0] ? (
             <Page centred footer={<PrintButtons nameParts={[className, 'codes']} html={html} />}>
               <Message
