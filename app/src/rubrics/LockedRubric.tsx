@@ -1,7 +1,6 @@
 import { weightShares, type Rubric } from '@classround/core'
-import { useMutation } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
-import { useSession } from '../api/SessionProvider'
+import { useWrite } from '../api/useWrite'
 import { Card } from '../ui/Card'
 import { Notice } from '../ui/Notice'
 import { Page } from '../ui/Page'
@@ -19,11 +18,7 @@ export function LockedRubric({
   rubric: Rubric
   onCopied: (copy: Rubric) => void
 }): ReactNode {
-  const { api } = useSession()
-  const write = useMutation({
-    mutationFn: () => api.duplicateRubric(rubric.id),
-    onSuccess: onCopied,
-  })
+  const write = useWrite((api) => api.duplicateRubric(rubric.id).then(onCopied))
   const shares = weightShares(rubric.criteria.map(({ weight }) => weight))
   const uses = rubricUses(rubric)
   return (
@@ -35,7 +30,7 @@ export function LockedRubric({
             label="Duplicate to edit"
             icon="copy-outline"
             busyLabel="Duplicating…"
-            onPress={write.mutate}
+            onPress={write.start}
           />
         }
       >

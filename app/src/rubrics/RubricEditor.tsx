@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react'
 import { Button } from '../ui/Button'
 import { Card } from '../ui/Card'
 import { Notice } from '../ui/Notice'
+import { FormPage } from '../ui/FormPage'
 import { Page } from '../ui/Page'
 import { Screen } from '../ui/Screen'
-import { SubmitButton } from '../ui/SubmitButton'
 import { FormField } from '../ui/TextField'
 import { CriteriaCard } from './CriteriaCard'
 import type { RubricDraft } from './drafts'
@@ -39,7 +39,7 @@ function Preview({ values }: { values: RubricValues }): ReactNode {
 export function RubricEditor({ opening }: { opening: RubricDraft }): ReactNode {
   // Fixed when the editor opens, so that a refresh cannot change the version under the edits.
   const [start] = useState(opening)
-  const { form, write, save, restored, openId, setOpenId } = useRubricEditor(start)
+  const { form, write, save, restored, outlived, openId, setOpenId } = useRubricEditor(start)
   const [previewed, setPreviewed] = useState<RubricValues>()
   const edit = (): void => setPreviewed(undefined)
 
@@ -61,8 +61,18 @@ export function RubricEditor({ opening }: { opening: RubricDraft }): ReactNode {
         />
       }
     >
-      <Page footer={<SubmitButton write={write} label="Save rubric" onPress={save} />}>
+      <FormPage
+        write={write}
+        label={outlived ? 'Save as a new rubric' : 'Save rubric'}
+        onPress={save}
+      >
         {restored && <Notice icon="time-outline" text="Your unsaved changes are back." />}
+        {outlived && (
+          <Notice
+            kind="warning"
+            text={`The rubric that you were editing has since been ${outlived}. Your changes can be saved as a new one.`}
+          />
+        )}
         <Card>
           <FormField
             control={form.control}
@@ -74,7 +84,7 @@ export function RubricEditor({ opening }: { opening: RubricDraft }): ReactNode {
         <ScaleCard form={form} />
         <CriteriaCard form={form} openId={openId} setOpenId={setOpenId} />
         <WorkedExample form={form} />
-      </Page>
+      </FormPage>
     </Screen>
   )
 }

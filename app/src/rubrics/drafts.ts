@@ -1,4 +1,5 @@
-import { belongings } from '../storage/deviceStore'
+import { DRAFTS } from '../api/session'
+import type { StoreArea } from '../storage/deviceStore'
 import type { RubricValues } from './rubricForm'
 
 /** What the editor was opened on. */
@@ -14,10 +15,10 @@ export interface RubricDraft {
   version?: number
 }
 
-const STEM = 'draft.rubric.'
+const STEM = `${DRAFTS}rubric.`
 
 export const rubricDraftKey = ({ rubricId, starter }: EditorSource): string =>
   STEM + (rubricId ?? starter ?? 'blank')
 
-export const unsavedRubrics = (): RubricDraft[] =>
-  belongings.keys(STEM).flatMap((key) => belongings.read<RubricDraft>(key) ?? [])
+export const unsavedRubrics = (area: StoreArea): RubricDraft[] =>
+  area.keys(STEM).flatMap((key) => area.read<RubricDraft>(key) ?? [])

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { State } from 'react-native-gesture-handler'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
-import { choose, classroom, launchAsTeacher, sees, tap, type } from '../../testing/driver'
+import { choose, classroom, launch, launchAsTeacher, sees, tap, type } from '../../testing/driver'
 import { Text } from '../ui/Text'
 
 async function openEditor() {
@@ -65,7 +65,7 @@ test('a draft stored in the first format opens whole', async () => {
     'classround.1.private.draft.rubric.blank',
     `{"source":{},"values":{"name":"Kept","scaleMin":"1","scaleMax":"2","scaleLabels":${slots('Yes')},"criteria":[${criterion}]}}`,
   )
-  launchAsTeacher(room)
+  launch({ role: 'teacher', token: room.token })
   await tap('Rubrics', 'Continue', 'Save rubric')
   await screen.findByRole('button', { name: 'Actions for Kept' })
   expect((await room.teacher.listRubrics())[1]).toMatchObject({

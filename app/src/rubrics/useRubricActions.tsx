@@ -1,11 +1,11 @@
 import { rubricCsv, safeFileName, starterRubric, STARTERS, type Rubric } from '@classround/core'
 import { useNavigation } from '@react-navigation/native'
-import { useSession } from '../api/SessionProvider'
+import { useReadNow } from '../api/useRead'
+import { useWriteActions } from '../api/useWrite'
 import { shareCsv } from '../device/output'
 import { PrintButtons } from '../printing/PrintButtons'
 import { rubricHandout } from './rubricHandout'
 import { useSheet } from '../ui/Sheets'
-import { useAttempt } from '../ui/Toasts'
 import { rubricShape, rubricUses } from './wording'
 
 interface RubricActions {
@@ -14,10 +14,10 @@ interface RubricActions {
 }
 
 export function useRubricActions(): RubricActions {
-  const { refreshing } = useSession()
+  const { confirm, attempt } = useWriteActions()
   const { navigate } = useNavigation()
   const sheet = useSheet()
-  const attempt = useAttempt()
+  const readNow = useReadNow()
 
   function remove(rubric: Rubric): void {
     if (rubric.usedBy.length > 0) {
@@ -27,12 +27,12 @@ export function useRubricActions(): RubricActions {
         `It is used by ${rubricUses(rubric)}, and their results depend on it.`,
       )
     }
-    sheet.confirm({
+    confirm({
       title: `Delete ${rubric.name}?`,
       body: 'This cannot be undone.',
       label: 'Delete rubric',
       danger: true,
-      run: () => refreshing.deleteRubric(rubric.id),
+      run: (api) => api.deleteRubric(rubric.id),
     })
   }
 
@@ -60,15 +60,18 @@ export function useRubricActions(): RubricActions {
         {
           icon: 'copy-outline',
           title: 'Duplicate',
-          onPress: () => attempt(() => refreshing.duplicateRubric(rubric.id)),
+          onPress: () => attempt((api) => api.duplicateRubric(rubric.id)),
         },
         {
           icon: 'share-outline',
           title: 'Export as CSV',
           meta: 'To share, or to edit in a spreadsheet',
           onPress: () =>
-            attempt(() =>
-              shareCsv(safeFileName([rubric.name, 'rubric'], 'csv'), rubricCsv(rubric)),
+            attempt(async () =>
+              shareCsv(
+                safeFileName([rubric.name, 'rubric'], 'csv'),
+                rubricCsv(await readNow('getRubric', rubric.id)),
+              ),
             ),
         },
         {
@@ -79,7 +82,7 @@ export function useRubricActions(): RubricActions {
               'Rubric handout',
               <PrintButtons
                 nameParts={[rubric.name, 'rubric']}
-                html={() => rubricHandout(rubric)}
+                html={async () => rubricHandout(await readNow('getRubric', rubric.id))}
               />,
             ),
         },

@@ -1,12 +1,14 @@
 import { hasCode, type ApiError } from '@classround/core'
 import { toNestErrors } from '@hookform/resolvers'
-import { useMutation, type UseMutationResult } from '@tanstack/react-query'
-import { useEffect, useState, type Dispatch, type SetStateAction } from 'react'
+import { useEffect, useRef, useState, type Dispatch, type SetStateAction } from 'react'
 import { useForm, type FieldPath, type Resolver } from 'react-hook-form'
-import { useSession } from '../api/SessionProvider'
 import { useDraft } from '../api/useDraft'
+import { useRead } from '../api/useRead'
+import { useWrite } from '../api/useWrite'
+import type { Writer } from '../api/writer'
 import { useSheet } from '../ui/Sheets'
 import { useLeaveGuard } from '../ui/useLeaveGuard'
+import type { Task } from '../ui/useTask'
 import { rubricDraftKey, type RubricDraft } from './drafts'
 import { problemsIn, toContent, type RubricValues } from './rubricForm'
 import type { RubricForm } from './ScaleCard'
@@ -28,9 +30,11 @@ const resolver: Resolver<RubricValues> = (values, _context, options) => {
 
 interface RubricEditing {
   form: RubricForm
-  write: UseMutationResult<unknown, Error, SaveAs>
+  write: Task<SaveAs>
   save: () => void
   restored: boolean
+  /** Why the rubric that is being edited can take no changes, so that these make a new one. */
+  outlived?: 'deleted' | 'locked'
   openId: string | undefined
   setOpenId: Dispatch<SetStateAction<string | undefined>>
 }
@@ -41,7 +45,6 @@ export function useRubricEditor({
   values: defaultValues,
   version,
 }: RubricDraft): RubricEditing {
-  const { api } = useSession()
   const sheet = useSheet()
   const draft = useDraft<RubricDraft>(rubricDraftKey(source))
   const form = useForm<RubricValues>({ resolver, defaultValues, shouldFocusError: false })
@@ -50,10 +53,10 @@ export function useRubricEditor({
   const [openId, setOpenId] = useState(first?.title ? undefined : first?.id)
 
   const [changed, setChanged] = useState(!!draft.restored)
+  const pause = useRef<ReturnType<typeof setTimeout>>(undefined)
   useEffect(() => {
     const opened = JSON.stringify(getValues())
     let kept = opened
-    let timer: ReturnType<typeof setTimeout> | undefined
     function keep(): void {
       const values = getValues()
       const text = JSON.stringify(values)
@@ -65,36 +68,50 @@ export function useRubricEditor({
     const unsubscribe = subscribe({
       formState: { values: true },
       callback() {
-        clearTimeout(timer)
+        clearTimeout(pause.current)
         if (kept === opened) keep()
-        else timer = setTimeout(keep, PAUSE_MS)
+        else pause.current = setTimeout(keep, PAUSE_MS)
       },
     })
     return () => {
-      clearTimeout(timer)
+      clearTimeout(pause.current)
       unsubscribe()
     }
   }, [subscribe, getValues, draft, source, version])
-  const leave = useLeaveGuard(changed, draft.discard)
-  const finish = (): void => {
+
+  const stored = useRead('getRubric', [source.rubricId ?? ''], { skip: !source.rubricId })
+  const outlived = hasCode(stored.error, 'not_found')
+    ? 'deleted'
+    : stored.data?.locked
+      ? 'locked'
+      : undefined
+
+  async function store(api: Writer, as: SaveAs): Promise<unknown> {
+    const content = toContent(getValues())
+    const updated = await api.settle('updateRubric')
+    const created = await api.settle('createRubric')
+    if (created) return api.updateRubric(created.id, content)
+    if (!source.rubricId || as === 'copy') return api.createRubric(content)
+    return api.updateRubric(source.rubricId, {
+      ...content,
+      version: as === 'update' ? (updated?.version ?? version) : undefined,
+    })
+  }
+  const write: Task<SaveAs> = useWrite((api, as: SaveAs) =>
+    store(api, as).then(finish, (error) => {
+      if (hasCode(error, 'rubric_changed', 'rubric_locked', 'not_found')) offerWaysOut(error)
+      throw error
+    }),
+  )
+  const leave = useLeaveGuard({ changed, write, onDiscard: discard })
+  function discard(): void {
+    clearTimeout(pause.current)
     draft.discard()
+  }
+  function finish(): void {
+    discard()
     leave()
   }
-
-  const write = useMutation<unknown, Error, SaveAs>({
-    async mutationFn(as) {
-      const content = toContent(getValues())
-      if (!source.rubricId || as === 'copy') return api.createRubric(content)
-      return api.updateRubric(source.rubricId, {
-        ...content,
-        version: as === 'update' ? version : undefined,
-      })
-    },
-    onSuccess: finish,
-    onError(error) {
-      if (hasCode(error, 'rubric_changed', 'rubric_locked', 'not_found')) offerWaysOut(error)
-    },
-  })
 
   const offerWaysOut = ({ code, message }: ApiError): void =>
     sheet.menu(
@@ -103,12 +120,12 @@ export function useRubricEditor({
         {
           icon: 'copy-outline',
           title: 'Save mine as a new rubric',
-          onPress: () => write.mutate('copy'),
+          onPress: () => write.start('copy'),
         },
         code === 'rubric_changed' && {
           icon: 'save-outline',
           title: 'Replace the other version with mine',
-          onPress: () => write.mutate('overwrite'),
+          onPress: () => write.start('overwrite'),
         },
         { icon: 'trash-outline', title: 'Discard my changes', danger: true, onPress: finish },
       ],
@@ -135,8 +152,10 @@ export function useRubricEditor({
   return {
     form,
     write,
-    save: () => void handleSubmit(() => write.mutate('update'), showFirstProblem)(),
+    save: () =>
+      void handleSubmit(() => write.start(outlived ? 'copy' : 'update'), showFirstProblem)(),
     restored: !!draft.restored,
+    outlived,
     openId,
     setOpenId,
   }

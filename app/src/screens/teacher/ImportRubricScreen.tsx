@@ -1,9 +1,7 @@
 import { readRubricCsv, type RubricContent, type RubricFile } from '@classround/core'
-import { useMutation } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
-import { useSession } from '../../api/SessionProvider'
+import { useWrite } from '../../api/useWrite'
 import { newId } from '../../device/newId'
-import type { ScreenProps } from '../../navigation/routes'
 import { RubricPreview } from '../../rubrics/RubricPreview'
 import { rubricShape } from '../../rubrics/wording'
 import { Button } from '../../ui/Button'
@@ -14,17 +12,15 @@ import { Page } from '../../ui/Page'
 import { Screen } from '../../ui/Screen'
 import { SubmitButton } from '../../ui/SubmitButton'
 import { Hint, Text } from '../../ui/Text'
+import { useGoBack } from '../../ui/useGoBack'
 import { useFileReader } from '../../importing/useFileReader'
 
-export function ImportRubricScreen({ navigation }: ScreenProps<'ImportRubric'>): ReactNode {
-  const { api } = useSession()
+export function ImportRubricScreen(): ReactNode {
+  const goBack = useGoBack()
   const { file, problem, busy, pick } = useFileReader<RubricFile>(({ bytes, name }) =>
     readRubricCsv(bytes, name, newId),
   )
-  const write = useMutation({
-    mutationFn: (rubric: RubricContent) => api.createRubric(rubric),
-    onSuccess: navigation.goBack,
-  })
+  const write = useWrite((api, rubric: RubricContent) => api.createRubric(rubric).then(goBack))
   const valid = file?.errors.length === 0
   return (
     <Screen title="Import a rubric">
@@ -35,7 +31,7 @@ export function ImportRubricScreen({ navigation }: ScreenProps<'ImportRubric'>):
               <SubmitButton
                 write={write}
                 label="Add to my rubrics"
-                onPress={() => write.mutate(file.rubric)}
+                onPress={() => write.start(file.rubric)}
               />
             ) : (
               <Button label="Choose the corrected file" busy={busy} onPress={pick} />

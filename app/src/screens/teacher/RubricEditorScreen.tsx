@@ -1,19 +1,20 @@
 import { starterRubric, STARTERS, type Rubric } from '@classround/core'
 import { useState, type ReactNode } from 'react'
-import { FOR_EDITING, useRead } from '../../api/useRead'
+import { useSession } from '../../api/SessionProvider'
+import { UNCACHED, useRead } from '../../api/useRead'
 import { newId } from '../../device/newId'
 import type { ScreenProps } from '../../navigation/routes'
 import { rubricDraftKey, type EditorSource, type RubricDraft } from '../../rubrics/drafts'
 import { LockedRubric } from '../../rubrics/LockedRubric'
 import { RubricEditor } from '../../rubrics/RubricEditor'
 import { blankRubric, toValues } from '../../rubrics/rubricForm'
-import { belongings } from '../../storage/deviceStore'
-import { Loaded } from '../../ui/Loaded'
+import type { StoreArea } from '../../storage/deviceStore'
+import { Unloaded } from '../../ui/Loaded'
 import { Screen } from '../../ui/Screen'
 
 /** What can be opened without the server: unsaved work, a starter or a blank rubric. */
-function localStart(source: EditorSource): RubricDraft | undefined {
-  const draft = belongings.read<RubricDraft>(rubricDraftKey(source))
+function localStart(area: StoreArea, source: EditorSource): RubricDraft | undefined {
+  const draft = area.read<RubricDraft>(rubricDraftKey(source))
   if (draft || source.rubricId) return draft
   const starter = STARTERS.find(({ key }) => key === source.starter)
   return {
@@ -29,14 +30,14 @@ function StoredRubric({
   rubricId: string
   onCopied: (copy: Rubric) => void
 }): ReactNode {
-  const query = useRead('getRubric', [rubricId], FOR_EDITING)
+  const query = useRead('getRubric', [rubricId], UNCACHED)
   // The first answer decides. If the rubric is locked while it is being edited, Save says so.
   const [rubric, setRubric] = useState<Rubric>()
   if (query.data && !rubric) setRubric(query.data)
   if (!rubric) {
     return (
       <Screen title="Rubric">
-        <Loaded query={query}>{() => null}</Loaded>
+        <Unloaded query={query} />
       </Screen>
     )
   }
@@ -52,7 +53,8 @@ export function RubricEditorScreen({
   route: { params: source = {} },
   navigation,
 }: ScreenProps<'RubricEditor'>): ReactNode {
-  const [opening] = useState(() => localStart(source))
+  const { area } = useSession()
+  const [opening] = useState(() => localStart(area, source))
   if (opening) return <RubricEditor opening={opening} />
   return (
     <StoredRubric

@@ -2,14 +2,13 @@ import { plural, type Rubric } from '@classround/core'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import { useRead } from '../../api/useRead'
-import { rubricDraftKey, unsavedRubrics } from '../../rubrics/drafts'
+import { UnsavedRubrics } from '../../rubrics/UnsavedRubrics'
 import { useRubricActions } from '../../rubrics/useRubricActions'
 import { rubricShape } from '../../rubrics/wording'
 import { Button, IconButton } from '../../ui/Button'
 import { CardList, idOf } from '../../ui/CardList'
 import { Loaded } from '../../ui/Loaded'
 import { Message, NoMatch } from '../../ui/Message'
-import { Notice } from '../../ui/Notice'
 import { Pill } from '../../ui/Pill'
 import { Row } from '../../ui/Row'
 import { Screen } from '../../ui/Screen'
@@ -44,20 +43,7 @@ function RubricList({ rubrics }: { rubrics: Rubric[] }): ReactNode {
           }
         />
       )}
-      above={
-        <>
-          {unsavedRubrics().map(({ source, values }) => (
-            <Notice
-              key={rubricDraftKey(source)}
-              kind="warning"
-              icon="time-outline"
-              text={`${values.name || 'A rubric'} has unsaved changes.`}
-              action={{ label: 'Continue', onPress: () => navigate('RubricEditor', source) }}
-            />
-          ))}
-          {any && <SearchField label="Find a rubric" {...field} />}
-        </>
-      }
+      above={any && <SearchField label="Find a rubric" {...field} />}
       empty={
         any ? (
           <NoMatch />
@@ -78,6 +64,7 @@ function RubricList({ rubrics }: { rubrics: Rubric[] }): ReactNode {
 export function RubricsScreen(): ReactNode {
   return (
     <Screen title="Rubrics">
+      <UnsavedRubrics />
       <Loaded query={useRead('listRubrics', [])}>
         {(rubrics) => <RubricList rubrics={rubrics} />}
       </Loaded>
