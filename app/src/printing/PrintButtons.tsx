@@ -1,27 +1,29 @@
 import { safeFileName } from '@classround/core'
-import { useMutation } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
+import { useReadNow, type ReadNow } from '../api/useRead'
 import { PDF_HINT, printHtml, sharePdf } from '../device/output'
 import { Button } from '../ui/Button'
 import { Notice } from '../ui/Notice'
 import { Hint } from '../ui/Text'
+import { useTask } from '../ui/useTask'
 
 interface PrintButtonsProps {
   nameParts: string[]
-  html: () => string | Promise<string>
+  /** Builds the print-out from what the server says now, not from what is on screen. */
+  html: (readNow: ReadNow) => Promise<string>
 }
 
 /** A phone cannot say whether it can print, so the PDF is always offered too. */
 export function PrintButtons({ nameParts, html }: PrintButtonsProps): ReactNode {
-  const { mutate, isPending, variables, error } = useMutation({
-    mutationFn: async (to: 'printer' | 'pdf') =>
-      to === 'printer'
-        ? printHtml(await html())
-        : sharePdf(safeFileName(nameParts, 'pdf'), await html()),
-  })
-  const state = (to: typeof variables): { busy: false | string; disabled: boolean } => ({
-    busy: isPending && variables === to && 'Preparing…',
-    disabled: isPending && variables !== to,
+  const readNow = useReadNow()
+  const { start, isPending, input, error } = useTask(async (to: 'printer' | 'pdf') =>
+    to === 'printer'
+      ? printHtml(await html(readNow))
+      : sharePdf(safeFileName(nameParts, 'pdf'), await html(readNow)),
+  )
+  const state = (to: typeof input): { busy: false | string; disabled: boolean } => ({
+    busy: isPending && input === to && 'Preparing…',
+    disabled: isPending && input !== to,
   })
   return (
     <>
@@ -30,14 +32,14 @@ export function PrintButtons({ nameParts, html }: PrintButtonsProps): ReactNode 
         label="Print"
         icon="print-outline"
         {...state('printer')}
-        onPress={() => mutate('printer')}
+        onPress={() => start('printer')}
       />
       <Button
         kind="outline"
         label="Share as PDF"
         icon="share-outline"
         {...state('pdf')}
-        onPress={() => mutate('pdf')}
+        onPress={() => start('pdf')}
       />
       {PDF_HINT && <Hint centred>{PDF_HINT}</Hint>}
     </>

@@ -1,6 +1,6 @@
 import { CSV_LAYOUTS, reportCsv, safeFileName, type CsvLayout, type Report } from '@classround/core'
-import { useMutation } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
+import { useReadNow } from '../api/useRead'
 import { shareCsv } from '../device/output'
 import { usePreference } from '../storage/usePreference'
 import { dayStamp } from '../time/wording'
@@ -8,6 +8,7 @@ import { Button } from '../ui/Button'
 import { Notice } from '../ui/Notice'
 import { useSheet } from '../ui/Sheets'
 import { Line } from '../ui/Stack'
+import { useTask } from '../ui/useTask'
 
 const LAYOUTS: Record<CsvLayout, { title: string; meta: string }> = {
   standard: { title: 'Standard', meta: 'Every figure, separated by commas: 3.50' },
@@ -24,9 +25,10 @@ export const reportNameParts = ({ className, period }: Report): string[] => [
 export function CsvFooter({ report }: { report: Report }): ReactNode {
   const sheet = useSheet()
   const [layout, setLayout] = usePreference('csv-layout', CSV_LAYOUTS)
-  const { mutate, error, isPending } = useMutation({
-    mutationFn: () =>
-      shareCsv(safeFileName(reportNameParts(report), 'csv'), reportCsv(report, layout)),
+  const readNow = useReadNow()
+  const { start, error, isPending } = useTask(async () => {
+    const fresh = await readNow('getReport', report.period.id)
+    await shareCsv(safeFileName(reportNameParts(fresh), 'csv'), reportCsv(fresh, layout))
   })
   const choose = (): void =>
     sheet.menu(
@@ -41,13 +43,13 @@ export function CsvFooter({ report }: { report: Report }): ReactNode {
   return (
     <>
       {error && (
-        <Notice kind="danger" text={error.message} action={{ label: 'Retry', onPress: mutate }} />
+        <Notice kind="danger" text={error.message} action={{ label: 'Retry', onPress: start }} />
       )}
       {missingIds && (
         <Notice text="Some students have no ID. Add them on the class page, or match them by hand when you import." />
       )}
       <Line wrap>
-        <Button grow label="Download CSV" busy={isPending && 'Preparing…'} onPress={mutate} />
+        <Button grow label="Download CSV" busy={isPending && 'Preparing…'} onPress={start} />
         <Button
           kind="outline"
           icon="options-outline"

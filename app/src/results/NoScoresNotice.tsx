@@ -1,9 +1,8 @@
 import { MIN_EVALUATORS, type Report } from '@classround/core'
 import type { ReactNode } from 'react'
-import { useSession } from '../api/SessionProvider'
+import { useWriteActions } from '../api/useWrite'
 import { Card } from '../ui/Card'
 import { Message } from '../ui/Message'
-import { useSheet } from '../ui/Sheets'
 
 /** Why a report has no figures, and what can be done about it. */
 export function NoScoresNotice({
@@ -11,14 +10,13 @@ export function NoScoresNotice({
 }: {
   report: Report
 }): ReactNode {
-  const { refreshing } = useSession()
-  const sheet = useSheet()
+  const { confirm } = useWriteActions()
   const reveal = (): void =>
-    sheet.confirm({
+    confirm({
       title: 'Show the scores?',
       body: "The period can then no longer be reopened, because comparing two reports would give away a latecomer's ratings. Students still see nothing until you release.",
       label: 'Show scores',
-      run: () => refreshing.revealScores(period.id),
+      run: (api) => api.revealScores(period.id),
     })
   const canReopen = period.revealed ? '' : ' Reopen the period to collect more.'
 

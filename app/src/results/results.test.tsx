@@ -23,7 +23,7 @@ async function closedPeriod() {
 
 test('acceptance checks 8 and 9: hidden comments and withheld results stay unseen', async () => {
   const room = await closedPeriod()
-  await tap('Review comments')
+  await tap('Review comments', 'Start review')
   await choose('Hidden')
   await sees('1 hidden')
   await tap('Done')
@@ -68,4 +68,15 @@ test('acceptance checks 10 and 11: the total is 2.50, and the CSV reaches the sh
     'Kesia Lund,0,withheld (<3),,,,',
     '',
   ])
+})
+
+test('a sheet printed from a screen left open lacks a comment hidden elsewhere', async () => {
+  const { teacher, periodId } = await closedPeriod()
+  const [comment] = await teacher.openReview(periodId)
+  await tap('Report', 'Show scores now', 'Show scores', /^Adam Rask, Total/)
+  await sees('Unkind words')
+  await teacher.moderateComment(comment.id, { status: 'hidden' })
+  await tap('Print this sheet', 'Print')
+  await waitFor(() => expect(phone.printed[0]).toContain('Adam Rask'))
+  expect(phone.printed[0]).not.toContain('Unkind words')
 })

@@ -1,7 +1,6 @@
 import type { Report } from '@classround/core'
 import type { ReactNode } from 'react'
-import { useSession } from '../../api/SessionProvider'
-import { useRead } from '../../api/useRead'
+import { useRead, type ReadNow } from '../../api/useRead'
 import type { ScreenProps } from '../../navigation/routes'
 import { PrintButtons } from '../../printing/PrintButtons'
 import { classReportSheet, studentSheets } from '../../results/reportSheets'
@@ -13,9 +12,9 @@ import { Screen } from '../../ui/Screen'
 import { useSheet } from '../../ui/Sheets'
 
 function PrintMenuButton({ report }: { report: Report }): ReactNode {
-  const { api } = useSession()
+  const { id } = report.period
   const sheet = useSheet()
-  const offer = (title: string, meta: string, html: () => string | Promise<string>) => ({
+  const offer = (title: string, meta: string, html: (readNow: ReadNow) => Promise<string>) => ({
     title,
     meta,
     onPress: () =>
@@ -23,9 +22,11 @@ function PrintMenuButton({ report }: { report: Report }): ReactNode {
   })
   const open = (): void =>
     sheet.menu('Print or share as PDF', [
-      offer('Class report', 'The summary and the table', () => classReportSheet(report)),
-      offer('All student sheets', 'Each student on a page of their own', async () =>
-        studentSheets(report, await api.getSheets(report.period.id, {})),
+      offer('Class report', 'The summary and the table', async (readNow) =>
+        classReportSheet(await readNow('getReport', id)),
+      ),
+      offer('All student sheets', 'Each student on a page of their own', async (readNow) =>
+        studentSheets(await readNow('getReport', id), await readNow('getSheets', id, {})),
       ),
     ])
   return <IconButton icon="print-outline" label="Print or share as PDF" onPress={open} />

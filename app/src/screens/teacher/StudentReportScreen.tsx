@@ -1,6 +1,6 @@
 import { plural, shownName, summariseClass, type Report, type ReportRow } from '@classround/core'
 import type { ReactNode } from 'react'
-import { useRead } from '../../api/useRead'
+import { UNCACHED, useRead } from '../../api/useRead'
 import type { ScreenProps } from '../../navigation/routes'
 import { PrintButtons } from '../../printing/PrintButtons'
 import { studentSheets } from '../../results/reportSheets'
@@ -30,8 +30,8 @@ function TrendCard({ trend }: { trend: Trend | null }): ReactNode {
 function StudentPage({ report, row }: { report: Report; row: ReportRow }): ReactNode {
   const { period, rubric } = report
   const sheet = useSheet()
-  // A comment hidden since the last visit must not flash back, or be printed.
-  const query = useRead('getSheets', [period.id, { studentId: row.studentId }], { gcTime: 0 })
+  const student = { studentId: row.studentId }
+  const query = useRead('getSheets', [period.id, student], UNCACHED)
   return (
     <Loaded query={query}>
       {(sheets) => {
@@ -40,7 +40,12 @@ function StudentPage({ report, row }: { report: Report; row: ReportRow }): React
             `Sheet for ${shownName(row)}`,
             <PrintButtons
               nameParts={[shownName(row), period.title]}
-              html={() => studentSheets(report, sheets)}
+              html={async (readNow) =>
+                studentSheets(
+                  await readNow('getReport', period.id),
+                  await readNow('getSheets', period.id, student),
+                )
+              }
             />,
           )
         return (
