@@ -1,7 +1,6 @@
-import type { Period } from '@classround/core'
-import { useMutation } from '@tanstack/react-query'
+import { firstProblem, periodChange, type Period } from '@classround/core'
 import { useState, type ReactNode } from 'react'
-import { useSession } from '../api/SessionProvider'
+import { useWrite } from '../api/useWrite'
 import { serverNow } from '../time/serverClock'
 import { HOUR_MS, MINUTE_MS } from '../time/wording'
 import { Button } from '../ui/Button'
@@ -13,20 +12,16 @@ import { CloseTimeField } from './CloseTimeField'
 const EXTENSIONS = { '10 min': 10 * MINUTE_MS, '1 hour': HOUR_MS, '1 day': 24 * HOUR_MS }
 
 export function CloseTimeSheet({ period }: { period: Period }): ReactNode {
-  const { refreshing } = useSession()
   const { close } = useSheet()
   const [closesAt, setClosesAt] = useState(period.closesAt)
-  const write = useMutation({
-    mutationFn: () => refreshing.updatePeriod(period.id, { closesAt }),
-    onSuccess: close,
-  })
+  const [tried, setTried] = useState(false)
+  const problem = firstProblem(periodChange, { closesAt })
+  const write = useWrite((api) => api.updatePeriod(period.id, { closesAt }).then(close))
   const extend = (ms: number): void =>
-    setClosesAt(
-      new Date(Math.max(serverNow(), closesAt ? Date.parse(closesAt) : 0) + ms).toISOString(),
-    )
+    setClosesAt(new Date(Math.max(serverNow(), Date.parse(closesAt ?? '') || 0) + ms).toISOString())
   return (
     <>
-      <CloseTimeField value={closesAt} onChange={setClosesAt} />
+      <CloseTimeField value={closesAt} onChange={setClosesAt} error={tried ? problem : undefined} />
       <Line wrap>
         {Object.entries(EXTENSIONS).map(([name, ms]) => (
           <Button
@@ -38,7 +33,11 @@ export function CloseTimeSheet({ period }: { period: Period }): ReactNode {
           />
         ))}
       </Line>
-      <SubmitButton write={write} label="Save close time" onPress={write.mutate} />
+      <SubmitButton
+        write={write}
+        label="Save close time"
+        onPress={() => (problem ? setTried(true) : write.start())}
+      />
     </>
   )
 }

@@ -1,8 +1,8 @@
 import { MIN_CLASS_SIZE, plural, type Progress } from '@classround/core'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
-import { useSession } from '../api/SessionProvider'
 import { useRead } from '../api/useRead'
+import { useWriteActions } from '../api/useWrite'
 import { rubricShape } from '../rubrics/wording'
 import { momentText } from '../time/wording'
 import { Button } from '../ui/Button'
@@ -10,8 +10,8 @@ import { Card } from '../ui/Card'
 import { Notice } from '../ui/Notice'
 import { Page } from '../ui/Page'
 import { Row, Rows } from '../ui/Row'
-import { useSheet } from '../ui/Sheets'
 import { Line } from '../ui/Stack'
+import { useGoBack } from '../ui/useGoBack'
 import { StatePill } from './PeriodBadges'
 import { StepsCard } from './StepsCard'
 import { usePeriodSteps } from './usePeriodSteps'
@@ -26,18 +26,18 @@ export function DraftOverview({
 }): ReactNode {
   const { period, className, activeStudents } = progress
   const { id, classId, peersEach, allowSelf, closesAt } = period
-  const { api } = useSession()
-  const { navigate, goBack } = useNavigation()
-  const sheet = useSheet()
+  const { confirm } = useWriteActions()
+  const { navigate } = useNavigation()
+  const goBack = useGoBack()
   const { next } = usePeriodSteps(progress)
   const rubric = useRead('getRubric', [period.rubricId]).data
   const remove = (): void =>
-    sheet.confirm({
+    confirm({
       title: `Delete ${period.title}?`,
       body: 'The rubric is kept.',
       label: 'Delete draft',
       danger: true,
-      run: () => api.deletePeriod(id).then(goBack),
+      run: (api) => api.deletePeriod(id).then(goBack),
     })
   return (
     <Page footer={<Button label={next.label} icon={next.icon} onPress={next.press} />}>

@@ -1,7 +1,7 @@
 import { MIN_EVALUATORS, shownName, type StudentProgress } from '@classround/core'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useSession } from '../api/SessionProvider'
+import { useReadNow } from '../api/useRead'
 import { useStudentActions } from '../classes/useStudentActions'
 import { Pill, type PillProps } from '../ui/Pill'
 import { Row } from '../ui/Row'
@@ -17,7 +17,7 @@ const STANDING_PILLS: Record<Standing, PillProps> = {
 }
 
 export function ProgressRow({ student }: { student: StudentProgress }): ReactNode {
-  const { api } = useSession()
+  const readNow = useReadNow()
   const { showCode } = useStudentActions()
   const attempt = useAttempt()
   const { id, given, assigned, received } = student
@@ -30,7 +30,7 @@ export function ProgressRow({ student }: { student: StudentProgress }): ReactNod
           <Pill {...STANDING_PILLS[standingOf(student)]} />
         </View>
       }
-      onPress={() => attempt(() => api.getStudent(id).then(showCode))}
+      onPress={() => attempt(() => readNow('getStudent', id).then(showCode))}
     />
   )
 }

@@ -1,14 +1,13 @@
 import { starterRubric, STARTERS, type Rubric } from '@classround/core'
 import { useNavigation } from '@react-navigation/native'
-import type { ReactNode } from 'react'
-import { useSession } from '../api/SessionProvider'
+import { useEffect, useRef, type ReactNode } from 'react'
+import { useWriteActions } from '../api/useWrite'
 import { newId } from '../device/newId'
 import { rubricShape } from '../rubrics/wording'
 import { Card } from '../ui/Card'
 import { Row } from '../ui/Row'
 import { useSheet } from '../ui/Sheets'
 import { FieldError } from '../ui/TextField'
-import { useAttempt } from '../ui/Toasts'
 
 interface RubricChoiceProps {
   rubrics: Rubric[]
@@ -19,10 +18,24 @@ interface RubricChoiceProps {
 
 /** The teacher's rubrics, and the starters that they have not yet taken. */
 export function RubricChoice({ rubrics, value, onChange, error }: RubricChoiceProps): ReactNode {
-  const { refreshing } = useSession()
   const { navigate } = useNavigation()
   const sheet = useSheet()
-  const attempt = useAttempt()
+  const { attempt } = useWriteActions()
+
+  // A rubric that is new on coming back from the editor is the one that was built for this period.
+  const beforeBuilding = useRef<Rubric[]>(undefined)
+  function build(): void {
+    beforeBuilding.current = rubrics
+    navigate('RubricEditor')
+  }
+  useEffect(() => {
+    const known = beforeBuilding.current
+    const built = known && rubrics.find(({ id }) => !known.some((old) => old.id === id))
+    if (!built) return
+    beforeBuilding.current = undefined
+    onChange(built.id)
+  }, [rubrics, onChange])
+
   const chosen = rubrics.find(({ id }) => id === value)
   const open = (): void =>
     sheet.menu('Choose a rubric', [
@@ -39,12 +52,11 @@ export function RubricChoice({ rubrics, value, onChange, error }: RubricChoicePr
             icon: 'sparkles-outline' as const,
             title: starter.name,
             meta: `Starter · ${rubricShape(content)}`,
-            onPress: () =>
-              attempt(async () => onChange((await refreshing.createRubric(content)).id)),
+            onPress: () => attempt(async (api) => onChange((await api.createRubric(content)).id)),
           }
         },
       ),
-      { icon: 'create-outline', title: 'Build a rubric', onPress: () => navigate('RubricEditor') },
+      { icon: 'create-outline', title: 'Build a rubric', onPress: build },
     ])
   return (
     <Card title="Rubric" rows>

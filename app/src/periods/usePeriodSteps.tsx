@@ -1,6 +1,7 @@
 import { isPast, obstacles, plural, type PeriodAction, type Progress } from '@classround/core'
 import { useNavigation } from '@react-navigation/native'
-import { useSession } from '../api/SessionProvider'
+import { useReadNow } from '../api/useRead'
+import { useWriteActions } from '../api/useWrite'
 import { serverNow } from '../time/serverClock'
 import type { IconName } from '../ui/Icon'
 import { useSheet } from '../ui/Sheets'
@@ -18,12 +19,14 @@ export interface Step {
 
 /** The one next action, and the others that make sense in this state. */
 export function usePeriodSteps(progress: Progress): { next: Step; others: Step[] } {
-  const { period, students, hiddenComments, received, expected } = progress
+  const { period, students, received, expected } = progress
   const { id, state, reviewed, commentsClosed, closesAt } = period
-  const { refreshing } = useSession()
+  const { confirm, attempt } = useWriteActions()
+  const readNow = useReadNow()
   const { navigate } = useNavigation()
   const sheet = useSheet()
   const route = { classId: period.classId, periodId: id }
+  const showComments = (): void => navigate('CommentReview', route)
 
   function step(
     action: PeriodAction | undefined,
@@ -45,15 +48,15 @@ export function usePeriodSteps(progress: Progress): { next: Step; others: Step[]
   }
 
   const start = step('start', 'Start', 'play', () =>
-    sheet.confirm({
+    confirm({
       title: `Start ${period.title}?`,
       body: 'Students can begin at once. The rubric locks, and who rates whom is fixed.',
       label: 'Start now',
-      run: () => refreshing.startPeriod(id),
+      run: (api) => api.startPeriod(id),
     }),
   )
   const close = step('close', 'Close period', 'lock-closed-outline', () =>
-    sheet.confirm({
+    confirm({
       title: `Close ${period.title}?`,
       body: (
         <>
@@ -62,22 +65,28 @@ export function usePeriodSteps(progress: Progress): { next: Step; others: Step[]
         </>
       ),
       label: 'Close now',
-      run: () => refreshing.closePeriod(id),
+      run: (api) => api.closePeriod(id),
     }),
   )
   const review = step('review', 'Review comments', 'chatbubbles-outline', () =>
-    navigate('CommentReview', route),
+    // The screen asks before a review that would end commenting.
+    !reviewed && (commentsClosed || period.revealed)
+      ? attempt((api) => api.openReview(id).then(showComments))
+      : showComments(),
   )
   const release = step('release', 'Release', 'send-outline', () =>
-    sheet.confirm({
-      title: 'Release the results?',
-      body: `Each student will see their own scores and approved comments. ${plural(students.filter(isShort).length, 'student is', 'students are')} withheld and ${plural(hiddenComments, 'comment is', 'comments are')} hidden. The period cannot be reopened afterwards.`,
-      label: 'Release now',
-      run: () => refreshing.releaseResults(id),
+    attempt(async () => {
+      const { students, hiddenComments } = await readNow('getProgress', id)
+      confirm({
+        title: 'Release the results?',
+        body: `Each student will see their own scores and approved comments. ${plural(students.filter(isShort).length, 'student is', 'students are')} withheld and ${plural(hiddenComments, 'comment is', 'comments are')} hidden. The period cannot be reopened afterwards.`,
+        label: 'Release now',
+        run: (api) => api.releaseResults(id),
+      })
     }),
   )
   const reopen = step('reopen', 'Reopen', 'lock-open-outline', () =>
-    sheet.confirm({
+    confirm({
       title: `Reopen ${period.title}?`,
       body: [
         'Students can send the evaluations that they have left.',
@@ -89,7 +98,7 @@ export function usePeriodSteps(progress: Progress): { next: Step; others: Step[]
         .filter(Boolean)
         .join(' '),
       label: 'Reopen now',
-      run: () => refreshing.reopenPeriod(id),
+      run: (api) => api.reopenPeriod(id),
     }),
   )
   const report = step(undefined, 'Report', 'stats-chart-outline', () => navigate('Report', route))

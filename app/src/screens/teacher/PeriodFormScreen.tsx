@@ -1,21 +1,20 @@
-import { periodInput, type Period, type Rubric } from '@classround/core'
+import { periodInput, type Period, type Rubric, type Student } from '@classround/core'
 import type { ReactNode } from 'react'
 import { Controller, useWatch } from 'react-hook-form'
-import { useSession } from '../../api/SessionProvider'
-import { FOR_EDITING, useRead } from '../../api/useRead'
+import { UNCACHED, useRead } from '../../api/useRead'
+import { useSavingForm } from '../../api/useSavingForm'
 import type { ScreenProps } from '../../navigation/routes'
 import { CloseTimeField } from '../../periods/CloseTimeField'
 import { RubricChoice } from '../../periods/RubricChoice'
 import { WhoRatesWhom } from '../../periods/WhoRatesWhom'
+import { SUGGESTED_PEERS, suggestsFewer } from '../../periods/workload'
 import { Card } from '../../ui/Card'
 import { Choices } from '../../ui/Choices'
-import { Loaded } from '../../ui/Loaded'
-import { Page } from '../../ui/Page'
+import { Unloaded } from '../../ui/Loaded'
+import { FormPage } from '../../ui/FormPage'
 import { Screen } from '../../ui/Screen'
-import { SubmitButton } from '../../ui/SubmitButton'
 import { Hint } from '../../ui/Text'
-import { FieldError, FormField } from '../../ui/TextField'
-import { useSavingForm } from '../../ui/useSavingForm'
+import { FormField } from '../../ui/TextField'
 
 const SELF = [
   { value: false, label: 'Off' },
@@ -26,32 +25,36 @@ function PeriodFields({
   route,
   navigation,
   rubrics,
+  roster,
   existing,
-}: ScreenProps<'PeriodForm'> & { rubrics: Rubric[]; existing?: Period }): ReactNode {
+}: ScreenProps<'PeriodForm'> & {
+  rubrics: Rubric[]
+  roster: Student[]
+  existing?: Period
+}): ReactNode {
   const { classId } = route.params
-  const { api } = useSession()
-  const students =
-    useRead('listStudents', [classId]).data?.filter(({ codeActive }) => codeActive).length ?? 0
+  const students = roster.filter(({ codeActive }) => codeActive).length
   const blank = {
     rubricId: rubrics.length === 1 ? rubrics[0]?.id : '',
     title: '',
     allowSelf: false,
     closesAt: null,
-    peersEach: null,
+    peersEach: suggestsFewer(students) ? SUGGESTED_PEERS : null,
   }
-  const { control, write, submit, formState } = useSavingForm(
+  const { control, write, submit } = useSavingForm(
     periodInput,
     existing ?? blank,
-    async (values, { leave }) => {
-      const { id } = await (existing
-        ? api.updatePeriod(existing.id, values)
+    async (api, values, leave) => {
+      const saved = existing ?? (await api.settle('createPeriod'))
+      const { id } = await (saved
+        ? api.updatePeriod(saved.id, values)
         : api.createPeriod(classId, values))
       leave(existing ? undefined : () => navigation.replace('Monitor', { classId, periodId: id }))
     },
   )
   const allowSelf = useWatch({ control, name: 'allowSelf' })
   return (
-    <Page footer={<SubmitButton write={write} label="Save draft" onPress={submit} />}>
+    <FormPage write={write} label="Save draft" onPress={submit}>
       <Card>
         <FormField
           control={control}
@@ -100,39 +103,36 @@ function PeriodFields({
         <Controller
           control={control}
           name="closesAt"
-          render={({ field }) => <CloseTimeField value={field.value} onChange={field.onChange} />}
+          render={({ field: { value, onChange, ref }, fieldState }) => (
+            <CloseTimeField {...{ value, onChange, ref }} error={fieldState.error?.message} />
+          )}
         />
-        <FieldError message={formState.errors.closesAt?.message} />
       </Card>
-    </Page>
+    </FormPage>
   )
 }
 
-function StoredPeriod({
-  id,
-  children,
-}: {
-  id: string
-  children: (period: Period) => ReactNode
-}): ReactNode {
-  return <Loaded query={useRead('getPeriod', [id], FOR_EDITING)}>{children}</Loaded>
-}
-
 export function PeriodFormScreen(props: ScreenProps<'PeriodForm'>): ReactNode {
-  const { periodId } = props.route.params
+  const { classId, periodId } = props.route.params
+  const rubrics = useRead('listRubrics', [])
+  const roster = useRead('listStudents', [classId])
+  const stored = useRead('getPeriod', [periodId ?? ''], { ...UNCACHED, skip: !periodId })
+  // The first values depend on the size of the class, so the form waits for today's roster.
+  const waiting = [rubrics, roster, ...(periodId ? [stored] : [])].find(
+    (query) => !query.data || (query === roster && !query.isFetchedAfterMount),
+  )
   return (
     <Screen title={periodId ? 'Edit period' : 'New period'}>
-      <Loaded query={useRead('listRubrics', [])}>
-        {(rubrics) =>
-          periodId ? (
-            <StoredPeriod id={periodId}>
-              {(existing) => <PeriodFields {...props} rubrics={rubrics} existing={existing} />}
-            </StoredPeriod>
-          ) : (
-            <PeriodFields {...props} rubrics={rubrics} />
-          )
-        }
-      </Loaded>
+      {waiting ? (
+        <Unloaded query={waiting} />
+      ) : (
+        <PeriodFields
+          {...props}
+          rubrics={rubrics.data!}
+          roster={roster.data!}
+          existing={stored.data}
+        />
+      )}
     </Screen>
   )
 }
