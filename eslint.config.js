@@ -18,6 +18,19 @@ const FEATURES = {
   regex: '^\\.\\./(?!(ui|theme|storage|time)/)',
   message: 'The kit and the theme know no feature.',
 }
+const RAW_CALLS = [
+  {
+    name: '@tanstack/react-query',
+    allowTypeImports: true,
+    message: 'Use useRead, useWrite or useTask.',
+  },
+  { name: '@classround/core', importNames: ['createApi'], message: 'Use useRead or useWrite.' },
+]
+const CONNECTION = {
+  regex: '/SessionProvider$',
+  importNames: ['useConnection'],
+  message: 'Use useRead or useWrite.',
+}
 const restrictImports = (options) => ({ 'no-restricted-imports': ['error', options] })
 
 export default defineConfig(
@@ -44,9 +57,31 @@ export default defineConfig(
     },
   },
   {
-    files: ['app/src/**'],
-    ignores: [...TESTS, 'app/src/{device,storage,ui,theme}/**'],
+    files: ['server/src/**'],
+    ignores: [...TESTS, 'server/src/{participation,db}/**'],
+    rules: {
+      ...restrictImports({ patterns: [{ regex: '/participation/', message: 'Use its index.' }] }),
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'CallExpression > Literal[value=/^(participants|giver_ledger)$/]',
+          message: 'Only src/participation touches this table.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['app/src/api/**'],
+    ignores: TESTS,
     rules: restrictImports({ paths: [UNTHEMED], patterns: [NATIVE_MODULES] }),
+  },
+  {
+    files: ['app/src/**'],
+    ignores: [...TESTS, 'app/src/{api,device,storage,ui,theme}/**'],
+    rules: restrictImports({
+      paths: [UNTHEMED, ...RAW_CALLS],
+      patterns: [NATIVE_MODULES, CONNECTION],
+    }),
   },
   {
     files: ['app/src/{ui,theme}/**'],
