@@ -1,5 +1,5 @@
 import { starterRubric, STARTERS } from '@classround/core'
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
 import { LABEL_SETS, spreadLabels } from './labelSets'
 import { blankRubric, problemsIn, toContent, toValues } from './rubricForm'
