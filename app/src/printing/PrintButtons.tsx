@@ -2,24 +2,35 @@ import { safeFileName } from '@classround/core'
 import type { ReactNode } from 'react'
 import { useReadNow, type ReadNow } from '../api/useRead'
 import { PDF_HINT, printHtml, sharePdf } from '../device/output'
+import { usePreference } from '../storage/usePreference'
 import { Button } from '../ui/Button'
+import { Choices } from '../ui/Choices'
 import { Notice } from '../ui/Notice'
 import { Hint } from '../ui/Text'
 import { useTask } from '../ui/useTask'
 
-interface PrintButtonsProps {
+export interface PrintButtonsProps {
   nameParts: string[]
   /** Builds the print-out from what the server says now, not from what is on screen. */
-  html: (readNow: ReadNow) => Promise<string>
+  html: (readNow: ReadNow, paper: { oneSided: boolean }) => Promise<string>
+  /** It goes to several students, who must not share a leaf. */
+  handedOut?: boolean
 }
 
+const SIDES = [
+  { value: 'double', label: 'Double-sided' },
+  { value: 'single', label: 'One-sided' },
+] as const
+
 /** A phone cannot say whether it can print, so the PDF is always offered too. */
-export function PrintButtons({ nameParts, html }: PrintButtonsProps): ReactNode {
+export function PrintButtons({ nameParts, html, handedOut }: PrintButtonsProps): ReactNode {
   const readNow = useReadNow()
+  const [sides, setSides] = usePreference('print-sides', ['double', 'single'])
+  const paper = { oneSided: sides === 'single' }
   const { start, isPending, input, error } = useTask(async (to: 'printer' | 'pdf') =>
     to === 'printer'
-      ? printHtml(await html(readNow))
-      : sharePdf(safeFileName(nameParts, 'pdf'), await html(readNow)),
+      ? printHtml(await html(readNow, paper))
+      : sharePdf(safeFileName(nameParts, 'pdf'), await html(readNow, paper)),
   )
   const state = (to: typeof input): { busy: false | string; disabled: boolean } => ({
     busy: isPending && input === to && 'Preparing…',
@@ -27,6 +38,16 @@ export function PrintButtons({ nameParts, html }: PrintButtonsProps): ReactNode 
   })
   return (
     <>
+      {handedOut && (
+        <>
+          <Choices label="Printer" options={SIDES} value={sides} onChange={setSides} />
+          <Hint>
+            {paper.oneSided
+              ? 'No blank pages. Printed double-sided, two students would share a leaf.'
+              : 'Blank pages keep each student on leaves of their own.'}
+          </Hint>
+        </>
+      )}
       {error && <Notice kind="danger" text={error.message} />}
       <Button
         label="Print"

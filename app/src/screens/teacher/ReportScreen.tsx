@@ -1,8 +1,8 @@
 import type { Report } from '@classround/core'
 import type { ReactNode } from 'react'
-import { useRead, type ReadNow } from '../../api/useRead'
+import { useRead } from '../../api/useRead'
 import type { ScreenProps } from '../../navigation/routes'
-import { PrintButtons } from '../../printing/PrintButtons'
+import { PrintButtons, type PrintButtonsProps } from '../../printing/PrintButtons'
 import { classReportSheet, studentSheets } from '../../results/reportSheets'
 import { ClassReport } from '../../results/ClassReport'
 import { reportNameParts } from '../../results/CsvFooter'
@@ -14,20 +14,22 @@ import { useSheet } from '../../ui/Sheets'
 function PrintMenuButton({ report }: { report: Report }): ReactNode {
   const { id } = report.period
   const sheet = useSheet()
-  const offer = (title: string, meta: string, html: (readNow: ReadNow) => Promise<string>) => ({
+  const offer = (title: string, meta: string, print: Omit<PrintButtonsProps, 'nameParts'>) => ({
     title,
     meta,
     onPress: () =>
-      sheet.show(title, <PrintButtons nameParts={reportNameParts(report)} html={html} />),
+      sheet.show(title, <PrintButtons nameParts={reportNameParts(report)} {...print} />),
   })
   const open = (): void =>
     sheet.menu('Print or share as PDF', [
-      offer('Class report', 'The summary and the table', async (readNow) =>
-        classReportSheet(await readNow('getReport', id)),
-      ),
-      offer('All student sheets', 'Each student on a page of their own', async (readNow) =>
-        studentSheets(await readNow('getReport', id), await readNow('getSheets', id, {})),
-      ),
+      offer('Class report', 'The summary and the table', {
+        html: async (readNow) => classReportSheet(await readNow('getReport', id)),
+      }),
+      offer('All student sheets', 'Each student on pages of their own', {
+        handedOut: true,
+        html: async (readNow, paper) =>
+          studentSheets(await readNow('getReport', id), await readNow('getSheets', id, {}), paper),
+      }),
     ])
   return <IconButton icon="print-outline" label="Print or share as PDF" onPress={open} />
 }

@@ -5,27 +5,13 @@ import type { ScreenProps } from '../../navigation/routes'
 import { PrintButtons } from '../../printing/PrintButtons'
 import { studentSheets } from '../../results/reportSheets'
 import { OutcomeCards } from '../../results/OutcomeCards'
-import { trendOf, type Trend } from '../../results/wording'
+import { TrendCard } from '../../results/TrendCard'
 import { Button } from '../../ui/Button'
-import { Card } from '../../ui/Card'
-import { LabelledMeter } from '../../ui/Gauges'
 import { Loaded } from '../../ui/Loaded'
 import { Message } from '../../ui/Message'
 import { Page } from '../../ui/Page'
 import { Screen } from '../../ui/Screen'
 import { useSheet } from '../../ui/Sheets'
-import { Hint } from '../../ui/Text'
-
-function TrendCard({ trend }: { trend: Trend | null }): ReactNode {
-  return (
-    <Card title="Over time">
-      {trend?.points.map(({ periodId, title, text, share }) => (
-        <LabelledMeter key={periodId} label={title} value={text} share={share} />
-      ))}
-      <Hint>{trend?.basis ?? 'The trend appears once two periods have been released.'}</Hint>
-    </Card>
-  )
-}
 
 function StudentPage({ report, row }: { report: Report; row: ReportRow }): ReactNode {
   const { period, rubric } = report
@@ -44,6 +30,7 @@ function StudentPage({ report, row }: { report: Report; row: ReportRow }): React
                 studentSheets(
                   await readNow('getReport', period.id),
                   await readNow('getSheets', period.id, student),
+                  { oneSided: true },
                 )
               }
             />,
@@ -61,7 +48,7 @@ function StudentPage({ report, row }: { report: Report; row: ReportRow }): React
                   : 'Comments appear here once you have reviewed them.'
               }
             >
-              <TrendCard trend={trendOf(sheets[0]?.history ?? [])} />
+              <TrendCard history={sheets[0]?.history ?? []} />
             </OutcomeCards>
           </Page>
         )
