@@ -9,6 +9,7 @@ import { readPeriod, selectPeriods } from '../periods/queries'
 import { rubricOfPeriod } from '../rubrics/service'
 import { readNames } from '../students/queries'
 import { blendIn } from './blendIn'
+import { lockedScale } from './scales'
 
 type Summary = Answer<'myPeriods'>[number]
 
@@ -79,8 +80,8 @@ export function submit(
         'This period was reopened for scores only. Send your scores without the comment.',
       )
     }
-    const rubric = await rubricOfPeriod(tx, period.rubricId)
-    const problem = scoresProblem(rubric, scores)
+    const scale = await lockedScale(tx, period.rubricId)
+    const problem = scoresProblem(scale, scores)
     if (problem) throw new ApiError('invalid', problem)
 
     await blendIn(tx, {
@@ -88,7 +89,7 @@ export function submit(
       targetStudentId,
       id: randomUUID(),
       submittedAt: instant(Math.floor(caller.now() / MINUTE) * MINUTE),
-      scores: JSON.stringify(rubric.criteria.map(({ id }) => scores[id])),
+      scores: JSON.stringify(scale.criteria.map(({ id }) => scores[id])),
       comment: input.comment || null,
       commentStatus: 'approved',
     })

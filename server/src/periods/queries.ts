@@ -1,6 +1,7 @@
 import { asOf, type Period } from '@classround/core'
 import { sql as raw } from 'kysely'
 import { stillThere } from '../access'
+import { compiledOnce } from '../db/compiledOnce'
 import type { Sql } from '../db/store'
 import { flag, type Tables } from '../db/tables'
 
@@ -17,8 +18,12 @@ const fromRow = (row: Tables['periods'], now: number): Period =>
     now,
   )
 
+const selectPeriod = compiledOnce((sql, { id }: { id: string }) =>
+  sql.selectFrom('periods').selectAll().where('id', '=', id),
+)
+
 export async function readPeriod(sql: Sql, id: string, now: number): Promise<Period> {
-  const row = await sql.selectFrom('periods').selectAll().where('id', '=', id).executeTakeFirst()
+  const [row] = (await selectPeriod(sql, { id })).rows
   return fromRow(stillThere(row, 'period'), now)
 }
 

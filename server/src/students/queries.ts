@@ -1,5 +1,6 @@
 import type { Me } from '@classround/core'
 import { stillThere } from '../access'
+import { compiledOnce } from '../db/compiledOnce'
 import type { Sql } from '../db/store'
 import type { Tables } from '../db/tables'
 
@@ -79,11 +80,7 @@ export const findCodeHolder = (
     .where('teachers.deletionRequestedAt', 'is', null)
     .executeTakeFirst()
 
-export const findStudentSession = (
-  sql: Sql,
-  tokenHash: string,
-  now: string,
-): Promise<{ studentId: string; classId: string } | undefined> =>
+const selectSession = compiledOnce((sql, { tokenHash, now }: { tokenHash: string; now: string }) =>
   sql
     .selectFrom('student_sessions')
     .innerJoin('students', 'students.id', 'student_sessions.studentId')
@@ -92,5 +89,12 @@ export const findStudentSession = (
     .select(['student_sessions.studentId', 'students.classId'])
     .where('student_sessions.tokenHash', '=', tokenHash)
     .where('student_sessions.expiresAt', '>', now)
-    .where('teachers.deletionRequestedAt', 'is', null)
-    .executeTakeFirst()
+    .where('teachers.deletionRequestedAt', 'is', null),
+)
+
+export const findStudentSession = async (
+  sql: Sql,
+  tokenHash: string,
+  now: string,
+): Promise<{ studentId: string; classId: string } | undefined> =>
+  (await selectSession(sql, { tokenHash, now })).rows[0]
