@@ -107,7 +107,7 @@ test('acceptance check 8: a hidden comment is not released', async ({ classroom 
     await room.rate(giver, 0, [3], comment)
   await room.teacher.closePeriod(room.periodId)
   const teacher = await room.asTeacher(periodPath(room))
-  await tap(teacher, 'Review comments')
+  await tap(teacher, 'Review comments', 'Start review')
   await radio(teacher.getByRole('radiogroup', { name: 'Comment: Unkind words' }), 'Hidden').click()
   await expect(text(teacher, '3 comments · 1 hidden')).toBeVisible()
   await tap(teacher, 'Approve all', 'Cancel', 'Done', 'Release')

@@ -94,7 +94,7 @@ test('closing names who is short; a reopen after review takes scores only and ke
   )
   await tap(page, 'Close now', /^Release, unavailable/)
   await expect(page.getByRole('dialog')).toContainText('Review the comments first.')
-  await tap(page, 'Dismiss', 'Review comments')
+  await tap(page, 'Dismiss', 'Review comments', 'Start review')
   await expect(text(page, 'No comments to review')).toBeVisible()
   await tap(page, 'Done')
   await expect(button(page, 'Release')).toBeVisible()

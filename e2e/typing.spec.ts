@@ -30,7 +30,7 @@ test('a close date that does not exist or is half typed cannot be saved', async 
     await expect(text(page, NO_DATE)).toBeInViewport()
     expect(await closesAt()).toBe('2127-02-28T23:59:00.000Z')
   }
-  await tap(page, '+ 1 hour', 'Save close time')
+  await tap(page, 'In 1 hour', 'Save close time')
   await expect(text(page, /Closes in (59 min|1 h)/)).toBeVisible()
 })
 

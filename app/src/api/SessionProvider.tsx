@@ -61,7 +61,7 @@ function toolsFor(
     const extra = {
       // A key that reached a log beside a submit would name its giver.
       ...(key && name !== 'submit' && { [IDEMPOTENCY_HEADER]: key }),
-      ...(!session && { [DEVICE_HEADER]: deviceId() }),
+      ...(key && ENDPOINTS[name].role === 'anyone' && { [DEVICE_HEADER]: deviceId() }),
     }
     const api = createApi(
       (request) => send({ ...request, headers: { ...request.headers, ...extra } }),

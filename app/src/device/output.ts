@@ -5,6 +5,9 @@ import { shareAsync } from 'expo-sharing'
 // iOS ignores the page margins in CSS; Android ignores these.
 const margins = { top: 36, right: 36, bottom: 36, left: 36 }
 
+// Android's large-text setting would otherwise overrun pages that are laid out in advance.
+const layout = { margins, textZoom: 100 }
+
 const exportFolder = (): Directory => new Directory(Paths.cache, 'exports')
 
 /** Another app may still be reading a shared file, so they stay until sign-out. */
@@ -40,13 +43,13 @@ export const shareCsv = (name: string, text: string): Promise<void> =>
 
 export const sharePdf = (name: string, html: string): Promise<void> =>
   share(name, 'application/pdf', 'com.adobe.pdf', async (file) => {
-    const { uri } = await printToFileAsync({ html, margins })
+    const { uri } = await printToFileAsync({ html, ...layout })
     await new File(uri).move(file)
   })
 
 export async function printHtml(html: string): Promise<void> {
   try {
-    await printAsync({ html, margins })
+    await printAsync({ html, ...layout })
   } catch (cause) {
     // How iOS reports that the person closed the dialog.
     if ((cause as { code?: string }).code === 'ERR_PRINT_INCOMPLETE') return

@@ -1,5 +1,6 @@
 import { safeFileName } from '@classround/core'
 import type { ReactNode } from 'react'
+import { Platform } from 'react-native'
 import { useReadNow, type ReadNow } from '../api/useRead'
 import { PDF_HINT, printHtml, sharePdf } from '../device/output'
 import { usePreference } from '../storage/usePreference'
@@ -26,7 +27,9 @@ const SIDES = [
 export function PrintButtons({ nameParts, html, handedOut }: PrintButtonsProps): ReactNode {
   const readNow = useReadNow()
   const [sides, setSides] = usePreference('print-sides', ['double', 'single'])
-  const paper = { oneSided: sides === 'single' }
+  // iOS always asks its printer for both sides.
+  const choosable = handedOut && Platform.OS !== 'ios'
+  const paper = { oneSided: !!choosable && sides === 'single' }
   const { start, isPending, input, error } = useTask(async (to: 'printer' | 'pdf') =>
     to === 'printer'
       ? printHtml(await html(readNow, paper))
@@ -38,7 +41,7 @@ export function PrintButtons({ nameParts, html, handedOut }: PrintButtonsProps):
   })
   return (
     <>
-      {handedOut && (
+      {choosable && (
         <>
           <Choices label="Printer" options={SIDES} value={sides} onChange={setSides} />
           <Hint>

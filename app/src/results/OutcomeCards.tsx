@@ -35,11 +35,14 @@ export function OutcomeCards({
   const { weightedTotal, evaluatorCount } = outcome
   if (weightedTotal === null) {
     return (
-      <Message
-        icon="eye-off-outline"
-        title="Not enough evaluations yet"
-        text={withheldText(evaluatorCount)}
-      />
+      <>
+        <Message
+          icon="eye-off-outline"
+          title="Not enough evaluations yet"
+          text={withheldText(evaluatorCount)}
+        />
+        {children}
+      </>
     )
   }
   const means = rubric.criteria.map(({ id }) => figureOf(outcome, id) ?? 0)

@@ -14,8 +14,6 @@ import { figureText, methodText, participationText, selfRatingText } from './wor
 import { PAPER } from '../theme/looks'
 import { markup, printDocument, type Html } from '../printing/html'
 
-export { studentSheets } from './studentSheets'
-
 const figure = (value: number | null | undefined): Html =>
   markup`<td class="figure">${figureText(value)}</td>`
 
