@@ -11,6 +11,11 @@ export const classInput = z.object({
 })
 export const classChange = classInput.extend({ archived: z.boolean() }).partial()
 
+/** Null or empty for no team. */
+export const teamName = lineText('Team name', LIMITS.teamName)
+  .refine((name) => !name.includes('\ufffd'), OLD_ENCODING)
+  .nullable()
+
 export const studentInput = z.object({
   displayName: requiredLine('Name', LIMITS.studentName).refine(
     (name) => !name.includes('\ufffd'),
@@ -19,16 +24,27 @@ export const studentInput = z.object({
   externalId: lineText('Student ID', LIMITS.externalId)
     .refine((id) => !id.includes('@'), 'Student ID cannot be an email address.')
     .nullish(),
+  team: teamName.optional(),
 })
 export const studentChange = studentInput.extend({ codeActive: z.boolean() }).partial()
 
 export const addStudentsInput = z.object({
   /** Each row is checked against `studentInput` on its own, so one bad row skips only itself. */
   students: boundedList(
-    z.object({ displayName: z.string(), externalId: z.string().nullish() }),
+    z.object({
+      displayName: z.string(),
+      externalId: z.string().nullish(),
+      team: z.string().nullish(),
+    }),
     LIMITS.studentsPerRequest,
     `Send at most ${LIMITS.studentsPerRequest} students at a time.`,
   ),
+})
+
+export const membership = z.object({ studentId: z.guid(), team: teamName })
+export const teamsInput = z.object({
+  /** Students who are not listed stay where they are. */
+  members: boundedList(membership, LIMITS.classSize, `List at most ${LIMITS.classSize} students.`),
 })
 
 export const named = { displayName: z.string(), namesake: z.number() }
@@ -58,6 +74,7 @@ export const studentAnswer = z.object({
   classId: z.string(),
   ...named,
   externalId: z.string().nullable(),
+  team: z.string().nullable(),
   accessCode: z.string(),
   codeActive: z.boolean(),
   createdAt: z.string(),

@@ -16,6 +16,7 @@ const STUDENT_ID = (
   'studentid idnumber id studentidnumber studentnumber studentno pupilid externalid sisuserid ' +
   'sisid userid'
 ).split(' ')
+const TEAM = 'team teamname teams projectteam projectgroup group groupname groups'.split(' ')
 
 /** Column indexes, -1 where the file has none. */
 export interface RosterColumns {
@@ -23,6 +24,7 @@ export interface RosterColumns {
   first: number
   last: number
   id: number
+  team: number
 }
 
 export function findColumns(keys: string[]): RosterColumns {
@@ -31,7 +33,13 @@ export function findColumns(keys: string[]): RosterColumns {
     return heading ? keys.indexOf(heading) : -1
   }
   const [first, last] = [find(FIRST_NAME), find(LAST_NAME)]
-  return { full: first >= 0 && last >= 0 ? -1 : find(FULL_NAME), first, last, id: find(STUDENT_ID) }
+  return {
+    full: first >= 0 && last >= 0 ? -1 : find(FULL_NAME),
+    first,
+    last,
+    id: find(STUDENT_ID),
+    team: find(TEAM),
+  }
 }
 
 /** More known headings win; between equals, the preferred name heading does. */

@@ -22,6 +22,16 @@ describe('sample files', () => {
   })
 })
 
+it('takes a team column, spelling each team as it first stands', () => {
+  const file = `Group|Name\nOtters|Ines\notters |Bram\n|Noor\n${'x'.repeat(61)}|Oskar\n`
+  expect(kept(read(file)).map((row) => row.team)).toEqual([
+    'Otters',
+    'Otters',
+    undefined,
+    undefined,
+  ])
+})
+
 describe('the same roster, saved differently', () => {
   it.each([
     ['old Mac line endings', 'name\rInes Vale\rBram Oy\r'],

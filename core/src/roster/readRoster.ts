@@ -1,7 +1,8 @@
-import { OLD_ENCODING, studentInput, type SkipCode } from '../contract/classes'
+import { OLD_ENCODING, studentInput, teamName, type SkipCode } from '../contract/classes'
 import type { CsvRecord } from '../csv/parse'
 import { filledCount, headingKey, readTable, type Problem, type Table } from '../csv/readTable'
 import { LIMITS } from '../limits'
+import { spelledAs } from '../teams/teams'
 import { firstProblem } from '../text'
 import { findColumns, nameIn, rosterHeaderScore, type RosterColumns } from './columns'
 
@@ -9,6 +10,7 @@ export interface RosterRow {
   line: number
   displayName: string
   externalId?: string
+  team?: string
   /** Why the row will not be added. */
   skipped?: string
   skipCode?: SkipCode | 'blank'
@@ -37,7 +39,7 @@ function loneColumn(body: CsvRecord[]): RosterColumns | Problem {
   const headedAsId =
     findColumns(body.slice(0, 30).map(({ cells }) => headingKey(cells[full] ?? ''))).id >= 0
   return used.size === 1 && !headedAsId
-    ? { full, first: -1, last: -1, id: -1 }
+    ? { full, first: -1, last: -1, id: -1, team: -1 }
     : { problem: NO_NAME_COLUMN }
 }
 
@@ -73,7 +75,15 @@ function rowReader(table: Table, columns: RosterColumns): (record: CsvRecord) =>
       return { line, displayName, skipCode: 'invalid', skipped: EXTRA_CELLS }
     }
     const id = cells[columns.id]?.trim()
-    return id && !id.includes('@') ? { line, displayName, externalId: id } : { line, displayName }
+    // A cell that cannot be a team's name, such as a long list of groups, costs no student their place.
+    const cell = cells[columns.team]
+    const team = cell && teamName.safeParse(cell).data
+    return {
+      line,
+      displayName,
+      ...(id && !id.includes('@') && { externalId: id }),
+      ...(team && { team }),
+    }
   }
 }
 
@@ -92,7 +102,7 @@ function reasonToSkip(row: RosterRow, room: boolean): Skip | undefined {
   return skipped ? { skipCode: 'invalid', skipped } : undefined
 }
 
-/** The students in a roster file. Nothing but names and IDs is taken from it. */
+/** The students in a roster file. Nothing but names, IDs and teams is taken from it. */
 export function readRoster(bytes: Uint8Array): { rows: RosterRow[] } | Problem {
   const table = readTable(bytes, rosterHeaderScore)
   if ('problem' in table) return table
@@ -103,6 +113,7 @@ export function readRoster(bytes: Uint8Array): { rows: RosterRow[] } | Problem {
   const body = table.header ? table.body : table.body.slice(table.body.findIndex(filledCount))
   const readRow = rowReader(table, columns)
   const rows: RosterRow[] = []
+  const teams: { team: string }[] = []
   let accepted = 0
   let faulty = 0
   for (const record of body) {
@@ -113,7 +124,10 @@ export function readRoster(bytes: Uint8Array): { rows: RosterRow[] } | Problem {
     const row = readRow(record)
     if (isGradebookFiller(record, row.displayName, keys)) continue
     if (!row.skipCode) Object.assign(row, reasonToSkip(row, accepted < LIMITS.classSize))
-    if (!row.skipCode) accepted++
+    if (!row.skipCode) {
+      accepted++
+      if (row.team) teams.push({ team: (row.team = spelledAs(row.team, teams)!) })
+    }
     if (row.skipCode === 'invalid' && ++faulty > MOST_FAULTY_ROWS) {
       return {
         problem: `More than ${MOST_FAULTY_ROWS} rows cannot be read. Line ${row.line}: ${row.skipped}`,

@@ -32,6 +32,7 @@ const renderRow = ({
   line,
   displayName,
   externalId,
+  team,
   skipped,
   duplicate,
 }: PlannedRow): ReactNode => (
@@ -40,6 +41,7 @@ const renderRow = ({
     meta={[
       `Line ${line}`,
       skipped ?? (externalId && `ID ${externalId}`),
+      !skipped && team && `Team: ${team}`,
       duplicate && DUPLICATE[duplicate],
     ]
       .filter(Boolean)
@@ -68,7 +70,11 @@ function Preview({ classId, students, file, onPickAgain }: PreviewProps): ReactN
   const valid = rows.filter((row) => !row.skipped)
   const write = useWrite((api) =>
     api.addStudents(classId, {
-      students: valid.map(({ displayName, externalId }) => ({ displayName, externalId })),
+      students: valid.map(({ displayName, externalId, team }) => ({
+        displayName,
+        externalId,
+        team,
+      })),
     }),
   )
   useLeaveGuard({ write })
@@ -141,7 +147,7 @@ export function ImportRosterScreen({
               <Message
                 icon="document-text-outline"
                 title="Choose your class list"
-                text={`One column of names, or an export from Canvas, Moodle or Google Classroom, with up to ${LIMITS.classSize} students. Only names and IDs leave this device.`}
+                text={`One column of names, or an export from Canvas, Moodle or Google Classroom, with up to ${LIMITS.classSize} students. Only names, IDs and teams leave this device.`}
                 action={{ label: 'Choose file', busy, onPress: pick }}
               />
               {problem && <Notice kind="danger" text={problem} />}
