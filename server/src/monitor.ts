@@ -1,4 +1,4 @@
-import type { Progress } from '@classround/core'
+import { heldUpBy, type Progress } from '@classround/core'
 import { nameOfClass } from './classes/queries'
 import type { TeacherCaller } from './context'
 import { readStandings, withShowableComments } from './participation'
@@ -25,6 +25,10 @@ export async function getProgress(
     students: students.map((one) => ({
       ...one,
       active: one.status === 'active',
+      holdingUp:
+        period.mode === 'teams'
+          ? heldUpBy(one, students).map((other) => students.indexOf(other))
+          : [],
       signedIn: !!one.codeUsed,
     })),
   }

@@ -22,12 +22,14 @@ export type Routes = {
   EditStudent: InClass & { studentId: string }
   ImportRoster: InClass
   PrintCodes: InClass & { studentId?: string }
+  Teams: InClass
   Periods: InClass
   PeriodForm: InClass & { periodId?: string }
   Monitor: InPeriod
   Projector: InPeriod
   CommentReview: InPeriod
   Report: InPeriod
+  Marks: InPeriod
   StudentReport: InPeriod & { studentId: string }
   Rubrics: undefined
   /** An existing rubric, a starter, or with neither a blank one. */

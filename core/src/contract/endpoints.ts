@@ -2,6 +2,7 @@ import { z } from 'zod'
 import * as accounts from './accounts'
 import * as classes from './classes'
 import * as evaluations from './evaluations'
+import * as marks from './marks'
 import * as periods from './periods'
 import * as results from './results'
 import * as rubrics from './rubrics'
@@ -47,6 +48,7 @@ export const ENDPOINTS = {
   updateStudent:   { role: 'teacher', kind: 'write', route: 'PATCH /students/:id', body: classes.studentChange, answer: classes.studentAnswer },
   deleteStudent:   { role: 'teacher', kind: 'write', route: 'DELETE /students/:id', answer: done },
   getDeparture:    { role: 'teacher', kind: 'read',  route: 'GET /students/:id/departure', answer: classes.departureAnswer },
+  setTeams:        { role: 'teacher', kind: 'write', route: 'PATCH /classes/:id/teams', body: classes.teamsInput, answer: z.array(classes.studentAnswer) },
   regenerateCode:  { role: 'teacher', kind: 'write', route: 'POST /students/:id/regenerate', answer: classes.studentAnswer },
 
   listRubrics:     { role: 'teacher', kind: 'read',  route: 'GET /rubrics', answer: z.array(rubrics.rubricAnswer) },
@@ -66,6 +68,7 @@ export const ENDPOINTS = {
   reopenPeriod:    { role: 'teacher', kind: 'write', route: 'POST /periods/:id/reopen', answer: periods.periodAnswer },
   revealScores:    { role: 'teacher', kind: 'write', route: 'POST /periods/:id/reveal', answer: periods.periodAnswer },
   releaseResults:  { role: 'teacher', kind: 'write', route: 'POST /periods/:id/release', answer: periods.periodAnswer },
+  correctTeam:     { role: 'teacher', kind: 'write', route: 'POST /periods/:id/team', body: classes.membership, answer: done },
   getProgress:     { role: 'teacher', kind: 'read',  route: 'GET /periods/:id/progress', answer: periods.progressAnswer },
 
   openReview:      { role: 'teacher', kind: 'write', route: 'POST /periods/:id/review', answer: results.reviewAnswer },
@@ -73,6 +76,7 @@ export const ENDPOINTS = {
   approveAll:      { role: 'teacher', kind: 'write', route: 'POST /periods/:id/approve-all', body: results.approvalInput, answer: done },
   moderateComment: { role: 'teacher', kind: 'write', route: 'PATCH /comments/:id', body: results.commentChange, answer: done },
   getReport:       { role: 'teacher', kind: 'read',  route: 'GET /periods/:id/report', answer: results.reportAnswer },
+  setMarks:        { role: 'teacher', kind: 'write', route: 'PUT /periods/:id/marks', body: marks.marksInput, answer: done },
   getSheets:       { role: 'teacher', kind: 'read',  route: 'POST /periods/:id/sheets', body: results.sheetsInput, answer: results.sheetsAnswer },
 
   enterCode:       { role: 'anyone',  kind: 'write', route: 'POST /session', body: accounts.codeInput, answer: accounts.studentSessionAnswer },

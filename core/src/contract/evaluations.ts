@@ -2,7 +2,7 @@ import { z } from 'zod'
 import { LIMITS } from '../limits'
 import { paragraphText } from '../text'
 import { me, named } from './classes'
-import { periodState } from './periods'
+import { periodMode, periodState } from './periods'
 import { rubricView } from './rubrics'
 
 export const commentText = paragraphText('A comment', LIMITS.comment)
@@ -17,6 +17,8 @@ const studentPeriod = z.object({
   id: z.string(),
   title: z.string(),
   state: periodState,
+  mode: periodMode,
+  team: z.string().nullable(),
   closesAt: z.string().nullable(),
   /** It can never be reopened, so nothing more can be sent. */
   final: z.boolean(),

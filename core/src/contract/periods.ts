@@ -7,15 +7,18 @@ const PEERS_RULE = `Use a whole number from ${MIN_EVALUATORS} to ${LIMITS.classS
 
 export const periodState = z.enum(['draft', 'open', 'closed', 'released'])
 
+export const periodMode = z.enum(['class', 'teams'], 'Choose who rates whom.')
+
 export const periodInput = z.object({
   rubricId: z.guid('Choose a rubric.'),
   title: requiredLine('Title', LIMITS.periodTitle),
+  mode: periodMode.optional(),
   allowSelf: z.boolean().optional(),
   closesAt: z.iso
     .datetime({ offset: true, error: 'Give the close time as a full date and time.' })
     .refine((instant) => /^2\d{3}-/.test(instant), 'Check the year of the close time.')
     .nullish(),
-  /** How many classmates each student rates. Left out, everyone rates everyone. */
+  /** In a class period, how many classmates each student rates. Left out, everyone rates everyone. */
   peersEach: z
     .int(PEERS_RULE)
     .min(MIN_EVALUATORS, PEERS_RULE)
@@ -29,6 +32,7 @@ export const periodAnswer = z.object({
   classId: z.string(),
   rubricId: z.string(),
   title: z.string(),
+  mode: periodMode,
   allowSelf: z.boolean(),
   peersEach: z.number().nullable(),
   state: periodState,
@@ -55,6 +59,8 @@ export const progressAnswer = z.object({
   period: periodAnswer,
   className: z.string(),
   activeStudents: z.number(),
+  /** Counting active students, in the class as it is grouped now. */
+  largestTeam: z.number(),
   /** The title of another open period in the class. */
   otherOpen: z.string().nullable(),
   hiddenComments: z.number(),
@@ -62,6 +68,7 @@ export const progressAnswer = z.object({
     z.object({
       id: z.string(),
       ...named,
+      team: z.string().nullable(),
       active: z.boolean(),
       signedIn: z.boolean(),
       given: z.number(),
@@ -69,11 +76,14 @@ export const progressAnswer = z.object({
       /** Ratings from classmates so far, and those still to come. A self-rating is in neither. */
       received: z.number(),
       awaited: z.number(),
+      /** In a team period: the places in this list of those who are short of 3 and wait for them. */
+      holdingUp: z.array(z.number()),
     }),
   ),
 })
 
 export type PeriodState = z.output<typeof periodState>
+export type PeriodMode = z.output<typeof periodMode>
 export type Period = z.output<typeof periodAnswer>
 export type Progress = z.output<typeof progressAnswer>
 export type StudentProgress = Progress['students'][number]

@@ -2,6 +2,7 @@ import { z } from 'zod'
 import { LIMITS } from '../limits'
 import { boundedList } from '../text'
 import { me, named } from './classes'
+import { marksAnswer } from './marks'
 import { periodAnswer } from './periods'
 import { rubricView } from './rubrics'
 
@@ -40,8 +41,20 @@ export const reportAnswer = z.object({
   received: z.number(),
   expected: z.number(),
   rows: z.array(
-    outcome.extend({ studentId: z.string(), ...named, externalId: z.string().nullable() }),
+    outcome.extend({
+      studentId: z.string(),
+      ...named,
+      externalId: z.string().nullable(),
+      given: z.number(),
+      assigned: z.number(),
+      /** These four are the teacher's alone, and null outside a team period. */
+      team: z.string().nullable(),
+      teamMean: z.number().nullable(),
+      factor: z.number().nullable(),
+      mark: z.number().nullable(),
+    }),
   ),
+  marks: marksAnswer.nullable(),
 })
 
 export const sheetsInput = z.object({ studentId: z.guid().optional() })

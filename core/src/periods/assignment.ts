@@ -1,9 +1,20 @@
 import type { RandomInt } from '../codes'
+import type { PeriodMode } from '../contract/periods'
 import { MIN_EVALUATORS } from '../limits'
 import { drawLists, shuffled } from './draw'
-import { coverageOf, FORM, formOf, setForm, workloadOf, type Participant } from './participants'
+import {
+  assign,
+  cancel,
+  coverageOf,
+  FORM,
+  formOf,
+  workloadOf,
+  type Participant,
+} from './participants'
+import { assignWithinTeams } from './teamWork'
 
 export interface AssignmentRules {
+  mode: PeriodMode
   peersEach: number | null
   allowSelf: boolean
 }
@@ -14,15 +25,8 @@ export const formsEach = (students: number, peersEach: number | null, allowSelf:
 const isFree = (giver: Participant, target: Participant): boolean =>
   formOf(giver, target) === FORM.none
 
-function assign(giver: Participant, target: Participant): void {
-  if (isFree(giver, target)) setForm(giver, target, FORM.pending)
-}
-
 /** Cancels pending work to and from everyone who is not active. */
 export function cancelLeaversWork(everyone: Participant[]): void {
-  const cancel = (giver: Participant, target: Participant): void => {
-    if (formOf(giver, target) === FORM.pending) setForm(giver, target, FORM.none)
-  }
   for (const leaver of everyone.filter(({ status }) => status !== 'active')) {
     for (const other of everyone) {
       cancel(leaver, other)
@@ -84,10 +88,11 @@ function balancer(
 export function assignWork(
   everyone: Participant[],
   joining: Participant[],
-  { peersEach, allowSelf }: AssignmentRules,
+  { mode, peersEach, allowSelf }: AssignmentRules,
   random: RandomInt,
 ): void {
   cancelLeaversWork(everyone)
+  if (mode === 'teams') return assignWithinTeams(everyone, allowSelf)
   const active = shuffled(
     everyone.filter(({ status }) => status === 'active'),
     random,

@@ -11,6 +11,8 @@ export interface Participant {
    * means but counts toward nobody's 3: deleted and added again, one person would count twice.
    */
   status: 'active' | 'left' | 'deleted'
+  /** As it was when they joined, unless it has been corrected. Null where teams play no part. */
+  team: string | null
   /** Their form for each seat. A seat past the end has none. */
   forms: Form[]
 }
@@ -21,6 +23,14 @@ export const formOf = (giver: Participant, target: Pick<Participant, 'seat'>): F
 export function setForm(giver: Participant, target: Pick<Participant, 'seat'>, form: Form): void {
   while (giver.forms.length < target.seat) giver.forms.push(FORM.none)
   giver.forms[target.seat] = form
+}
+
+export function assign(giver: Participant, target: Participant): void {
+  if (formOf(giver, target) === FORM.none) setForm(giver, target, FORM.pending)
+}
+
+export function cancel(giver: Participant, target: Participant): void {
+  if (formOf(giver, target) === FORM.pending) setForm(giver, target, FORM.none)
 }
 
 export interface Workload {

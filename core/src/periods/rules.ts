@@ -1,9 +1,11 @@
 import type { Period, PeriodState } from '../contract/periods'
 import { MIN_CLASS_SIZE } from '../limits'
+import { MIN_TEAM_SIZE } from '../teams/teams'
 
 export interface PeriodFacts {
   period: Period
   activeStudents: number
+  largestTeam: number
   /** The title of another open period in the class. */
   otherOpen: string | null
 }
@@ -24,6 +26,11 @@ const GUARDS = {
   too_few_students: ({ activeStudents }) =>
     activeStudents < MIN_CLASS_SIZE &&
     `A period needs at least ${MIN_CLASS_SIZE} students with an active code. This class has ${activeStudents}.`,
+  no_full_team: ({ period, largestTeam }) =>
+    period.mode === 'teams' &&
+    largestTeam < MIN_TEAM_SIZE &&
+    `A team period needs at least one team of ${MIN_TEAM_SIZE}.`,
+  no_teams: ({ period }) => period.mode !== 'teams' && 'This is not a team period.',
   another_open: ({ otherOpen }) =>
     otherOpen !== null &&
     `"${otherOpen}" is still open, and a class can have only one open period.`,
@@ -58,9 +65,15 @@ const TRANSITIONS = {
   start: {
     from: ['draft'],
     refusals: ONLY_A_DRAFT,
-    guards: ['too_few_students', 'another_open', 'close_time_passed'],
+    guards: ['too_few_students', 'no_full_team', 'another_open', 'close_time_passed'],
     effect: (_, at) => ({ state: 'open', startedAt: at }),
   },
+  correctTeam: {
+    from: ['open'],
+    guards: ['no_teams'],
+    refusals: { closed: 'Reopen the period first.' },
+  },
+  mark: { from: ['open', 'closed', 'released'], guards: ['no_teams'] },
   close: { from: ['open'], effect: (_, at) => ({ state: 'closed', closedAt: at }) },
   reopen: {
     from: ['closed'],

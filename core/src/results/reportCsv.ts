@@ -22,13 +22,20 @@ function columnsFor({ rubric, rows, period, className }: Report, layout: CsvLayo
   const id = (row: ReportRow): string => row.externalId ?? ''
   const name = (row: ReportRow): string => (row.externalId ? row.displayName : shownName(row))
   const total = (row: ReportRow): string => figure(row.weightedTotal)
+  const mark = (row: ReportRow): string => figure(row.mark)
+  const teamColumns: Column[] = [
+    ['Team', (row) => row.team ?? ''],
+    ['Factor', (row) => figure(row.factor)],
+    ['Mark', mark],
+  ]
 
   if (layout === 'gradebook') {
     return [
       ['Student', name],
       ['ID', id],
       ['Section', () => className],
-      [period.title, total],
+      // Totals and marks are on different scales, so they never share the column.
+      [period.title, rows.some((row) => row.mark !== null) ? mark : total],
     ]
   }
   return [
@@ -43,6 +50,7 @@ function columnsFor({ rubric, rows, period, className }: Report, layout: CsvLayo
       ({ weightedTotal }) =>
         figure(weightedTotal === null ? null : percentOf(weightedTotal, rubric.scaleMax)),
     ],
+    ...(period.mode === 'teams' ? teamColumns : []),
   ]
 }
 

@@ -3,6 +3,7 @@ import { SetupError } from '../context'
 import { firstFormat } from './migrations/001-first-format'
 import { receiptsAndDevices } from './migrations/002-receipts-and-devices'
 import { formsBySeat } from './migrations/003-forms-by-seat'
+import { teams } from './migrations/004-teams'
 import type { Sql, Store } from './store'
 
 export type Migrations = Record<string, (dialect: Store['dialect']) => Migration>
@@ -11,6 +12,7 @@ export const MIGRATIONS: Migrations = {
   '001-first-format': firstFormat,
   '002-receipts-and-devices': receiptsAndDevices,
   '003-forms-by-seat': formsBySeat,
+  '004-teams': teams,
 }
 
 /** Stands in for the foreign keys that are off meanwhile: a broken one undoes the migration. */

@@ -1,4 +1,4 @@
-import type { CommentStatus, Participant, PeriodState } from '@classround/core'
+import type { CommentStatus, Participant, PeriodMode, PeriodState } from '@classround/core'
 
 // Both databases hold the same shapes: instants are ISO text, flags are 0 or 1, lists are JSON.
 export type Flag = 0 | 1
@@ -42,6 +42,7 @@ export interface Tables {
     displayName: string
     namesake: number
     externalId: string | null
+    team: string | null
     accessCode: string
     codeActive: Flag
     codeUsed: Flag
@@ -75,6 +76,7 @@ export interface Tables {
     classId: string
     rubricId: string
     title: string
+    mode: PeriodMode
     allowSelf: Flag
     peersEach: number | null
     state: PeriodState
@@ -93,6 +95,7 @@ export interface Tables {
     id: string
     seat: number
     status: Participant['status']
+    team: string | null
     /** One letter of `FORM` for each seat. */
     forms: string
     given: number
@@ -123,7 +126,12 @@ export interface Tables {
     withheld: Flag
     criterionMeans: string | null
     weightedTotal: number | null
+    /** Stored, so that deleting a member later moves nobody's factor. */
+    teamMean: number | null
   }
+  team_marks: { periodId: string; outOf: number; peerWeight: number; teams: string }
+  /** Marks that the teacher has set in place of the worked ones. */
+  own_marks: { periodId: string; studentId: string; mark: number }
 }
 
 export const toJson = (list: unknown[] | null): string | null => list && JSON.stringify(list)

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto'
 import { ApiError, scoresProblem } from '@classround/core'
-import type { Answer, Body, MyPeriod, Period, Workload } from '@classround/core'
+import type { Answer, Body, MyPeriod, Period } from '@classround/core'
 import { stillThere } from '../access'
 import { instant, MINUTE, type StudentCaller } from '../context'
 import { classLock } from '../db/store'
-import { readList, readWorkloads, recordRating } from '../participation'
+import { readList, readWorkloads, recordRating, type Place } from '../participation'
 import { readPeriod, selectPeriods } from '../periods/queries'
 import { rubricOfPeriod } from '../rubrics/service'
 import { readNames } from '../students/queries'
@@ -13,8 +13,9 @@ import { lockedScale } from './scales'
 
 type Summary = Answer<'myPeriods'>[number]
 
-const summary = (period: Period, { given, assigned }: Workload): Period & Summary => ({
+const summary = (period: Period, { team, given, assigned }: Place): Period & Summary => ({
   ...period,
+  team,
   final: period.revealed,
   done: given,
   total: assigned,

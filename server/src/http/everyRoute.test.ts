@@ -60,6 +60,9 @@ describe('access', () => {
   it.each([
     ['createPeriod', 'rubricId', 404],
     ['updatePeriod', 'rubricId', 404],
+    ['setTeams', 'members', 404],
+    ['correctTeam', 'studentId', 404],
+    ['setMarks', 'overrides', 404],
     ['getSheets', 'studentId', 404],
     ['submit', 'targetStudentId', 404],
     ['submit', 'scores', 400],

@@ -20,6 +20,8 @@ import * as site from '../site'
 import * as departure from '../students/departure'
 import * as students from '../students/service'
 import * as studentSessions from '../students/sessions'
+import * as marks from '../teams/marks'
+import * as teams from '../teams/service'
 
 interface Callers {
   anyone: Visitor
@@ -49,6 +51,8 @@ export const SERVICES: Services = {
   ...students,
   ...departure,
   ...studentSessions,
+  ...teams,
+  ...marks,
   ...rubrics,
   ...periods,
   ...monitor,

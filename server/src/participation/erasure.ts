@@ -42,6 +42,7 @@ async function erase(
   Object.assign(leaver, {
     id: nobody,
     status: revealed ? 'left' : 'deleted',
+    team: null,
     erasing: 0,
     commentsCleared: 0,
   })

@@ -10,7 +10,7 @@ type Progress = Pick<ParticipantRow, 'periodId' | 'id' | 'forms' | 'given' | 'as
 const selectBoth = compiledOnce((sql, { periodId, giverStudentId, targetStudentId }: Pair) =>
   sql
     .selectFrom('participants')
-    .select(['id', 'seat', 'status', 'forms'])
+    .select(['id', 'seat', 'status', 'team', 'forms'])
     .where('periodId', '=', periodId)
     .where('id', 'in', [giverStudentId, targetStudentId]),
 )

@@ -21,8 +21,13 @@ export const storedForms = (
 
 export type Stored = Omit<ParticipantRow, 'forms'> & Participant
 
-export const newcomer = (periodId: string, id: string, seat: number): Stored => ({
-  ...{ periodId, id, seat, status: 'active', forms: [] },
+export const newcomer = (
+  periodId: string,
+  id: string,
+  seat: number,
+  team: string | null,
+): Stored => ({
+  ...{ periodId, id, seat, team, status: 'active', forms: [] },
   ...{ given: 0, assigned: 0, commentsCleared: 0, erasing: 0 },
 })
 

@@ -55,14 +55,17 @@ export async function readTotals(sql: Sql, periodId: string): Promise<Totals> {
   )
 }
 
+/** What a student is told about their own part in a period. */
+export type Place = Workload & { team: string | null }
+
 /** A student's workload in each period that they are in. */
 export const readWorkloads = (
   sql: Sql,
   studentId: string,
-): Promise<(Workload & { periodId: string })[]> =>
+): Promise<(Place & { periodId: string })[]> =>
   sql
     .selectFrom('participants')
-    .select(['periodId', 'given', 'assigned'])
+    .select(['periodId', 'team', 'given', 'assigned'])
     .where('id', '=', studentId)
     .execute()
 
@@ -71,7 +74,7 @@ export async function readList(
   sql: Sql,
   periodId: string,
   id: string,
-): Promise<(Workload & { targets: Classmate[] }) | undefined> {
+): Promise<(Place & { targets: Classmate[] }) | undefined> {
   const row = await sql
     .selectFrom('participants')
     .selectAll()
@@ -88,7 +91,7 @@ export async function readList(
   const targets = classmates
     .filter((target) => formOf(giver, target) !== FORM.none)
     .map((target) => ({ ...target, done: formOf(giver, target) === FORM.done }))
-  return { given: row.given, assigned: row.assigned, targets: targets.sort(byName) }
+  return { team: row.team, given: row.given, assigned: row.assigned, targets: targets.sort(byName) }
 }
 
 /** Who has just enough raters, with this student among them. */

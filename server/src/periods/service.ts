@@ -15,6 +15,12 @@ import { readPeriod, removePeriod, savePeriod, selectPeriods } from './queries'
 const inUtc = (time: string | null | undefined): string | null =>
   time ? instant(Date.parse(time)) : null
 
+/** Leaves out the settings that belong to another kind of period. */
+const consistent = (period: Period): Period => ({
+  ...period,
+  peersEach: period.mode === 'class' ? period.peersEach : null,
+})
+
 export async function listPeriods(
   { store: { sql }, now }: TeacherCaller,
   classId: string,
@@ -36,23 +42,27 @@ export async function createPeriod(
   return changeClass(caller, classId, async (tx) => {
     await requireRoom(caller, tx, 'classPeriods', classId)
     await requireRoom(caller, tx, 'periods')
-    return savePeriod(tx, {
-      id: randomUUID(),
-      classId,
-      rubricId: (await holdRubric(caller, tx, input.rubricId)).id,
-      title: input.title,
-      allowSelf: input.allowSelf ?? false,
-      peersEach: input.peersEach ?? null,
-      state: 'draft',
-      closesAt: inUtc(input.closesAt),
-      createdAt: instant(caller.now()),
-      startedAt: null,
-      closedAt: null,
-      releasedAt: null,
-      reviewed: false,
-      revealed: false,
-      commentsClosed: false,
-    })
+    return savePeriod(
+      tx,
+      consistent({
+        id: randomUUID(),
+        classId,
+        rubricId: (await holdRubric(caller, tx, input.rubricId)).id,
+        title: input.title,
+        mode: input.mode ?? 'class',
+        allowSelf: input.allowSelf ?? false,
+        peersEach: input.peersEach ?? null,
+        state: 'draft',
+        closesAt: inUtc(input.closesAt),
+        createdAt: instant(caller.now()),
+        startedAt: null,
+        closedAt: null,
+        releasedAt: null,
+        reviewed: false,
+        revealed: false,
+        commentsClosed: false,
+      }),
+    )
   })
 }
 
@@ -63,7 +73,7 @@ export async function updatePeriod(
   change: Body<'updatePeriod'>,
 ): Promise<Period> {
   if (change.rubricId) await requireAccess(caller, 'rubric', change.rubricId)
-  const setup = ['rubricId', 'allowSelf', 'peersEach'].some((field) => field in change)
+  const setup = ['rubricId', 'mode', 'allowSelf', 'peersEach'].some((field) => field in change)
   return actOnPeriod(caller, id, setup ? 'edit' : 'adjust', async (tx, period) => {
     const next = { ...period, ...change }
     next.closesAt = inUtc(next.closesAt)
@@ -71,7 +81,7 @@ export async function updatePeriod(
       throw new ApiError('invalid', PAST_CLOSE_TIME)
     }
     if (change.rubricId) await holdRubric(caller, tx, change.rubricId)
-    return savePeriod(tx, next)
+    return savePeriod(tx, consistent(next))
   })
 }
 

@@ -1,16 +1,18 @@
-import { afterAction, ApiError, obstacles } from '@classround/core'
+import { afterAction, ApiError, largestTeam, obstacles } from '@classround/core'
 import type { Obstacle, Period, PeriodAction, PeriodFacts } from '@classround/core'
 import { changeClass } from '../classes/service'
 import { instant, type TeacherCaller } from '../context'
 import type { Sql } from '../db/store'
-import { activeStudentIds, finishErasures } from '../participation'
+import { activeStudents, finishErasures } from '../participation'
 import * as queries from './queries'
 
 export async function factsAbout(sql: Sql, period: Period, now: number): Promise<PeriodFacts> {
   const open = await queries.findOpenPeriod(sql, period.classId, now)
+  const students = await activeStudents(sql, period.classId)
   return {
     period,
-    activeStudents: (await activeStudentIds(sql, period.classId)).length,
+    activeStudents: students.length,
+    largestTeam: largestTeam(students),
     otherOpen: open && open.id !== period.id ? open.title : null,
   }
 }

@@ -1,4 +1,4 @@
-import { ApiError, notFound } from '@classround/core'
+import { ApiError, factorOf, markOf, notFound } from '@classround/core'
 import type { Answer, Body, Period, Report, StudentSheet } from '@classround/core'
 import { stillThere } from '../access'
 import { nameOfClass } from '../classes/queries'
@@ -10,6 +10,7 @@ import { movePeriod } from '../periods/transition'
 import { readPeriod } from '../periods/queries'
 import { rubricOfPeriod } from '../rubrics/service'
 import { readNames } from '../students/queries'
+import { readMarks } from '../teams/marks'
 import { selectComments } from './commentQueries'
 import { selectHistory, selectSnapshots } from './queries'
 import { outcomeOf, takeSnapshots } from './snapshots'
@@ -39,16 +40,22 @@ export async function getReport(caller: TeacherCaller, id: string): Promise<Repo
   const rubric = await rubricOfPeriod(sql, period.rubricId)
   const { students, ...totals } = await readStandings(sql, id)
   const snapshots = groupBy(await selectSnapshots(sql, id), (row) => row.studentId)
+  const marks = await readMarks(sql, id, students)
   return {
     ...totals,
     period,
     className,
     rubric,
-    rows: students.map((row) => ({
-      ...row,
-      studentId: row.id,
-      ...outcomeOf(rubric, row.received, snapshots.get(row.id)?.[0]),
-    })),
+    marks,
+    rows: students.map((student) => {
+      const snapshot = snapshots.get(student.id)?.[0]
+      const outcome = outcomeOf(rubric, student.received, snapshot)
+      const teamMean = snapshot?.teamMean ?? null
+      const factor = factorOf(outcome.weightedTotal, teamMean)
+      const row = { ...student, ...outcome, studentId: student.id, teamMean, factor }
+      // Until scores are shown, every mark would be the bare team mark.
+      return { ...row, mark: (period.revealed && marks ? markOf(row, marks)?.mark : null) ?? null }
+    }),
   }
 }
 

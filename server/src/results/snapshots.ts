@@ -1,4 +1,4 @@
-import { criterionMeans, isWithheld, weightedTotal } from '@classround/core'
+import { criterionMeans, isWithheld, teamMeanOf, teamsOf, weightedTotal } from '@classround/core'
 import type { Outcome, Period, RubricView } from '@classround/core'
 import type { Sql } from '../db/store'
 import { flag, fromJson, toJson } from '../db/tables'
@@ -10,8 +10,8 @@ import { insertSnapshots, selectScores, type Snapshot } from './queries'
 export async function takeSnapshots(tx: Sql, period: Period): Promise<void> {
   const weights = (await rubricOfPeriod(tx, period.rubricId)).criteria.map(({ weight }) => weight)
   const snapshots: Snapshot[] = []
-  for (const { periodId, id: studentId, received } of (await readStandings(tx, period.id))
-    .students) {
+  const { students } = await readStandings(tx, period.id)
+  for (const { periodId, id: studentId, received } of students) {
     const withheld = isWithheld(received)
     const means = withheld ? null : criterionMeans(await selectScores(tx, periodId, studentId))
     snapshots.push({
@@ -21,7 +21,15 @@ export async function takeSnapshots(tx: Sql, period: Period): Promise<void> {
       withheld: flag(withheld),
       criterionMeans: toJson(means),
       weightedTotal: means && weightedTotal(means, weights),
+      teamMean: null,
     })
+  }
+  if (period.mode === 'teams') {
+    const members = students.map(({ team }, index) => ({ team, snapshot: snapshots[index]! }))
+    for (const team of teamsOf(members).filter(({ name }) => name)) {
+      const mean = teamMeanOf(team.members.map(({ snapshot }) => snapshot.weightedTotal))
+      for (const { snapshot } of team.members) snapshot.teamMean = mean
+    }
   }
   await insertSnapshots(tx, snapshots)
 }

@@ -1,10 +1,12 @@
-import type { Me } from '@classround/core'
+import type { Me, Student } from '@classround/core'
 import { stillThere } from '../access'
 import { compiledOnce } from '../db/compiledOnce'
 import type { Sql } from '../db/store'
 import type { Tables } from '../db/tables'
 
 export type StudentRow = Tables['students']
+
+export const present = (row: StudentRow): Student => ({ ...row, codeActive: !!row.codeActive })
 
 export const selectStudents = (sql: Sql, classId: string): Promise<StudentRow[]> =>
   sql.selectFrom('students').selectAll().where('classId', '=', classId).execute()

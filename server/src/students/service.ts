@@ -7,6 +7,7 @@ import {
   LIMITS,
   nameKey,
   nextNamesake,
+  spelledAs,
   studentInput,
 } from '@classround/core'
 import type { Answer, Body, SkipCode, Student } from '@classround/core'
@@ -15,17 +16,15 @@ import { instant, type TeacherCaller } from '../context'
 import type { Sql } from '../db/store'
 import { flag } from '../db/tables'
 import { sweepClass } from '../deletion'
-import { alignWithRoster, markForErasure } from '../participation'
+import { alignWithRoster, markForErasure, moveToTeam } from '../participation'
 import { findOpenPeriod } from '../periods/queries'
 import * as queries from './queries'
-import type { StudentRow } from './queries'
+import { present, type StudentRow } from './queries'
 
 const ID_TAKEN = 'Another student in this class has this ID.'
 
 const holdsId = (roster: StudentRow[], externalId: string | null | undefined): boolean =>
   !!externalId && roster.some((row) => row.externalId === externalId)
-
-const present = (row: StudentRow): Student => ({ ...row, codeActive: !!row.codeActive })
 
 /** Only an open period follows the roster, so closed ones cost nothing. */
 async function followRoster(tx: Sql, classId: string, now: number): Promise<void> {
@@ -89,6 +88,7 @@ export const addStudents = (
         displayName: data.displayName,
         namesake: nextNamesake(data.displayName, roster),
         externalId: data.externalId || null,
+        team: spelledAs(data.team, roster),
         accessCode,
         codeActive: 1,
         codeUsed: 0,
@@ -112,6 +112,7 @@ export const updateStudent = (
     const {
       displayName = row.displayName,
       externalId = row.externalId,
+      team = row.team,
       codeActive = !!row.codeActive,
     } = change
     const roster = await queries.selectStudents(tx, row.classId)
@@ -123,10 +124,18 @@ export const updateStudent = (
       displayName,
       namesake: renamed ? nextNamesake(displayName, roster) : row.namesake,
       externalId: externalId || null,
+      team: spelledAs(
+        team,
+        roster.filter((other) => other.id !== id),
+      ),
       codeActive: flag(codeActive),
     })
     if (!codeActive) await queries.endStudentSessions(tx, id)
     if (saved.codeActive !== row.codeActive) await followRoster(tx, row.classId, caller.now())
+    if (change.team !== undefined) {
+      const open = await findOpenPeriod(tx, row.classId, caller.now())
+      if (open?.mode === 'teams') await moveToTeam(tx, open, id, saved.team)
+    }
     return present(saved)
   })
 

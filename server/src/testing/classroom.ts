@@ -19,6 +19,8 @@ export interface Seat extends Student {
 export interface ClassroomOptions {
   size?: number
   names?: string[]
+  /** The team of each seat. */
+  teams?: (string | null)[]
   rubric?: Partial<CallArgs<'createRubric'>[0]>
   period?: Partial<CallArgs<'createPeriod'>[1]>
   /** Leaves the period a draft. */
@@ -34,7 +36,7 @@ export interface Classroom {
   rubric: Rubric
   periodId: string
   seats: Seat[]
-  join(displayName: string): Promise<Seat>
+  join(displayName: string, team?: string): Promise<Seat>
   /** One score for each criterion; a short list repeats. */
   rate(giver: number, target: number, scores?: number[], comment?: string): Promise<unknown>
   rateAll(scores?: number[]): Promise<void>
@@ -48,7 +50,7 @@ export async function setUpClassroom(
   options: ClassroomOptions = {},
 ): Promise<Classroom> {
   const {
-    size = 4,
+    size = options.teams?.length ?? 4,
     names = Array.from({ length: size }, (_, i) => NAMES[i] ?? `Student ${i + 1}`),
   } = options
   const email = `${randomUUID()}@school.example`
@@ -65,9 +67,9 @@ export async function setUpClassroom(
     ],
     ...options.rubric,
   })
-  const enrol = async (list: string[]): Promise<Seat[]> => {
+  const enrol = async (list: string[], teams?: (string | null | undefined)[]): Promise<Seat[]> => {
     const { added } = await teacher.addStudents(classId, {
-      students: list.map((displayName) => ({ displayName })),
+      students: list.map((displayName, seat) => ({ displayName, team: teams?.[seat] })),
     })
     return Promise.all(
       added.map(async (student) => {
@@ -80,9 +82,9 @@ export async function setUpClassroom(
   const room: Classroom = {
     ...{ email, token, teacher, classId, rubric },
     periodId: '',
-    seats: names.length ? await enrol(names) : [],
-    async join(displayName) {
-      room.seats.push(...(await enrol([displayName])))
+    seats: names.length ? await enrol(names, options.teams) : [],
+    async join(displayName, team) {
+      room.seats.push(...(await enrol([displayName], [team])))
       return room.seats.at(-1)!
     },
     rate: (giver, target, scores = [4, 2], comment) =>

@@ -8,6 +8,7 @@ type Room = Classroom & { api: MemoryApi }
 const periodBody = ({ rubric }: Room): CallArgs<'createPeriod'>[1] => ({
   rubricId: rubric.id,
   title: 'T',
+  mode: 'class',
   allowSelf: true,
   peersEach: 3,
   closesAt: '2127-01-01T00:00:00Z',
@@ -19,7 +20,7 @@ const rubricBody = (): CallArgs<'createRubric'>[0] => ({
   scaleLabels: ['a', 'b'],
   criteria: [{ id: randomUUID(), title: 'T', description: 'D', weight: 2, levels: ['a', 'b'] }],
 })
-const STUDENT = { displayName: 'N', externalId: '7' }
+const STUDENT = { displayName: 'N', externalId: '7', team: 'T' }
 
 const none = (): [] => []
 const theClass = (room: Room): [string] => [room.classId]
@@ -42,6 +43,16 @@ async function released(room: Room): Promise<[string]> {
 async function draft(room: Room): Promise<[string]> {
   await closed(room)
   return [(await room.teacher.createPeriod(room.classId, periodBody(room))).id]
+}
+const allInOneTeam = ({ classId, seats }: Room): CallArgs<'setTeams'> => [
+  classId,
+  { members: seats.map(({ id }) => ({ studentId: id, team: 'Otters' })) },
+]
+async function teamPeriod(room: Room): Promise<string> {
+  const { teacher } = room
+  await teacher.setTeams(...allInOneTeam(room))
+  const { id } = await teacher.updatePeriod(...(await draft(room)), { mode: 'teams' })
+  return (await teacher.startPeriod(id)).id
 }
 const unusedRubric = async ({ teacher }: Room): Promise<[string]> => [
   (await teacher.createRubric(rubricBody())).id,
@@ -82,6 +93,7 @@ const ARGUMENTS: { [N in EndpointName]: (room: Room) => CallArgs<N> | Promise<Ca
   updateStudent: (room) => [...aStudent(room), { ...STUDENT, codeActive: false }],
   deleteStudent: aStudent,
   getDeparture: aStudent,
+  setTeams: allInOneTeam,
   regenerateCode: aStudent,
 
   listRubrics: none,
@@ -101,6 +113,10 @@ const ARGUMENTS: { [N in EndpointName]: (room: Room) => CallArgs<N> | Promise<Ca
   reopenPeriod: closed,
   revealScores: closed,
   releaseResults: reviewed,
+  correctTeam: async (room) => [
+    await teamPeriod(room),
+    { studentId: room.seats[0]!.id, team: 'Herons' },
+  ],
   getProgress: open,
 
   openReview: closed,
@@ -108,6 +124,15 @@ const ARGUMENTS: { [N in EndpointName]: (room: Room) => CallArgs<N> | Promise<Ca
   approveAll: async (room) => [room.periodId, { ids: [await hiddenComment(room)] }],
   moderateComment: async (room) => [await hiddenComment(room), { status: 'approved' }],
   getReport: released,
+  setMarks: async (room) => [
+    await teamPeriod(room),
+    {
+      outOf: 20,
+      peerWeight: 50,
+      teams: [{ team: 'Otters', mark: 14 }],
+      overrides: [{ studentId: room.seats[0]!.id, mark: 9 }],
+    },
+  ],
   getSheets: async (room) => [...(await released(room)), { studentId: room.seats[0]!.id }],
 
   enterCode: ({ seats }) => [{ code: seats[0]!.accessCode }],
