@@ -23,6 +23,7 @@ export type Routes = {
   ImportRoster: InClass
   PrintCodes: InClass & { studentId?: string }
   Teams: InClass
+  TeamsProjector: InClass
   Periods: InClass
   PeriodForm: InClass & { periodId?: string }
   Monitor: InPeriod

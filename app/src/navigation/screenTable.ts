@@ -25,6 +25,8 @@ import { RubricsScreen } from '../screens/teacher/RubricsScreen'
 import { StudentHomeScreen } from '../screens/student/StudentHomeScreen'
 import { StudentReportScreen } from '../screens/teacher/StudentReportScreen'
 import { TeacherSignInScreen } from '../screens/visitor/TeacherSignInScreen'
+import { TeamsProjectorScreen } from '../screens/teacher/TeamsProjectorScreen'
+import { TeamsScreen } from '../screens/teacher/TeamsScreen'
 import { WelcomeScreen } from '../screens/visitor/WelcomeScreen'
 import { TeacherSettingsScreen } from '../screens/teacher/TeacherSettingsScreen'
 import type { RouteName, ScreenProps } from './routes'
@@ -58,6 +60,8 @@ export const SCREENS: Record<Audience, ScreenTable> = {
     EditStudent: [`${CLASS}/students/:studentId`, EditStudentScreen],
     ImportRoster: [`${CLASS}/import`, ImportRosterScreen],
     PrintCodes: [`${CLASS}/codes`, PrintCodesScreen],
+    Teams: [`${CLASS}/teams`, TeamsScreen],
+    TeamsProjector: [`${CLASS}/teams/projector`, TeamsProjectorScreen],
     Periods: [`${CLASS}/periods`, PeriodsScreen],
     PeriodForm: [`${CLASS}/periods/form`, PeriodFormScreen],
     Monitor: [PERIOD, MonitorScreen],
