@@ -39,6 +39,11 @@ export function ClassMenuButton({
   const open = (): void =>
     sheet.menu(name, [
       {
+        icon: 'people-outline',
+        title: 'Teams',
+        onPress: () => navigation.navigate('Teams', { classId: id }),
+      },
+      {
         icon: 'create-outline',
         title: 'Rename',
         onPress: () => navigation.navigate('ClassForm', { classId: id }),

@@ -2,6 +2,7 @@ import { shownName, type Student } from '@classround/core'
 import type { ReactNode } from 'react'
 import { GAP } from '../theme/measures'
 import { IconButton } from '../ui/Button'
+import { Icon } from '../ui/Icon'
 import { Pill } from '../ui/Pill'
 import { Line, Stack } from '../ui/Stack'
 import { Hint, Text } from '../ui/Text'
@@ -17,6 +18,12 @@ export function RosterEntry({ student }: { student: Student }): ReactNode {
         <Text weight="medium">
           {name} {student.externalId && <Hint>{student.externalId}</Hint>}
         </Text>
+        {student.team && (
+          <Line gap="xs">
+            <Icon name="people-outline" size={14} tone="muted" />
+            <Hint grow>{student.team}</Hint>
+          </Line>
+        )}
         <Line gap="xs" wrap>
           <AccessCode student={student} />
           {student.codeActive ? (

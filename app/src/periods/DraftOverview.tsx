@@ -4,9 +4,11 @@ import type { ReactNode } from 'react'
 import { useRead } from '../api/useRead'
 import { useWriteActions } from '../api/useWrite'
 import { rubricShape } from '../rubrics/wording'
+import { TeamReadiness } from '../teams/TeamReadiness'
 import { momentText } from '../time/wording'
 import { Button } from '../ui/Button'
 import { Card } from '../ui/Card'
+import { Unloaded } from '../ui/Loaded'
 import { Notice } from '../ui/Notice'
 import { Page } from '../ui/Page'
 import { Row, Rows } from '../ui/Row'
@@ -15,7 +17,7 @@ import { useGoBack } from '../ui/useGoBack'
 import { StatePill } from './PeriodBadges'
 import { StepsCard } from './StepsCard'
 import { usePeriodSteps } from './usePeriodSteps'
-import { workloadText } from './workload'
+import { teamWorkloadText, workloadText } from './workload'
 
 export function DraftOverview({
   progress,
@@ -31,6 +33,17 @@ export function DraftOverview({
   const goBack = useGoBack()
   const { next } = usePeriodSteps(progress)
   const rubric = useRead('getRubric', [period.rubricId]).data
+  const inTeams = period.mode === 'teams'
+  const students = useRead('listStudents', [classId], { skip: !inTeams })
+  const roster = students.data
+  // Start is not offered before the teacher can see who would be left out.
+  if (inTeams && !roster) return <Unloaded query={students} />
+  const [who, workload] = inTeams
+    ? ['Each student rates their own team', teamWorkloadText(roster!, allowSelf)]
+    : [
+        peersEach ? `Each student rates ${peersEach} classmates` : 'Everyone rates everyone',
+        workloadText(activeStudents, peersEach, allowSelf),
+      ]
   const remove = (): void =>
     confirm({
       title: `Delete ${period.title}?`,
@@ -53,6 +66,11 @@ export function DraftOverview({
           onPress={() => navigate('AddStudent', { classId })}
         />
       )}
+      {inTeams && (
+        <Card title="Teams">
+          <TeamReadiness classId={classId} roster={roster!} />
+        </Card>
+      )}
       <Card hero rows title={className} aside={<StatePill state="draft" />}>
         <Rows>
           {rubric && (
@@ -65,10 +83,8 @@ export function DraftOverview({
           )}
           <Row
             icon="people-outline"
-            title={
-              peersEach ? `Each student rates ${peersEach} classmates` : 'Everyone rates everyone'
-            }
-            meta={`${plural(activeStudents, 'student')} · ${workloadText(activeStudents, peersEach, allowSelf)}`}
+            title={who}
+            meta={[plural(activeStudents, 'student'), workload].filter(Boolean).join(' · ')}
           />
           <Row
             icon="person-outline"

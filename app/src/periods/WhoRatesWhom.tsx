@@ -1,46 +1,64 @@
-import { MIN_EVALUATORS, plural } from '@classround/core'
+import { MIN_EVALUATORS, plural, type PeriodMode, type Student } from '@classround/core'
 import type { ReactNode } from 'react'
+import { activeOf } from '../teams/grouping'
+import { TeamReadiness } from '../teams/TeamReadiness'
 import { Card } from '../ui/Card'
 import { Choices } from '../ui/Choices'
 import { Notice } from '../ui/Notice'
 import { Pill } from '../ui/Pill'
 import { TextField, type TextFieldProps } from '../ui/TextField'
-import { SUGGESTED_PEERS, suggestsFewer, workloadText } from './workload'
+import { useRoomy } from '../ui/useRoomy'
+import { SUGGESTED_PEERS, suggestsFewer, teamWorkloadText, workloadText } from './workload'
 
-const MODES = [
-  { value: false, label: 'Everyone' },
-  { value: true, label: 'A few classmates' },
-]
+const CHOICES = [
+  { value: 'everyone', label: 'Everyone' },
+  { value: 'few', label: 'A few classmates' },
+  { value: 'teams', label: 'Own team' },
+] as const
+type Who = (typeof CHOICES)[number]['value']
 
 interface WhoRatesWhomProps extends Pick<TextFieldProps, 'error' | 'ref'> {
-  students: number
+  classId: string
+  roster: Student[]
   allowSelf: boolean | undefined
-  /** Null for everyone, and 0 while the number is being retyped. */
+  mode: PeriodMode | undefined
+  onMode: (mode: PeriodMode) => void
+  /** How many classmates: null for everyone, and 0 while the number is being retyped. */
   value: number | null | undefined
   onChange: (value: number | null) => void
 }
 
 export function WhoRatesWhom({
-  students,
+  classId,
+  roster,
   allowSelf,
+  mode,
+  onMode,
   value,
   onChange,
   ...field
 }: WhoRatesWhomProps): ReactNode {
-  const few = typeof value === 'number'
+  const students = activeOf(roster).length
+  const who: Who = mode === 'teams' ? mode : typeof value === 'number' ? 'few' : 'everyone'
   const suggested = Math.max(MIN_EVALUATORS, Math.min(SUGGESTED_PEERS, students - 1))
+  const workload =
+    who === 'teams'
+      ? teamWorkloadText(roster, allowSelf)
+      : students > 1 && workloadText(students, value, allowSelf)
+  function choose(chosen: Who): void {
+    onMode(chosen === 'teams' ? chosen : 'class')
+    onChange(chosen === 'few' ? (value ?? suggested) : null)
+  }
   return (
-    <Card
-      title="Each student rates"
-      aside={students > 1 && <Pill label={workloadText(students, value, allowSelf)} />}
-    >
+    <Card title="Each student rates" aside={workload && <Pill label={workload} />}>
       <Choices
         label="Each student rates"
-        options={MODES}
-        value={few}
-        onChange={(chosen) => onChange(chosen ? (value ?? suggested) : null)}
+        options={CHOICES}
+        maxPerRow={useRoomy() ? CHOICES.length : 2}
+        value={who}
+        onChange={choose}
       />
-      {few && (
+      {who === 'few' && (
         <TextField
           {...field}
           label="How many classmates"
@@ -51,13 +69,14 @@ export function WhoRatesWhom({
           hint="Drawn at random at Start, so that everyone also receives that many."
         />
       )}
-      {!few && suggestsFewer(students) && (
+      {who === 'everyone' && suggestsFewer(students) && (
         <Notice
           icon="bulb-outline"
           text={`With ${plural(students, 'student')}, ${SUGGESTED_PEERS} classmates each is plenty.`}
           action={{ label: `Use ${SUGGESTED_PEERS}`, onPress: () => onChange(SUGGESTED_PEERS) }}
         />
       )}
+      {who === 'teams' && <TeamReadiness {...{ classId, roster }} />}
     </Card>
   )
 }

@@ -6,6 +6,7 @@ import { ClassMenuButton } from '../../classes/ClassMenuButton'
 import { RosterEntry } from '../../classes/RosterEntry'
 import { studentText } from '../../classes/studentText'
 import type { ScreenProps } from '../../navigation/routes'
+import { hasTeams } from '../../teams/grouping'
 import { Button } from '../../ui/Button'
 import { Card } from '../../ui/Card'
 import { CardList, idOf } from '../../ui/CardList'
@@ -81,6 +82,15 @@ function Roster({
                 icon="print-outline"
                 label="Print codes"
                 onPress={() => navigate('PrintCodes', { classId })}
+              />
+            )}
+            {hasTeams(students) && (
+              <Button
+                kind="outline"
+                grow
+                icon="people-outline"
+                label="Teams"
+                onPress={() => navigate('Teams', { classId })}
               />
             )}
           </Line>

@@ -1,6 +1,6 @@
 import { periodInput, type Period, type Rubric, type Student } from '@classround/core'
 import type { ReactNode } from 'react'
-import { Controller, useWatch } from 'react-hook-form'
+import { Controller, useController, useWatch } from 'react-hook-form'
 import { UNCACHED, useRead } from '../../api/useRead'
 import { useSavingForm } from '../../api/useSavingForm'
 import type { ScreenProps } from '../../navigation/routes'
@@ -37,6 +37,7 @@ function PeriodFields({
   const blank = {
     rubricId: rubrics.length === 1 ? rubrics[0]?.id : '',
     title: '',
+    mode: 'class' as const,
     allowSelf: false,
     closesAt: null,
     peersEach: suggestsFewer(students) ? SUGGESTED_PEERS : null,
@@ -53,6 +54,7 @@ function PeriodFields({
     },
   )
   const allowSelf = useWatch({ control, name: 'allowSelf' })
+  const mode = useController({ control, name: 'mode' }).field
   return (
     <FormPage write={write} label="Save draft" onPress={submit}>
       <Card>
@@ -75,7 +77,9 @@ function PeriodFields({
         name="peersEach"
         render={({ field: { value, onChange, ref }, fieldState }) => (
           <WhoRatesWhom
-            {...{ students, allowSelf, value, onChange, ref }}
+            {...{ classId, roster, allowSelf, value, onChange, ref }}
+            mode={mode.value}
+            onMode={mode.onChange}
             error={fieldState.error?.message}
           />
         )}
