@@ -8,48 +8,60 @@ import { outcome, testFolder, testRoom, testServer, testSettings } from '../test
 import { openPostgres } from './postgres'
 import { openSqlite } from './sqlite'
 
-it('loses no acknowledged submission to 20 kills under load', { timeout: 300_000 }, async () => {
-  const settings = await testSettings()
-  let server = await testServer(settings)
-  const room = await setUpClassroom(server.client, { size: 80 })
-  const seats = [...room.seats.keys()]
-  const todo = seats.flatMap((giver) =>
-    seats.filter((seat) => seat !== giver).map((target) => [giver, target]),
-  )
-  const acknowledged = []
+const KILLS = [
+  [20, 'class'],
+  [5, 'teams'],
+]
 
-  for (let round = 0; round < 20; round++) {
-    for (const seat of room.seats) seat.api = server.client(seat.token)
-    const killAt = acknowledged.length + 20 + round * 3
-    const submitter = async () => {
-      for (let pair; (pair = todo.pop());) {
-        const mark = pair.map((seat) => room.seats[seat].id).join()
-        if ((await outcome(room.rate(...pair, [3], mark))) !== 'ok') return
-        if (acknowledged.push(mark) === killAt) server.child.kill('SIGKILL')
+it.each(KILLS)(
+  'loses no acknowledged submission to %i kills under load in a %s period',
+  { timeout: 300_000 },
+  async (kills, mode) => {
+    const settings = await testSettings()
+    let server = await testServer(settings)
+    const room = await setUpClassroom(server.client, {
+      teams: Array(80).fill('One large team'),
+      period: { mode },
+    })
+    const seats = [...room.seats.keys()]
+    const todo = seats.flatMap((giver) =>
+      seats.filter((seat) => seat !== giver).map((target) => [giver, target]),
+    )
+    const acknowledged = []
+
+    for (let round = 0; round < kills; round++) {
+      for (const seat of room.seats) seat.api = server.client(seat.token)
+      const killAt = acknowledged.length + 20 + round * 3
+      const submitter = async () => {
+        for (let pair; (pair = todo.pop());) {
+          const mark = pair.map((seat) => room.seats[seat].id).join()
+          if ((await outcome(room.rate(...pair, [3], mark))) !== 'ok') return
+          if (acknowledged.push(mark) === killAt) server.child.kill('SIGKILL')
+        }
       }
-    }
-    await Promise.all(Array.from({ length: 20 }, submitter))
-    expect(acknowledged.length).toBeGreaterThanOrEqual(killAt)
-    await server.exited
-    server = await testServer(settings)
+      await Promise.all(Array.from({ length: 20 }, submitter))
+      expect(acknowledged.length).toBeGreaterThanOrEqual(killAt)
+      await server.exited
+      server = await testServer(settings)
 
-    const { sql, close } = POSTGRES_URL
-      ? openPostgres(settings.DATABASE_URL)
-      : openSqlite(join(settings.DATA_DIR, 'app.sqlite'))
-    const ledger = await sql.selectFrom('giver_ledger').selectAll().execute()
-    const stored = (await sql.selectFrom('submissions').select('comment').execute())
-      .map((row) => row.comment)
-      .sort()
-    await close()
-    expect(stored).toEqual(
-      ledger.map((row) => `${row.giverStudentId},${row.targetStudentId}`).sort(),
-    )
-    expect(acknowledged.filter((mark) => !stored.includes(mark))).toEqual([])
-    expect((await server.client(room.token).getProgress(room.periodId)).received).toBe(
-      stored.length,
-    )
-  }
-})
+      const { sql, close } = POSTGRES_URL
+        ? openPostgres(settings.DATABASE_URL)
+        : openSqlite(join(settings.DATA_DIR, 'app.sqlite'))
+      const ledger = await sql.selectFrom('giver_ledger').selectAll().execute()
+      const stored = (await sql.selectFrom('submissions').select('comment').execute())
+        .map((row) => row.comment)
+        .sort()
+      await close()
+      expect(stored).toEqual(
+        ledger.map((row) => `${row.giverStudentId},${row.targetStudentId}`).sort(),
+      )
+      expect(acknowledged.filter((mark) => !stored.includes(mark))).toEqual([])
+      expect((await server.client(room.token).getProgress(room.periodId)).received).toBe(
+        stored.length,
+      )
+    }
+  },
+)
 
 it.skipIf(POSTGRES_URL)('flushes every commit to disk', async () => {
   const { sql, close } = openSqlite(join(testFolder(), 'app.sqlite'))

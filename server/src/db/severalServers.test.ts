@@ -89,6 +89,22 @@ describe.runIf(POSTGRES_URL)('two servers on one PostgreSQL', () => {
     expect([atClose, (await stored(here)).length]).toEqual(submit === 'ok' ? [1, 1] : [0, 0])
   })
 
+  race(
+    'a submit against a move to another team either counts or is refused',
+    { teams: Array(5).fill('Otters'), period: { mode: 'teams' } },
+    async (here, there, both) => {
+      const move = () => here.teacher.updateStudent(here.seats[0].id, { team: 'Herons' })
+      const [moved, submit] = await both(move, () => there.rate(0, 1))
+      const count = submit === 'ok' ? 1 : 0
+      expect([moved, submit]).toEqual(['ok', expect.stringMatching(/^ok|not_assigned/)])
+      expect(await stored(here)).toHaveLength(count)
+      expect(await here.teacher.getProgress(here.periodId)).toMatchObject({
+        received: count,
+        expected: 12 + count,
+      })
+    },
+  )
+
   race('only one of two periods starts', { draft: true }, async (here, there, both) => {
     const first = here.periodId
     await here.nextPeriod('Two')

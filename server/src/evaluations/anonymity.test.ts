@@ -50,30 +50,33 @@ async function linkRates({ store: { sql, dialect } }, arrivals) {
   })
 }
 
-it('a dump links submissions to givers no better than chance, open or closed', async () => {
-  const room = await testRoom({ size: SIZE })
-  const seats = [...room.seats.keys()]
-  const pairs = seats.flatMap((giver) =>
-    seats.filter((seat) => seat !== giver).map((target) => [giver, target]),
-  )
-  const [order] = fc.sample(fc.shuffledSubarray(pairs, { minLength: pairs.length }), 1)
-  for (const [giver, target] of order) {
-    room.api.clockOffset += MINUTE
-    // The comment is the answer key; no method reads it.
-    await room.rate(giver, target, [3], room.seats[giver].id)
-  }
-  const arrivals = order.map(([g, t]) => ({
-    giverStudentId: room.seats[g].id,
-    targetStudentId: room.seats[t].id,
-  }))
-  const winners = async () =>
-    (await linkRates(room.api.context, arrivals)).filter(([, rate]) => rate > BEATS_CHANCE)
+it.each(['class', 'teams'])(
+  'a dump of a %s period links submissions to givers no better than chance, open or closed',
+  async (mode) => {
+    const room = await testRoom({ teams: Array(SIZE).fill('One large team'), period: { mode } })
+    const seats = [...room.seats.keys()]
+    const pairs = seats.flatMap((giver) =>
+      seats.filter((seat) => seat !== giver).map((target) => [giver, target]),
+    )
+    const [order] = fc.sample(fc.shuffledSubarray(pairs, { minLength: pairs.length }), 1)
+    for (const [giver, target] of order) {
+      room.api.clockOffset += MINUTE
+      // The comment is the answer key; no method reads it.
+      await room.rate(giver, target, [3], room.seats[giver].id)
+    }
+    const arrivals = order.map(([g, t]) => ({
+      giverStudentId: room.seats[g].id,
+      targetStudentId: room.seats[t].id,
+    }))
+    const winners = async () =>
+      (await linkRates(room.api.context, arrivals)).filter(([, rate]) => rate > BEATS_CHANCE)
 
-  expect(await winners()).toEqual([])
-  await room.teacher.closePeriod(room.periodId)
-  await room.teacher.openReview(room.periodId)
-  expect(await winners()).toEqual([])
-})
+    expect(await winners()).toEqual([])
+    await room.teacher.closePeriod(room.periodId)
+    await room.teacher.openReview(room.periodId)
+    expect(await winners()).toEqual([])
+  },
+)
 
 it('stores no giver with a submission, and no time or sequence in the ledger', async () => {
   const { sql, dialect } = (await testRoom()).api.context.store

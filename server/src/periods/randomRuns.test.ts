@@ -4,7 +4,16 @@ import { expect, it } from 'vitest'
 import { setUpClassroom } from '../testing/classroom'
 import { outcome, testApi } from '../testing/harness'
 
-const COUNTS = ['received', 'expected', 'given', 'awaited', 'evaluatorCount', 'withheld']
+const COUNTS = [
+  'received',
+  'expected',
+  'given',
+  'awaited',
+  'evaluatorCount',
+  'withheld',
+  'holdingUp',
+]
+const TEAMS = ['Otters', 'Otters', 'Otters', 'Herons', 'Herons', null]
 
 /** Everything a teacher can ask for without changing the period, with the counts blanked. */
 async function teacherView({ teacher, classId, periodId }) {
@@ -40,7 +49,9 @@ const STEPS = {
     }
     expect(await teacherView(room)).toBe(before)
   },
-  join: (room) => room.join('Latecomer'),
+  join: (room, _, pick) => room.join('Latecomer', TEAMS[pick % TEAMS.length]),
+  move: (room, seat, pick) =>
+    outcome(room.teacher.updateStudent(room.seats[seat].id, { team: TEAMS[pick % TEAMS.length] })),
   disable: (room, seat) =>
     outcome(room.teacher.updateStudent(room.seats[seat].id, { codeActive: false })),
   enable: (room, seat) =>
@@ -55,7 +66,7 @@ const STEPS = {
   reveal: (room) => outcome(room.teacher.revealScores(room.periodId)),
   release: (room) => outcome(room.teacher.releaseResults(room.periodId)),
 }
-const ROSTER_CHANGES = ['join', 'disable', 'enable', 'remove']
+const ROSTER_CHANGES = ['join', 'move', 'disable', 'enable', 'remove']
 
 /** What must hold after every step, against the test's own record of who sent what. */
 async function check(room) {
@@ -90,10 +101,13 @@ async function check(room) {
       weightedTotal:
         period.revealed && raters >= 3 ? meanOf(theirs.map(({ score }) => score)) : null,
     })
-    if (state === 'open' && student.active) {
-      expect(student.received + student.awaited).toBeGreaterThanOrEqual(
-        Math.min(3, active.length - 1),
-      )
+    const reach = student.received + student.awaited
+    if (state === 'open' && student.active && period.mode === 'class')
+      expect(reach).toBeGreaterThanOrEqual(Math.min(3, active.length - 1))
+    if (state === 'open' && student.active && period.mode === 'teams') {
+      const mates = active.filter((s) => s.id !== id && s.team && s.team === student.team)
+      const owing = mates.filter((mate) => !theirs.some(({ giver }) => giver === mate.id)).length
+      expect(student.awaited).toBe(raters + owing >= 3 ? owing : 0)
     }
     const own = await room.seats
       .find((seat) => seat.id === id)
@@ -107,36 +121,45 @@ async function check(room) {
   }
 }
 
-it('keeps counts and results true through any roster changes, submits and steps of a period', async () => {
-  const api = await testApi()
-  const steps = (kinds, length) =>
-    fc.array(fc.tuple(fc.constantFrom(...kinds), fc.nat(50), fc.nat(50)), {
-      minLength: length,
-      maxLength: length,
-    })
-  const scripts = fc.tuple(
-    steps(
-      [...ROSTER_CHANGES, 'close', 'review', 'reopen', 'reopen', ...Array(10).fill('submit')],
-      24,
-    ),
-    steps(Object.keys(STEPS), 6),
-    fc.constant(['close', 'review', 'release'].map((kind) => [kind, 0, 0])),
-    steps(Object.keys(STEPS), 4),
-  )
-  const periods = fc.record({ peersEach: fc.constantFrom(null, 3, 4), allowSelf: fc.boolean() })
-  let scored = 0
-  await fc.assert(
-    fc.asyncProperty(periods, scripts, async (period, script) => {
-      const room = await setUpClassroom(api.client, { size: 6, period })
-      Object.assign(room, { sql: api.context.store.sql, ratings: [], deleted: new Set() })
-      for (const [kind, seat, pick] of script.flat()) {
-        await STEPS[kind](room, seat % room.seats.length, pick)
-        await check(room)
-      }
-      expect((await room.teacher.getPeriod(room.periodId)).state).toBe('released')
-      scored += room.shown.filter((row) => !row.withheld).length
-    }),
-    { numRuns: 12 },
-  )
-  expect(scored).toBeGreaterThan(12)
-})
+it.each(['class', 'teams'])(
+  'keeps counts and results true through any roster changes, submits and steps of a %s period',
+  async (mode) => {
+    const api = await testApi()
+    const steps = (kinds, length) =>
+      fc.array(fc.tuple(fc.constantFrom(...kinds), fc.nat(50), fc.nat(50)), {
+        minLength: length,
+        maxLength: length,
+      })
+    const scripts = fc.tuple(
+      steps(
+        [...ROSTER_CHANGES, 'close', 'review', 'reopen', 'reopen', ...Array(10).fill('submit')],
+        24,
+      ),
+      steps(Object.keys(STEPS), 6),
+      fc.constant(['close', 'review', 'release'].map((kind) => [kind, 0, 0])),
+      steps(Object.keys(STEPS), 4),
+    )
+    const periods = fc.record({ peersEach: fc.constantFrom(null, 3, 4), allowSelf: fc.boolean() })
+    let scored = 0
+    await fc.assert(
+      fc.asyncProperty(periods, scripts, async (period, script) => {
+        const room = await setUpClassroom(api.client, {
+          teams:
+            mode === 'class'
+              ? Array(6).fill(null)
+              : [...Array(5).fill('Otters'), ...Array(3).fill('Herons')],
+          period: { ...period, mode },
+        })
+        Object.assign(room, { sql: api.context.store.sql, ratings: [], deleted: new Set() })
+        for (const [kind, seat, pick] of script.flat()) {
+          await STEPS[kind](room, seat % room.seats.length, pick)
+          await check(room)
+        }
+        expect((await room.teacher.getPeriod(room.periodId)).state).toBe('released')
+        scored += room.shown.filter((row) => !row.withheld).length
+      }),
+      { numRuns: 12 },
+    )
+    expect(scored).toBeGreaterThan(mode === 'class' ? 12 : 4)
+  },
+)
