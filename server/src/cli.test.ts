@@ -40,6 +40,7 @@ describe('the command line', () => {
       'open',
       'released',
       'released',
+      'released',
     ])
     expect(
       await outcome(demo.client().enterCode({ code: /Student +(\S+)/.exec(demo.output())[1] })),

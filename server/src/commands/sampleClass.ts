@@ -1,5 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto'
-import { createApi, starterRubric, STARTERS } from '@classround/core'
+import { createApi, NO_MARKS, starterRubric, STARTERS } from '@classround/core'
 import type { Api, Student, Transport } from '@classround/core'
 import { DAY, instant } from '../context'
 
@@ -17,6 +17,9 @@ const COMMENTS = [
   'Could check in with the group more often.',
 ]
 
+const TEAMS = ['Otters', 'Herons', 'Lynxes', 'Falcons']
+const FREE_RIDER = 'Finn Brady'
+
 export interface Sample {
   email: string
   password: string
@@ -29,13 +32,17 @@ async function rate(
   periodId: string,
   round: number,
   forms: (seat: number) => number,
+  freeRider?: string,
 ): Promise<void> {
   await Promise.all(
     students.map(async (student, seat) => {
       const { rubric, targets } = await student.myPeriod(periodId)
       for (const target of targets.slice(0, forms(seat))) {
         const rank = NAMES.indexOf(target.displayName)
-        const level = 2.2 + ((rank * 7) % 10) / 4.5 + round * 0.25
+        const usual = freeRider
+          ? 3.7 + (rank % 3) * 0.15
+          : 2.2 + ((rank * 7) % 10) / 4.5 + round * 0.25
+        const level = target.displayName === freeRider ? 1.5 : usual
         const score = (index: number): number =>
           Math.min(
             rubric.scaleMax,
@@ -51,7 +58,7 @@ async function rate(
   )
 }
 
-/** A teacher with one class of invented students, two released periods and an open one. */
+/** A teacher with one class of invented students, released periods of each kind and an open one. */
 export async function createSampleClass(send: Transport): Promise<Sample> {
   const visitor = createApi(send)
   const account = { email: 'teacher@demo.example', password: randomBytes(6).toString('hex') }
@@ -64,7 +71,10 @@ export async function createSampleClass(send: Transport): Promise<Sample> {
     termLabel: 'Demo data',
   })
   const { added } = await teacher.addStudents(classId, {
-    students: NAMES.map((displayName) => ({ displayName })),
+    students: NAMES.map((displayName, seat) => ({
+      displayName,
+      team: TEAMS[Math.max(0, seat - 1) % TEAMS.length],
+    })),
   })
   const { id: rubricId } = await teacher.createRubric(starterRubric(STARTERS[0]!, randomUUID))
   // The first two students never sign in, so the monitor has someone to point at.
@@ -76,6 +86,25 @@ export async function createSampleClass(send: Transport): Promise<Sample> {
       ),
   )
 
+  const release = async (id: string): Promise<void> => {
+    await teacher.closePeriod(id)
+    await teacher.openReview(id)
+    await teacher.releaseResults(id)
+  }
+
+  const project = await teacher.createPeriod(classId, {
+    rubricId,
+    title: 'Bridge project',
+    mode: 'teams',
+  })
+  await teacher.startPeriod(project.id)
+  await rate(students, project.id, 0, () => Infinity, FREE_RIDER)
+  await release(project.id)
+  await teacher.setMarks(project.id, {
+    ...NO_MARKS,
+    teams: TEAMS.map((team, index) => ({ team, mark: 64 + 6 * index })),
+  })
+
   for (const round of [1, 2, 3]) {
     const open = round === 3
     const title = `Sprint ${round} review`
@@ -83,10 +112,7 @@ export async function createSampleClass(send: Transport): Promise<Sample> {
     const { id } = await teacher.createPeriod(classId, { rubricId, title, peersEach: 5, closesAt })
     await teacher.startPeriod(id)
     await rate(students, id, round, (seat) => (open ? seat % 8 : 5))
-    if (open) break
-    await teacher.closePeriod(id)
-    await teacher.openReview(id)
-    await teacher.releaseResults(id)
+    if (!open) await release(id)
   }
   return { ...account, students: added }
 }
