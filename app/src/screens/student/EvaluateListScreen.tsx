@@ -5,6 +5,7 @@ import { useStudent } from '../../api/SessionProvider'
 import { useEvaluationDrafts } from '../../evaluations/drafts'
 import { nextPending } from '../../evaluations/nextPending'
 import { useMyPeriod } from '../../evaluations/useMyPeriod'
+import { noFormsText } from '../../evaluations/wording'
 import type { ScreenProps } from '../../navigation/routes'
 import { momentText } from '../../time/wording'
 import { Button } from '../../ui/Button'
@@ -16,7 +17,7 @@ import { Notice } from '../../ui/Notice'
 import { Pill } from '../../ui/Pill'
 import { Row } from '../../ui/Row'
 import { Screen } from '../../ui/Screen'
-import { Hint } from '../../ui/Text'
+import { Hint, Text } from '../../ui/Text'
 
 export function EvaluateListScreen({
   route: {
@@ -44,7 +45,7 @@ export function EvaluateListScreen({
     <Screen title={query.data?.title ?? 'Classmates'}>
       <SignedInAs me={query.data?.me} />
       <Loaded query={query}>
-        {({ targets, closesAt }) => {
+        {({ targets, closesAt, mode, team }) => {
           const done = targets.filter((target) => target.done).length
           const next = nextPending(targets)
           return (
@@ -54,9 +55,11 @@ export function EvaluateListScreen({
               renderRow={renderRow}
               above={
                 <Card title={`${done} of ${targets.length} done`}>
+                  {team && <Text weight="medium">Your team: {team}</Text>}
                   <Meter share={done / targets.length} />
                   {!open && <Notice icon="lock-closed-outline" text="This period has closed." />}
-                  {open && !next && (
+                  {targets.length === 0 && <Notice text={noFormsText({ mode, team })} />}
+                  {open && !next && done > 0 && (
                     <Notice
                       kind="good"
                       text="All done. You will see your results when your teacher releases them."

@@ -4,19 +4,16 @@ import { ThemeChoice } from '../../accounts/ThemeChoice'
 import { useStudent } from '../../api/SessionProvider'
 import { useRead, WATCHED } from '../../api/useRead'
 import { useEvaluationDrafts } from '../../evaluations/drafts'
+import { OpenPeriodCard } from '../../evaluations/OpenPeriodCard'
 import type { ScreenProps } from '../../navigation/routes'
-import { momentText } from '../../time/wording'
 import { Button, IconButton } from '../../ui/Button'
 import { Card } from '../../ui/Card'
-import { Meter } from '../../ui/Gauges'
 import { Loaded } from '../../ui/Loaded'
 import { Message } from '../../ui/Message'
 import { Page } from '../../ui/Page'
-import { Pill } from '../../ui/Pill'
 import { Row, Rows } from '../../ui/Row'
 import { Screen } from '../../ui/Screen'
 import { useSheet } from '../../ui/Sheets'
-import { Hint, Text } from '../../ui/Text'
 
 export function StudentHomeScreen({ navigation }: ScreenProps<'StudentHome'>): ReactNode {
   const sheet = useSheet()
@@ -58,17 +55,8 @@ export function StudentHomeScreen({ navigation }: ScreenProps<'StudentHome'>): R
               )}
               {periods
                 .filter(({ state }) => state === 'open')
-                .map(({ id, title, done, total, closesAt }) => (
-                  <Card key={id} hero title={title} aside={<Pill kind="live" label="Open" />}>
-                    <Text size="heading">{`${done} of ${total} done`}</Text>
-                    <Meter share={done / total} />
-                    {closesAt && <Hint>Closes {momentText(closesAt)}</Hint>}
-                    <Button
-                      kind={done < total ? 'filled' : 'outline'}
-                      label={done < total ? 'Rate classmates' : 'See your list'}
-                      onPress={() => navigation.navigate('EvaluateList', { periodId: id })}
-                    />
-                  </Card>
+                .map((period) => (
+                  <OpenPeriodCard key={period.id} period={period} />
                 ))}
               {released.length > 0 && (
                 <Card title="Your results" rows>

@@ -1,0 +1,35 @@
+import type { Answer } from '@classround/core'
+import { useNavigation } from '@react-navigation/native'
+import type { ReactNode } from 'react'
+import { momentText } from '../time/wording'
+import { Button } from '../ui/Button'
+import { Card } from '../ui/Card'
+import { Meter } from '../ui/Gauges'
+import { Notice } from '../ui/Notice'
+import { Pill } from '../ui/Pill'
+import { Hint, Text } from '../ui/Text'
+import { noFormsText } from './wording'
+
+export function OpenPeriodCard({ period }: { period: Answer<'myPeriods'>[number] }): ReactNode {
+  const { id, title, team, done, total, closesAt } = period
+  const { navigate } = useNavigation()
+  return (
+    <Card hero title={title} aside={<Pill kind="live" label="Open" />}>
+      {team && <Text weight="medium">Your team: {team}</Text>}
+      {total === 0 ? (
+        <Notice text={noFormsText(period)} />
+      ) : (
+        <>
+          <Text size="heading">{`${done} of ${total} done`}</Text>
+          <Meter share={done / total} />
+          {closesAt && <Hint>Closes {momentText(closesAt)}</Hint>}
+          <Button
+            kind={done < total ? 'filled' : 'outline'}
+            label={done >= total ? 'See your list' : team ? 'Rate your team' : 'Rate classmates'}
+            onPress={() => navigate('EvaluateList', { periodId: id })}
+          />
+        </>
+      )}
+    </Card>
+  )
+}
