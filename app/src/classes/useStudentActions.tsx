@@ -10,7 +10,7 @@ import { Hint, Text } from '../ui/Text'
 import { AccessCode } from './AccessCode'
 
 interface StudentActions {
-  showCode(student: Student): void
+  showCode(student: Student, more?: ReactNode): void
   openMenu(student: Student): void
 }
 
@@ -36,7 +36,14 @@ export function useStudentActions(): StudentActions {
       />
     </>
   )
-  const showCode = (student: Student): void => sheet.show(shownName(student), codeSheet(student))
+  const showCode = (student: Student, more?: ReactNode): void =>
+    sheet.show(
+      shownName(student),
+      <>
+        {codeSheet(student)}
+        {more}
+      </>,
+    )
 
   // Each question is put from what the server says now, because it states the effect.
   const regenerate = ({ id }: Student): void =>

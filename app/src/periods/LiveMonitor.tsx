@@ -1,8 +1,8 @@
 import type { Progress, StudentProgress } from '@classround/core'
-import { useState, type ReactNode } from 'react'
+import { useCallback, useState, type ReactNode } from 'react'
 import { studentText } from '../classes/studentText'
 import { Button, IconButton } from '../ui/Button'
-import { CardList, idOf } from '../ui/CardList'
+import { CardList } from '../ui/CardList'
 import { Choices } from '../ui/Choices'
 import { NoMatch } from '../ui/Message'
 import { useSheet } from '../ui/Sheets'
@@ -14,6 +14,8 @@ import { FILTERS, type Filter } from './attention'
 import { ProgressHero } from './ProgressHero'
 import { ProgressRow } from './ProgressRow'
 import { StepsCard } from './StepsCard'
+import { TeamHeading } from './TeamHeading'
+import { progressByTeam, type TeamProgress } from './teamProgress'
 import { usePeriodSteps } from './usePeriodSteps'
 import { useSteadyOrder } from './useSteadyOrder'
 
@@ -23,7 +25,9 @@ const FILTER_NAMES: Record<Filter, string> = {
   all: 'All',
 }
 
-const renderRow = (student: StudentProgress): ReactNode => <ProgressRow student={student} />
+type Entry = StudentProgress | TeamProgress
+const isTeam = (entry: Entry): entry is TeamProgress => 'members' in entry
+const keyOf = (entry: Entry): string => (isTeam(entry) ? `team ${entry.name}` : entry.id)
 
 export function LiveMonitor({
   progress,
@@ -54,10 +58,27 @@ export function LiveMonitor({
     value,
     label: `${FILTER_NAMES[value]} · ${students.filter(FILTERS[value]).length}`,
   }))
+  const entries =
+    period.mode !== 'teams'
+      ? found
+      : progressByTeam(students).flatMap((team): Entry[] => {
+          const members = found.filter((student) => student.team === team.name)
+          return members.length > 0 ? [team, ...members] : []
+        })
+  const renderRow = useCallback(
+    (entry: Entry) =>
+      isTeam(entry) ? (
+        <TeamHeading team={entry} />
+      ) : (
+        <ProgressRow periodId={period.id} student={entry} />
+      ),
+    [period.id],
+  )
   return (
     <CardList
-      items={found}
-      keyOf={idOf}
+      items={entries}
+      keyOf={keyOf}
+      startsCard={isTeam}
       renderRow={renderRow}
       above={
         <Stack gap="xs">

@@ -1,26 +1,29 @@
 import { MIN_EVALUATORS, shownName, type StudentProgress } from '@classround/core'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useReadNow } from '../api/useRead'
-import { useStudentActions } from '../classes/useStudentActions'
 import { Pill, type PillProps } from '../ui/Pill'
 import { Row } from '../ui/Row'
-import { useAttempt } from '../ui/Toasts'
 import { isOutOfReach, standingOf, type Standing } from './attention'
+import { useStudentSheet } from './useStudentSheet'
 
 const STANDING_PILLS: Record<Standing, PillProps> = {
   absent: { label: 'Not signed in', kind: 'warning', icon: 'key-outline' },
   idle: { label: 'Not started', kind: 'warning', icon: 'time-outline' },
   working: { label: 'In progress', icon: 'ellipsis-horizontal' },
+  spare: { label: 'No forms', kind: 'quiet', icon: 'remove' },
   done: { label: 'Done', kind: 'quiet', icon: 'checkmark' },
   left: { label: 'Code disabled', kind: 'quiet', icon: 'ban-outline' },
 }
 
-export function ProgressRow({ student }: { student: StudentProgress }): ReactNode {
-  const readNow = useReadNow()
-  const { showCode } = useStudentActions()
-  const attempt = useAttempt()
-  const { id, given, assigned, received } = student
+export function ProgressRow({
+  periodId,
+  student,
+}: {
+  periodId: string
+  student: StudentProgress
+}): ReactNode {
+  const open = useStudentSheet(periodId)
+  const { given, assigned, received } = student
   return (
     <Row
       title={shownName(student)}
@@ -30,7 +33,7 @@ export function ProgressRow({ student }: { student: StudentProgress }): ReactNod
           <Pill {...STANDING_PILLS[standingOf(student)]} />
         </View>
       }
-      onPress={() => attempt(() => readNow('getStudent', id).then(showCode))}
+      onPress={() => open(student)}
     />
   )
 }

@@ -1,11 +1,12 @@
 import { isWithheld, plural, MIN_EVALUATORS, type StudentProgress } from '@classround/core'
 
 /** From who most needs the teacher to who least does. */
-export const STANDINGS = ['absent', 'idle', 'working', 'done', 'left'] as const
+export const STANDINGS = ['absent', 'idle', 'working', 'spare', 'done', 'left'] as const
 export type Standing = (typeof STANDINGS)[number]
 
 export function standingOf({ active, signedIn, given, assigned }: StudentProgress): Standing {
   if (!active) return 'left'
+  if (assigned === 0) return 'spare'
   if (given >= assigned) return 'done'
   if (!signedIn) return 'absent'
   return given > 0 ? 'working' : 'idle'
@@ -33,9 +34,9 @@ export function attentionOrder(students: StudentProgress[], filter: Filter): str
 }
 
 export function headcount(students: StudentProgress[]): { label: string; value: number }[] {
-  const active = students.filter((student) => student.active)
+  const active = students.filter(({ active, assigned }) => active && assigned > 0)
   const finished = active.filter(({ given, assigned }) => given >= assigned).length
-  const unstarted = active.filter(({ given, assigned }) => given === 0 && assigned > 0).length
+  const unstarted = active.filter(({ given }) => given === 0).length
   return [
     { label: 'finished', value: finished },
     { label: 'in progress', value: active.length - finished - unstarted },

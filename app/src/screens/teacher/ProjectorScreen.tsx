@@ -6,6 +6,7 @@ import type { ScreenProps } from '../../navigation/routes'
 import { headcount } from '../../periods/attention'
 import { Countdown } from '../../periods/PeriodBadges'
 import { PollStatus } from '../../periods/PollStatus'
+import { TeamBoard } from '../../periods/TeamBoard'
 import { useMonitor } from '../../periods/useMonitor'
 import { Ring } from '../../ui/Gauges'
 import { Loaded } from '../../ui/Loaded'
@@ -19,7 +20,7 @@ export function ProjectorScreen({ route }: ScreenProps<'Projector'>): ReactNode 
   const query = useMonitor(route.params.periodId)
   const site = useRead('site', []).data
   const { width, height } = useWindowDimensions()
-  const ring = Math.min(width * 0.6, height * 0.46)
+  const ring = Math.min(width * 0.6, height * (query.data?.period.mode === 'teams' ? 0.28 : 0.46))
   const sized = (share: number): TextStyle => {
     const fontSize = Math.max(16, ring * share)
     return { fontSize, lineHeight: fontSize * 1.3 }
@@ -42,6 +43,7 @@ export function ProjectorScreen({ route }: ScreenProps<'Projector'>): ReactNode 
                 ))}
               </Stack>
             </Line>
+            {period.mode === 'teams' && <TeamBoard students={students} />}
             {period.state !== 'open' ? (
               <Text centred weight="bold" style={sized(0.14)}>
                 Closed
