@@ -10,6 +10,7 @@ import { EvaluateListScreen } from '../screens/student/EvaluateListScreen'
 import { EvaluationFormScreen } from '../screens/student/EvaluationFormScreen'
 import { ImportRosterScreen } from '../screens/teacher/ImportRosterScreen'
 import { ImportRubricScreen } from '../screens/teacher/ImportRubricScreen'
+import { MarksScreen } from '../screens/teacher/MarksScreen'
 import { MonitorScreen } from '../screens/teacher/MonitorScreen'
 import { MyResultsScreen } from '../screens/student/MyResultsScreen'
 import { NewPasswordScreen } from '../screens/visitor/NewPasswordScreen'
@@ -68,6 +69,7 @@ export const SCREENS: Record<Audience, ScreenTable> = {
     Projector: [`${PERIOD}/projector`, ProjectorScreen],
     CommentReview: [`${PERIOD}/comments`, CommentReviewScreen],
     Report: [`${PERIOD}/report`, ReportScreen],
+    Marks: [`${PERIOD}/report/marks`, MarksScreen],
     StudentReport: [`${PERIOD}/report/:studentId`, StudentReportScreen],
     Rubrics: ['teacher/rubrics', RubricsScreen],
     RubricEditor: ['teacher/rubrics/editor', RubricEditorScreen],

@@ -25,16 +25,22 @@ import { NoScoresNotice } from './NoScoresNotice'
 import { CriteriaMeansCard, HeadlineCard } from './SummaryCards'
 import { TableBody } from './TableBody'
 import { TableHeader } from './TableHeader'
-import { BY_NAME, figureColumns, sortRows, type Sort } from './tableModel'
+import { BY_NAME, figureColumns, sortRows, underTeams, type Sort } from './tableModel'
+import { passes, TeamChoice, type TeamFilter } from './TeamChoice'
+import { summariseTeams } from './teamModel'
+import { TeamsCard } from './TeamsCard'
 import { useTableLayout } from './useTableLayout'
 
 const TABLE_HEADER_INDEX = [1]
+
+const searchText = (row: ReportRow): string => `${studentText(row)} ${row.team ?? ''}`
 
 export function ClassReport({ report }: { report: Report }): ReactNode {
   const { navigate } = useNavigation()
   const { classId, id: periodId } = report.period
   const summary = useMemo(() => summariseClass(report), [report])
   const columns = useMemo(() => figureColumns(report), [report])
+  const teams = useMemo(() => summariseTeams(report), [report])
   const layout = useTableLayout(columns)
 
   const [sort, setSort] = useState<Sort>({ column: BY_NAME, descending: false })
@@ -42,14 +48,26 @@ export function ClassReport({ report }: { report: Report }): ReactNode {
     band: { measure: TOTAL },
   })
   const { measure, bin } = band
-  const { found, field } = useSearch(report.rows, studentText)
+  const { found, field } = useSearch(report.rows, searchText)
+  const [teamFilter, setTeamFilter] = useState<TeamFilter>('all')
+  const leftOut = new Set(teams.filter((team) => !passes(teamFilter, team)).map(({ name }) => name))
   const rows = sortRows(
-    found.filter((row) =>
-      withheldOnly ? row.withheld : !bin || inBin(bin, figureOf(row, measure)),
+    found.filter(
+      (row) =>
+        !leftOut.has(row.team) &&
+        (withheldOnly ? row.withheld : !bin || inBin(bin, figureOf(row, measure))),
     ),
     sort,
   )
+  // Sorting by a figure ranks the whole class.
+  const grouped = teams.length > 0 && sort.column === BY_NAME
+  function showTeam(name: string | null): void {
+    setTeamFilter({ name })
+    setFilter({ band: { measure } })
+    field.onChange('')
+  }
 
+  const tableTop = useRef<View>(null)
   const [scrollX] = useState(() => new Animated.Value(0))
   const scroller = useRef<ScrollView>(null)
   const open = useCallback(
@@ -64,6 +82,9 @@ export function ClassReport({ report }: { report: Report }): ReactNode {
   return (
     <Page stickyHeaderIndices={TABLE_HEADER_INDEX} footer={<CsvFooter report={report} />}>
       <Stack gap="md">
+        {teams.length > 0 && (
+          <TeamsCard {...{ report, teams }} onChoose={showTeam} table={tableTop} />
+        )}
         <Columns>
           <>
             <HeadlineCard report={report} summary={summary} />
@@ -96,6 +117,11 @@ export function ClassReport({ report }: { report: Report }): ReactNode {
             onChange={(only) => setFilter({ band: { measure }, withheldOnly: only })}
           />
         </Columns>
+        {teams.length > 0 && (
+          <Stack ref={tableTop} collapsable={false}>
+            <TeamChoice teams={teams} value={teamFilter} onChange={setTeamFilter} />
+          </Stack>
+        )}
         {layout.scrolls && <Hint centred>Slide the table sideways for every criterion.</Hint>}
       </Stack>
       <View>
@@ -105,7 +131,11 @@ export function ClassReport({ report }: { report: Report }): ReactNode {
           onFocusColumn={(x) => scroller.current?.scrollTo({ x, animated: false })}
         />
       </View>
-      <TableBody {...{ rows, columns, layout, scrollX, scroller }} onOpen={open} />
+      <TableBody
+        {...{ columns, layout, grouped, scrollX, scroller }}
+        rows={grouped ? underTeams(rows, teams) : rows}
+        onOpen={open}
+      />
       {rows.length === 0 && report.rows.length > 0 && <NoMatch />}
     </Page>
   )

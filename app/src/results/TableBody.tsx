@@ -12,9 +12,18 @@ import { useInk } from '../theme/LookProvider'
 import { GAP } from '../theme/measures'
 import { Card } from '../ui/Card'
 import { usePageScroll } from '../ui/pageScroll'
-import { Text } from '../ui/Text'
+import { Heading, Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
-import { cellText, spokenRow, type FigureColumn } from './tableModel'
+import {
+  cellText,
+  isStudent,
+  MARK,
+  spokenRow,
+  type FigureColumn,
+  type TableLine,
+} from './tableModel'
+import type { TeamSummary } from './teamModel'
+import { NO_TEAM } from './teamWording'
 import { TABLE_TEXT_CAP, type TableLayout } from './useTableLayout'
 
 /** Only the rows on screen exist, and this many on either side. They change a few at a time. */
@@ -25,13 +34,21 @@ interface RowProps {
   row: ReportRow
   columns: FigureColumn[]
   layout: TableLayout
+  /** Under a team's heading, a row need not name its team. */
+  grouped: boolean
   onOpen: (row: ReportRow) => void
 }
 
 const cell = { size: 'small', maxFontSizeMultiplier: TABLE_TEXT_CAP } as const
 
-const NameCell = memo(function NameCell({ row, columns, layout, onOpen }: RowProps): ReactNode {
-  const note = row.withheld ? WITHHELD_MARK : row.externalId
+const NameCell = memo(function NameCell({
+  row,
+  columns,
+  layout,
+  grouped,
+  onOpen,
+}: RowProps): ReactNode {
+  const note = row.withheld ? WITHHELD_MARK : (!grouped && row.team) || row.externalId
   return (
     <Touchable
       aria-label={spokenRow(row, columns)}
@@ -65,22 +82,60 @@ const NameCell = memo(function NameCell({ row, columns, layout, onOpen }: RowPro
 const FigureCells = memo(function FigureCells({ row, columns, layout }: RowProps): ReactNode {
   return (
     <View style={[styles.figures, { height: layout.rowHeight, borderColor: useInk().divider }]}>
-      {columns.map(({ key }, index) => (
-        <Text
-          key={key}
-          {...cell}
-          weight={key === TOTAL ? 'bold' : 'regular'}
-          style={[styles.figure, { width: layout.widths[index] }]}
-        >
-          {cellText(row, key)}
-        </Text>
-      ))}
+      {columns.map(({ key, remark }, index) => {
+        const note = remark?.(row)
+        return (
+          <Text
+            key={key}
+            {...cell}
+            weight={key === TOTAL || key === MARK ? 'bold' : 'regular'}
+            tone={note?.warns ? 'warning' : 'text'}
+            style={[styles.figure, { width: layout.widths[index] }]}
+          >
+            {cellText(row, key)}
+            {note && (
+              <Text
+                {...cell}
+                size="caption"
+                weight={note.warns ? 'bold' : 'regular'}
+                tone={note.warns ? 'warning' : 'muted'}
+              >{`\n${note.text}`}</Text>
+            )}
+          </Text>
+        )
+      })}
+    </View>
+  )
+})
+
+/** It is pinned with the names, and reaches across the figures. */
+const TeamHeading = memo(function TeamHeading({
+  team: { name, facts, concern },
+  layout,
+}: {
+  team: TeamSummary
+  layout: TableLayout
+}): ReactNode {
+  const size = { width: layout.room, height: layout.rowHeight }
+  return (
+    <View style={[styles.team, size, { backgroundColor: useInk().field }]}>
+      <Heading {...cell} numberOfLines={1} ellipsizeMode="middle">
+        {name ?? NO_TEAM}
+      </Heading>
+      <Text {...cell} size="caption" tone="muted" numberOfLines={1}>
+        {!!concern && (
+          <Text {...cell} size="caption" weight="bold" tone="warning">
+            {'Talk to them · '}
+          </Text>
+        )}
+        {facts}
+      </Text>
     </View>
   )
 })
 
 interface TableBodyProps extends Omit<RowProps, 'row'> {
-  rows: ReportRow[]
+  rows: TableLine[]
   scrollX: Animated.Value
   scroller: Ref<ScrollView>
 }
@@ -114,10 +169,14 @@ export function TableBody({ rows, scrollX, scroller, ...shared }: TableBodyProps
   )
   return (
     <Card style={styles.body} onLayout={({ nativeEvent }) => (top.current = nativeEvent.layout.y)}>
-      <View style={[span, { width: nameWidth }]}>
-        {shown.map(({ row, position }) => (
-          <NameCell key={position} row={row} {...shared} />
-        ))}
+      <View style={[span, styles.names, { width: nameWidth }]}>
+        {shown.map(({ row, position }) =>
+          isStudent(row) ? (
+            <NameCell key={position} row={row} {...shared} />
+          ) : (
+            <TeamHeading key={position} team={row} layout={shared.layout} />
+          ),
+        )}
       </View>
       <Animated.ScrollView
         ref={scroller}
@@ -129,9 +188,13 @@ export function TableBody({ rows, scrollX, scroller, ...shared }: TableBodyProps
         scrollEventThrottle={1}
       >
         <View aria-hidden style={[span, { width: fullWidth }]}>
-          {shown.map(({ row, position }) => (
-            <FigureCells key={position} row={row} {...shared} />
-          ))}
+          {shown.map(({ row, position }) =>
+            isStudent(row) ? (
+              <FigureCells key={position} row={row} {...shared} />
+            ) : (
+              <View key={position} style={{ height: rowHeight }} />
+            ),
+          )}
         </View>
       </Animated.ScrollView>
     </Card>
@@ -150,6 +213,8 @@ const styles = StyleSheet.create({
     borderTopRightRadius: 0,
     overflow: 'hidden',
   },
+  names: { zIndex: 1 },
+  team: { justifyContent: 'center', paddingHorizontal: GAP.gutter, pointerEvents: 'none' },
   name: { borderTopWidth: 1, paddingLeft: GAP.gutter },
   figures: { flexDirection: 'row', alignItems: 'center', borderTopWidth: 1 },
   figure: { textAlign: 'right', fontVariant: ['tabular-nums'] },

@@ -9,7 +9,10 @@ import {
   twoPlaces,
   WITHHELD_MARK,
 } from '@classround/core'
-import type { ClassSummary, Report } from '@classround/core'
+import type { ClassSummary, Report, ReportRow } from '@classround/core'
+import { cellText, FACTOR, figureColumns, MARK } from './tableModel'
+import { summariseTeams, type TeamSummary } from './teamModel'
+import { FACTOR_RULE, MARK_RULE, NO_TEAM, UNUSUAL } from './teamWording'
 import { figureText, methodText, participationText, selfRatingText } from './wording'
 import { PAPER } from '../theme/looks'
 import { markup, printDocument, type Html } from '../printing/html'
@@ -27,10 +30,28 @@ function classOverview(report: Report, summary: ClassSummary): Html {
     ${bins.map(({ from, to, count }) => markup`<p class="bin">${twoPlaces(from)}–${twoPlaces(to)} <i style="width: ${(60 * count) / tallest}%"></i> ${count}</p>`)}`
 }
 
+const teamMethod = ({ marks }: Report): Html =>
+  markup`<p class="muted">${FACTOR_RULE} One ${UNUSUAL} is marked low or high.
+    ${marks && `${MARK_RULE} Marks are out of ${marks.outOf}, with a peer weighting of ${marks.peerWeight}%. With no factor, the mark is the team mark. An own mark was set by the teacher.`}
+    Keep this report from students: a team's figures give away its members' totals.</p>`
+
 /** Criteria are numbered in the table, so that twelve of them fit across a page. */
 export function classReportSheet(report: Report): string {
   const { className, period, rubric, rows } = report
   const summary = summariseClass(report)
+  const teams = summariseTeams(report)
+  const teamColumns = figureColumns(report).filter(({ key }) => key === FACTOR || key === MARK)
+  const studentRow = (row: ReportRow): Html =>
+    markup`<tr><td class="who">${shownName(row)} <span class="muted">${row.externalId}</span></td><td class="figure">${row.evaluatorCount}</td>${
+      row.withheld
+        ? markup`<td class="muted figure" colspan="${rubric.criteria.length + 1}">${WITHHELD_MARK}</td>`
+        : [TOTAL, ...rubric.criteria.map(({ id }) => id)].map((measure) =>
+            figure(figureOf(row, measure)),
+          )
+    }${teamColumns.map(({ key, remark }) => markup`<td class="figure ${key}">${cellText(row, key)}<small>${remark?.(row)?.text}</small></td>`)}</tr>`
+  const teamRows = ({ name, facts, concern }: TeamSummary): Html =>
+    markup`<tbody class="team"><tr><th class="who" colspan="${3 + rubric.criteria.length + teamColumns.length}">${name ?? NO_TEAM} <span class="muted">· ${facts}</span>${concern && markup`<small>Needs a conversation. ${concern}</small>`}</th></tr>
+      ${rows.filter(({ team }) => team === name).map(studentRow)}</tbody>`
   return printDocument(
     `${className} ${period.title}`,
     markup`<h1>${period.title}</h1>
@@ -40,20 +61,14 @@ export function classReportSheet(report: Report): string {
       <h2>Criteria</h2>
       <ol>${rubric.criteria.map(({ title, weight }, index) => markup`<li>${title} <span class="muted">(weight ${weight}, class mean ${figureText(summary?.criteria[index]?.mean)})</span></li>`)}</ol>
       <table class="marks">
-        <thead><tr><th>Student</th><th class="figure">Raters</th><th class="figure">Total</th>${rubric.criteria.map((_, index) => markup`<th class="figure">${index + 1}</th>`)}</tr></thead>
-        ${rows.map(
-          (row) =>
-            markup`<tr><td class="who">${shownName(row)} <span class="muted">${row.externalId}</span></td><td class="figure">${row.evaluatorCount}</td>${
-              row.withheld
-                ? markup`<td class="muted figure" colspan="${rubric.criteria.length + 1}">${WITHHELD_MARK}</td>`
-                : [TOTAL, ...rubric.criteria.map(({ id }) => id)].map((measure) =>
-                    figure(figureOf(row, measure)),
-                  )
-            }</tr>`,
-        )}
+        <thead><tr><th>Student</th><th class="figure">Raters</th><th class="figure">Total</th>${rubric.criteria.map((_, index) => markup`<th class="figure">${index + 1}</th>`)}${teamColumns.map(({ title }) => markup`<th class="figure">${title}</th>`)}</tr></thead>
+        ${teams.length > 0 ? teams.map(teamRows) : rows.map(studentRow)}
       </table>
-      <p class="muted">${methodText(rubric)} ${selfRatingText(period.allowSelf)}</p>`,
+      <p class="muted">${methodText(rubric)} ${selfRatingText(period.allowSelf)}</p>
+      ${teams.length > 0 && teamMethod(report)}`,
     `.marks { font-size: 8.5pt } .who { overflow-wrap: anywhere } .marks td:nth-child(3) { font-weight: 700 } ol { margin: 0 }
-     .bin { margin: 0; font-size: 9pt } .bin i { display: inline-block; border-top: 7pt solid ${PAPER.accent} }`,
+     .bin { margin: 0; font-size: 9pt } .bin i { display: inline-block; border-top: 7pt solid ${PAPER.accent} }
+     .team { break-inside: avoid } .team th { padding-top: 9pt; font-size: 10pt } .team span, small { font-weight: 400 }
+     small { display: block; font-size: 7.5pt } td small { white-space: nowrap } .marks td.mark { font-weight: 700 }`,
   )
 }

@@ -1,43 +1,67 @@
-import {
-  figureOf,
-  shownName,
-  TOTAL,
-  WITHHELD_MARK,
-  type Report,
-  type ReportRow,
-} from '@classround/core'
+import { figureOf, isUnusual, shownName, teamsOf, TOTAL, WITHHELD_MARK } from '@classround/core'
+import type { Report, ReportRow } from '@classround/core'
+import { byTeams, workedMark, type TeamSummary } from './teamModel'
+import { SOURCE_LABELS } from './teamWording'
 import { figureText } from './wording'
 
 export const BY_NAME = 'name'
 export const RATERS = 'raters'
+export const FACTOR = 'factor'
+export const MARK = 'mark'
 
 export interface Sort {
   column: string
   descending: boolean
 }
 
+/** A word or two under a figure. */
+export interface Remark {
+  text: string
+  spoken?: string | null
+  warns?: boolean
+}
+
 export interface FigureColumn {
   key: string
   title: string
+  /** Its title is one short word. */
+  narrow?: boolean
+  remark?: (row: ReportRow) => Remark | null
+}
+
+function factorRemark({ factor }: ReportRow): Remark | null {
+  if (factor === null) return { text: 'no factor' }
+  return isUnusual(factor) ? { text: factor < 1 ? 'low' : 'high', warns: true } : null
+}
+
+function markRemark(report: Report, row: ReportRow): Remark | null {
+  const source = workedMark(report, row)?.source ?? 'adjusted'
+  return source === 'adjusted' ? null : { text: `${source} mark`, spoken: SOURCE_LABELS[source] }
 }
 
 /** The columns after the name. Before scores are shown there are only counts. */
-export const figureColumns = ({ period, rubric }: Report): FigureColumn[] => {
-  const raters = { key: RATERS, title: 'Raters' }
-  return period.revealed
-    ? [
-        { key: TOTAL, title: 'Total' },
-        raters,
-        ...rubric.criteria.map(({ id, title }) => ({ key: id, title })),
-      ]
-    : [raters]
+export function figureColumns(report: Report): FigureColumn[] {
+  const raters = { key: RATERS, title: 'Raters', narrow: true }
+  if (!report.period.revealed) return [raters]
+  const teamColumns: FigureColumn[] = [
+    { key: FACTOR, title: 'Factor', narrow: true, remark: factorRemark },
+    { key: MARK, title: 'Mark', narrow: true, remark: (row) => markRemark(report, row) },
+  ]
+  return [
+    { key: TOTAL, title: 'Total', narrow: true },
+    ...(byTeams(report) ? teamColumns : []),
+    raters,
+    ...report.rubric.criteria.map(({ id, title }) => ({ key: id, title })),
+  ]
 }
 
-const valueIn = (row: ReportRow, column: string): number | null =>
-  column === RATERS ? row.evaluatorCount : figureOf(row, column)
+function valueIn(row: ReportRow, column: string): number | null {
+  if (column === FACTOR || column === MARK) return row[column]
+  return column === RATERS ? row.evaluatorCount : figureOf(row, column)
+}
 
 export const cellText = (row: ReportRow, column: string): string =>
-  column === RATERS ? String(row.evaluatorCount) : figureText(figureOf(row, column))
+  column === RATERS ? String(row.evaluatorCount) : figureText(valueIn(row, column))
 
 /** Rows arrive in name order, which also breaks ties. Those with no figure always come last. */
 export function sortRows(rows: ReportRow[], { column, descending }: Sort): ReportRow[] {
@@ -49,15 +73,30 @@ export function sortRows(rows: ReportRow[], { column, descending }: Sort): Repor
   return [...rows].sort((a, b) => key(a) - key(b))
 }
 
+/** A student, or the heading of a team. */
+export type TableLine = ReportRow | TeamSummary
+
+export const isStudent = (line: TableLine): line is ReportRow => 'studentId' in line
+
+/** Each team's heading, then its members in the order given. */
+export const underTeams = (rows: ReportRow[], teams: TeamSummary[]): TableLine[] =>
+  teamsOf(rows).flatMap(({ name, members }) => [
+    ...teams.filter((team) => team.name === name),
+    ...members,
+  ])
+
 /** A whole row in words, for screen readers. */
 export const spokenRow = (row: ReportRow, columns: FigureColumn[]): string =>
   [
     shownName(row),
     row.externalId,
+    row.team,
     row.withheld && WITHHELD_MARK,
-    ...columns.map(
-      ({ key, title }) => valueIn(row, key) !== null && `${title} ${cellText(row, key)}`,
-    ),
+    ...columns.flatMap(({ key, title, remark }) => {
+      if (valueIn(row, key) === null) return []
+      const note = remark?.(row)
+      return [`${title} ${cellText(row, key)}`, note?.spoken ?? note?.text]
+    }),
   ]
     .filter(Boolean)
     .join(', ')

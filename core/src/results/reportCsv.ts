@@ -15,6 +15,9 @@ type Column = [heading: string, cell: (row: ReportRow) => string]
 const statusOf = (row: ReportRow): string =>
   row.withheld ? WITHHELD_MARK : row.weightedTotal === null ? 'not shown yet' : 'scored'
 
+/** Totals and marks are on different scales, so they never share the gradebook's column. */
+export const hasMarks = (rows: ReportRow[]): boolean => rows.some((row) => row.mark !== null)
+
 function columnsFor({ rubric, rows, period, className }: Report, layout: CsvLayout): Column[] {
   // A missing figure is an empty cell: a 0 would be a mark, and a word stops a grade import.
   const figure = (value: number | null): string =>
@@ -34,8 +37,7 @@ function columnsFor({ rubric, rows, period, className }: Report, layout: CsvLayo
       ['Student', name],
       ['ID', id],
       ['Section', () => className],
-      // Totals and marks are on different scales, so they never share the column.
-      [period.title, rows.some((row) => row.mark !== null) ? mark : total],
+      [period.title, hasMarks(rows) ? mark : total],
     ]
   }
   return [

@@ -65,6 +65,9 @@ const row = (displayName, a, b, more = {}) => ({
   withheld: a === null,
   criterionMeans: a === null ? null : { a, b },
   weightedTotal: a === null ? null : weightedTotal([a, b], [1, 3]),
+  team: null,
+  factor: null,
+  mark: null,
   ...more,
 })
 const reportOf = (...rows) => ({
@@ -146,6 +149,41 @@ describe('report CSV', () => {
     expect(reportCsv(report, 'gradebook')).toBe(
       '\ufeffStudent,ID,Section,Sprint 1\r\n"Vale, Ines",0041,8B,2.50\r\nSam (2),,8B,\r\n',
     )
+  })
+
+  const teamReport = (...rows) => ({
+    ...reportOf(...rows),
+    period: { title: 'Sprint 1', mode: 'teams' },
+  })
+  const lines = (...input) =>
+    reportCsv(...input)
+      .slice(1)
+      .split('\r\n')
+      .slice(0, -1)
+  const teams = teamReport(
+    row('Ann', 4, 2, { team: '=1+1', factor: 1.29, mark: 80.15 }),
+    row('Tom', null, null, { team: 'Red; "A", B', mark: 0 }),
+    row('Zoe', null),
+  )
+
+  it('ends a team period with team, factor and mark, and keeps team names as text', () => {
+    expect(lines(teams)).toEqual([
+      "Name,Evaluator count,Status,'-Effort,Care,Weighted total,Percent of maximum,Team,Factor,Mark",
+      "Ann,3,scored,4.00,2.00,2.50,50.00,'=1+1,1.29,80.15",
+      'Tom,2,withheld (<3),,,,,"Red; ""A"", B",,0.00',
+      'Zoe,2,withheld (<3),,,,,,,',
+    ])
+    expect(lines(teams, 'semicolon').slice(1, 3)).toEqual([
+      "Ann;3;scored;4,00;2,00;2,50;50,00;'=1+1;1,29;80,15",
+      'Tom;2;withheld (<3);;;;;"Red; ""A"", B";;0,00',
+    ])
+  })
+
+  it('gives a gradebook totals until there is a mark, and then only marks', () => {
+    const [ann, tom] = [row('Ann', 4, 2), row('Tom', 5, 5)]
+    const cells = (...rows) => lines(teamReport(...rows), 'gradebook').slice(1)
+    expect(cells(ann, tom)).toEqual(['Ann,,8B,2.50', 'Tom,,8B,5.00'])
+    expect(cells({ ...ann, mark: 0 }, tom)).toEqual(['Ann,,8B,0.00', 'Tom,,8B,'])
   })
 
   it('gets a safe file name', () => {

@@ -4,6 +4,8 @@ import { UNCACHED, useRead } from '../../api/useRead'
 import type { ScreenProps } from '../../navigation/routes'
 import { PrintButtons } from '../../printing/PrintButtons'
 import { studentSheets } from '../../results/studentSheets'
+import { MarkCard } from '../../results/MarkCard'
+import { byTeams } from '../../results/teamModel'
 import { OutcomeCards } from '../../results/OutcomeCards'
 import { TrendCard } from '../../results/TrendCard'
 import { Button } from '../../ui/Button'
@@ -37,6 +39,7 @@ function StudentPage({ report, row }: { report: Report; row: ReportRow }): React
           )
         return (
           <Page footer={<Button icon="print-outline" label="Print this sheet" onPress={print} />}>
+            {byTeams(report) && <MarkCard report={report} row={row} />}
             <OutcomeCards
               {...{ rubric, title: period.title, allowSelf: period.allowSelf }}
               outcome={row}
