@@ -18,9 +18,9 @@ async function audit(page, name) {
 }
 
 for (const [theme, width] of [
-  ['light', 320],
-  ['dark', 390],
-  ['emerald', 1280],
+  ['dark', 320],
+  ['emerald', 390],
+  ['light', 1280],
 ]) {
   test(`teams are made, fixed and started: ${theme}, ${width} wide`, async ({ classroom }) => {
     test.slow()
@@ -37,10 +37,13 @@ for (const [theme, width] of [
     await expect(text(page, '30 students: 6 teams of 5')).toBeVisible()
     await audit(page, 'split')
     await tap(page, 'Make teams', 'Actions for Team 1', /Rename/)
+    await expect(field(page, 'Team name')).toBeFocused()
     await field(page, 'Team name').fill(LONG)
     await audit(page, 'rename')
     await page.keyboard.press('Enter')
     await expect(text(page, `Renamed to ${LONG}.`)).toBeVisible()
+    await button(page, `Actions for ${LONG}`).scrollIntoViewIfNeeded()
+    await audit(page, 'renamed')
     await tap(page, 'Move Adam Rask')
     await audit(page, 'move')
     await radio(page, /New team/).click()
@@ -80,7 +83,7 @@ for (const [count, prefix, least] of [
   [2, 'Team', 24],
   [1, 'Team', 24],
 ]) {
-  test(`30 students in ${count} teams fit a projector`, async ({ classroom }) => {
+  test(`30 students fit a projector, with a team count of ${count}`, async ({ classroom }) => {
     const teams = names.map((_, seat) => `${prefix} ${(seat % count) + 1}`)
     const room = await classroom({ names, teams, draft: true })
     const page = await room.asTeacher(teamsPath(room), { viewport: { width: 1280, height: 720 } })

@@ -79,7 +79,7 @@ test('a team draft names who would be left out, until that is fixed', async () =
   const teams = ['Herons', null, ...Array(4).fill('Otters')]
   launchAsTeacher(await classroom({ teams, period: { mode: 'teams' }, draft: true }))
   await tap(/8B Science/, 'Periods', /Sprint 1/)
-  await sees(/Too small: Herons \(1\).*no forms and no results/)
+  await sees(/Too small: Herons \(1 student\).*no forms and no results/)
   await sees('No team: Bram Oyelaran. They get no forms and no results.')
   await sees('one missing member withholds the results of the other three')
   await tap('Fix teams')

@@ -1,11 +1,11 @@
-import { MIN_TEAM_SIZE, type Student } from '@classround/core'
+import { largestTeam, MIN_TEAM_SIZE, type Student } from '@classround/core'
 import { useState, type ReactNode } from 'react'
 import { randomInt } from '../device/randomInt'
 import { Button } from '../ui/Button'
 import { useSheet } from '../ui/Sheets'
 import { Hint } from '../ui/Text'
 import { split } from './changes'
-import { activeOf, namedTeams } from './grouping'
+import { activeOf } from './grouping'
 import { TeamSize } from './TeamSize'
 import type { Regroup } from './useRegrouping'
 
@@ -18,9 +18,7 @@ export function ReshuffleSheet({
 }): ReactNode {
   const { close } = useSheet()
   const students = activeOf(roster).length
-  const [size, setSize] = useState(
-    Math.max(MIN_TEAM_SIZE, Math.round(students / namedTeams(roster).length)),
-  )
+  const [size, setSize] = useState(Math.max(MIN_TEAM_SIZE, largestTeam(activeOf(roster))))
   function reshuffle(): void {
     close()
     regroup.apply(split(size, randomInt))

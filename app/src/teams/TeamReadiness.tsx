@@ -1,4 +1,4 @@
-import { MIN_EVALUATORS, MIN_TEAM_SIZE, shownName, type Student } from '@classround/core'
+import { MIN_EVALUATORS, MIN_TEAM_SIZE, plural, shownName, type Student } from '@classround/core'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import { Button } from '../ui/Button'
@@ -17,7 +17,9 @@ export function TeamReadiness({
 }): ReactNode {
   const { navigate } = useNavigation()
   const teams = namedTeams(activeOf(roster))
-  const small = teams.filter(isTooSmall).map((team) => `${team.name} (${sizeOf(team)})`)
+  const small = teams
+    .filter(isTooSmall)
+    .map((team) => `${team.name} (${plural(sizeOf(team), 'student')})`)
   const unplaced = withoutTeam(roster).map(shownName)
   const button = (label: string): ReactNode => (
     <Button

@@ -15,8 +15,9 @@ import { useGoBack } from '../ui/useGoBack'
 import { useSearch } from '../ui/useSearch'
 import { split } from './changes'
 import { CorrectionOffer } from './CorrectionOffer'
-import { activeOf, hasTeams, namedTeams, withoutTeam } from './grouping'
+import { activeOf, hasTeams, namedTeams, withoutTeam, type NamedTeam } from './grouping'
 import { PrintTeamsButton } from './PrintTeamsButton'
+import { RenameForm } from './RenameForm'
 import { ReshuffleSheet } from './ReshuffleSheet'
 import { TeamEntry } from './TeamEntry'
 import { SUGGESTED_SIZE, TeamSize } from './TeamSize'
@@ -48,7 +49,8 @@ export function TeamsEditor({ classId, className, roster, running }: TeamsEditor
   const sheet = useSheet()
   const goBack = useGoBack()
   const { regroup, saving, last, movedId } = useRegrouping(classId)
-  const menus = useTeamMenus(roster, regroup)
+  const [renaming, setRenaming] = useState<NamedTeam>()
+  const menus = useTeamMenus(roster, regroup, setRenaming)
   const [size, setSize] = useState(SUGGESTED_SIZE)
   const entries = useMemo(() => entriesOf(roster), [roster])
   const { found, field } = useSearch(entries, teamText)
@@ -100,26 +102,35 @@ export function TeamsEditor({ classId, className, roster, running }: TeamsEditor
         </>
       }
       footer={
-        <>
-          {running && moved && !saving && <CorrectionOffer student={moved} progress={running} />}
-          {last && (
-            <Notice
-              kind="good"
-              text={last.said}
-              action={{ label: 'Undo', onPress: () => saving || regroup.undo(last) }}
-            />
-          )}
-          {grouped ? (
-            <Button label="Done" busy={busy} onPress={goBack} />
-          ) : (
-            <Button
-              label="Make teams"
-              icon="shuffle-outline"
-              busy={busy}
-              onPress={() => regroup.apply(split(size, randomInt))}
-            />
-          )}
-        </>
+        renaming ? (
+          <RenameForm
+            key={renaming.name}
+            team={renaming}
+            regroup={regroup}
+            close={() => setRenaming(undefined)}
+          />
+        ) : (
+          <>
+            {running && moved && !saving && <CorrectionOffer student={moved} progress={running} />}
+            {last && (
+              <Notice
+                kind="good"
+                text={last.said}
+                action={{ label: 'Undo', onPress: () => saving || regroup.undo(last) }}
+              />
+            )}
+            {grouped ? (
+              <Button label="Done" busy={busy} onPress={goBack} />
+            ) : (
+              <Button
+                label="Make teams"
+                icon="shuffle-outline"
+                busy={busy}
+                onPress={() => regroup.apply(split(size, randomInt))}
+              />
+            )}
+          </>
+        )
       }
     />
   )

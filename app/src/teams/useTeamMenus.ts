@@ -3,7 +3,6 @@ import { useLayoutEffect, useMemo, useRef } from 'react'
 import { useSheet } from '../ui/Sheets'
 import { dissolve, move, NEW_TEAM, type Destination } from './changes'
 import { namedTeams, NO_TEAM, sizeOf, type NamedTeam } from './grouping'
-import { RenameSheet } from './RenameSheet'
 import type { Regroup } from './useRegrouping'
 
 export interface TeamMenus {
@@ -12,7 +11,11 @@ export interface TeamMenus {
 }
 
 /** Stable while the roster changes, so that a move redraws only the teams that it touches. */
-export function useTeamMenus(roster: Student[], regroup: Regroup): TeamMenus {
+export function useTeamMenus(
+  roster: Student[],
+  regroup: Regroup,
+  onRename: (team: NamedTeam) => void,
+): TeamMenus {
   const sheet = useSheet()
   const latest = useRef(roster)
   useLayoutEffect(() => void (latest.current = roster))
@@ -39,7 +42,7 @@ export function useTeamMenus(roster: Student[], regroup: Regroup): TeamMenus {
           {
             icon: 'create-outline',
             title: 'Rename',
-            onPress: () => sheet.show('Rename team', <RenameSheet {...{ team, regroup }} />),
+            onPress: () => onRename(team),
           },
           {
             icon: 'close-circle-outline',
@@ -50,6 +53,6 @@ export function useTeamMenus(roster: Student[], regroup: Regroup): TeamMenus {
           },
         ]),
     }),
-    [sheet, regroup],
+    [sheet, regroup, onRename],
   )
 }

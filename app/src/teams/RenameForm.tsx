@@ -1,20 +1,30 @@
 import { firstProblem, teamName } from '@classround/core'
-import { useState, type ReactNode } from 'react'
+import { useEffect, useRef, useState, type ReactNode } from 'react'
 import { useReadNow } from '../api/useRead'
 import { useWrite } from '../api/useWrite'
-import { useSheet } from '../ui/Sheets'
+import { Button } from '../ui/Button'
+import { Card } from '../ui/Card'
 import { SubmitButton } from '../ui/SubmitButton'
 import { TextField } from '../ui/TextField'
 import { membersFor, rename } from './changes'
 import type { NamedTeam } from './grouping'
 import type { Regroup } from './useRegrouping'
 
-export function RenameSheet({ team, regroup }: { team: NamedTeam; regroup: Regroup }): ReactNode {
+interface RenameFormProps {
+  team: NamedTeam
+  regroup: Regroup
+  close: () => void
+}
+
+/** For the screen's footer, which stays above a phone's keyboard as a sheet does not. */
+export function RenameForm({ team, regroup, close }: RenameFormProps): ReactNode {
   const { id: memberId, classId } = team.members[0]!
-  const { close } = useSheet()
   const readNow = useReadNow()
   const [typed, setTyped] = useState(team.name)
   const [problem, setProblem] = useState<string>()
+  const input = useRef<{ focus(): void }>(null)
+  // Later than autoFocus, which a browser's closing menu would undo.
+  useEffect(() => input.current?.focus(), [])
   const write = useWrite(async (api, to: string) => {
     // A try whose answer was lost may have renamed the team already.
     const saved = await api.settle('setTeams')
@@ -31,12 +41,12 @@ export function RenameSheet({ team, regroup }: { team: NamedTeam; regroup: Regro
     if (to) write.start(to)
   }
   return (
-    <>
+    <Card hero>
       <TextField
         label="Team name"
         value={typed}
         error={problem}
-        autoFocus
+        ref={input}
         selectTextOnFocus
         readOnly={write.isPending}
         returnKeyType="done"
@@ -47,6 +57,7 @@ export function RenameSheet({ team, regroup }: { team: NamedTeam; regroup: Regro
         onSubmitEditing={submit}
       />
       <SubmitButton write={write} label="Save name" onPress={submit} />
-    </>
+      <Button kind="bare" label="Cancel" disabled={write.isPending} onPress={close} />
+    </Card>
   )
 }
