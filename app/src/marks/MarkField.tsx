@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
+import { Platform, type TextInputProps } from 'react-native'
 import { TextField, type TextFieldProps } from '../ui/TextField'
-import type { Field } from './marksForm'
-import type { Entry } from './teamEntries'
+import type { Entry, Field } from './marksForm'
 
 /** What every field of the screen shares. Keep it stable. */
 export interface Wiring {
@@ -11,6 +11,12 @@ export interface Wiring {
   /** Moves on from this field, as Enter does. */
   next: (field: Field) => void
 }
+
+/** On the web, selectTextOnFocus selects a moment late, and a quick typist's first digit is lost. */
+const SELECTING: TextInputProps =
+  Platform.OS === 'web'
+    ? { onFocus: ({ target }) => (target as unknown as HTMLInputElement).select() }
+    : { selectTextOnFocus: true }
 
 export function MarkField({
   entry: { field, text, error },
@@ -22,7 +28,7 @@ export function MarkField({
       inputMode="decimal"
       returnKeyType="next"
       autoComplete="off"
-      selectTextOnFocus
+      {...SELECTING}
       // The keyboard stays up between fields. The web build does not know submitBehavior.
       blurOnSubmit={false}
       {...rest}

@@ -1,25 +1,36 @@
-import { twoPlaces } from '@classround/core'
-import { replaceEqualDeep } from '@tanstack/react-query'
+import { markOf, shownName, twoPlaces } from '@classround/core'
+import type { Report, ReportRow, Team } from '@classround/core'
 import { memo, useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { NO_TEAM, SOURCE_LABELS } from '../results/teamWording'
 import { figureText } from '../results/wording'
+import { useInk } from '../theme/LookProvider'
 import { GAP } from '../theme/measures'
 import { Button } from '../ui/Button'
 import { Card } from '../ui/Card'
 import { Icon } from '../ui/Icon'
-import { Divider, Line, Stack } from '../ui/Stack'
+import { Line, Stack } from '../ui/Stack'
 import { Hint, Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
 import { MarkField, type Wiring } from './MarkField'
-import type { MemberEntry, TeamEntry } from './teamEntries'
+import { fieldsOf, marksForm, ownField, teamField, type MarksForm, type Texts } from './marksForm'
 
 const Pencil = memo(function Pencil(): ReactNode {
   return <Icon name="create-outline" size={16} tone="muted" />
 })
 
-function Member({ member, wiring }: { member: MemberEntry; wiring: Wiring }): ReactNode {
-  const { name, factor, worked, text, field } = member
+interface MemberProps {
+  row: ReportRow
+  form: MarksForm
+  revealed: boolean
+  wiring: Wiring
+}
+
+function Member({ row, form, revealed, wiring }: MemberProps): ReactNode {
+  const [name, factor] = [shownName(row), row.factor]
+  const own = form.entry(ownField(row.studentId))
+  const { field, text } = own
+  const worked = revealed && form.marks && !own.error ? markOf(row, form.marks) : null
   const [opened, setOpened] = useState(false)
   const [held, setHeld] = useState(false)
   // Emptying the field to retype it must not take it away.
@@ -39,9 +50,12 @@ function Member({ member, wiring }: { member: MemberEntry; wiring: Wiring }): Re
     setHeld(false)
   }
   return (
-    <View>
-      <Divider />
-      <Touchable aria-expanded={open} onPress={toggle} style={styles.member}>
+    <>
+      <Touchable
+        aria-expanded={open}
+        onPress={toggle}
+        style={[styles.member, { borderColor: useInk().divider }]}
+      >
         <Stack gap="none" grow>
           <Text size="small" weight="medium">
             {name}
@@ -61,7 +75,7 @@ function Member({ member, wiring }: { member: MemberEntry; wiring: Wiring }): Re
         <Stack gap="none">
           <MarkField
             label={`Own mark for ${name}`}
-            entry={member}
+            entry={own}
             wiring={wiring}
             autoFocus={opened}
           />
@@ -75,34 +89,62 @@ function Member({ member, wiring }: { member: MemberEntry; wiring: Wiring }): Re
           </Line>
         </Stack>
       )}
-    </View>
+    </>
   )
+}
+
+interface TeamMarkCardProps {
+  report: Report
+  team: Team<ReportRow>
+  typed: Texts
+  wiring: Wiring
 }
 
 /** Renders again only when something on it has changed. */
 export const TeamMarkCard = memo(
-  function TeamMarkCard({ team, wiring }: { team: TeamEntry; wiring: Wiring }): ReactNode {
+  function TeamMarkCard({
+    report,
+    team: { name, members },
+    typed,
+    wiring,
+  }: TeamMarkCardProps): ReactNode {
+    const form = marksForm({ rows: members, marks: report.marks }, typed)
     return (
-      <Card title={team.entry ? undefined : NO_TEAM} style={styles.card}>
-        {team.entry ? (
-          <MarkField label={`Mark for ${team.name}`} entry={team.entry} wiring={wiring} />
-        ) : (
+      <Card title={name === null ? NO_TEAM : undefined} style={styles.card}>
+        {name === null ? (
           <Hint>These students have a mark only if you give them their own.</Hint>
+        ) : (
+          <MarkField
+            label={`Mark for ${name}`}
+            entry={form.entry(teamField(name))}
+            wiring={wiring}
+          />
         )}
         <View>
-          {team.members.map((member) => (
-            <Member key={member.field} member={member} wiring={wiring} />
+          {members.map((row) => (
+            <Member
+              key={row.studentId}
+              {...{ row, form, wiring }}
+              revealed={report.period.revealed}
+            />
           ))}
         </View>
       </Card>
     )
   },
   (before, after) =>
-    before.wiring === after.wiring && replaceEqualDeep(before.team, after.team) === before.team,
+    (['report', 'team', 'wiring'] as const).every((key) => before[key] === after[key]) &&
+    fieldsOf(after.team).every((field) => before.typed[field] === after.typed[field]),
 )
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: GAP.xs },
-  member: { flexDirection: 'row', alignItems: 'center', gap: GAP.sm, paddingVertical: 6 },
+  card: { paddingBottom: GAP.xs, marginBottom: GAP.md },
+  member: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP.sm,
+    paddingVertical: 6,
+    borderTopWidth: 1,
+  },
   figure: { fontVariant: ['tabular-nums'] },
 })

@@ -1,11 +1,19 @@
 import { marksInput, NO_MARKS, readDecimal, teamsOf } from '@classround/core'
-import type { Marks, Report } from '@classround/core'
+import type { Marks, Report, ReportRow, Team } from '@classround/core'
 
 export type Field = 'outOf' | 'peerWeight' | `team ${string}` | `own ${string}`
 export type Texts = Partial<Record<Field, string>>
 
 export const teamField = (team: string): Field => `team ${team}`
 export const ownField = (studentId: string): Field => `own ${studentId}`
+
+/** The fields that a team's marks depend on. */
+export const fieldsOf = ({ name, members }: Team<ReportRow>): Field[] => [
+  'outOf',
+  'peerWeight',
+  ...(name === null ? [] : [teamField(name)]),
+  ...members.map(({ studentId }) => ownField(studentId)),
+]
 
 export function savedTexts(saved: Marks | null): Texts {
   const { outOf, peerWeight, teams, overrides } = saved ?? NO_MARKS
@@ -17,14 +25,20 @@ export function savedTexts(saved: Marks | null): Texts {
   ])
 }
 
+export interface Entry {
+  field: Field
+  text: string
+  error: string | undefined
+}
+
 export interface MarksForm {
-  text: (field: Field) => string
+  entry: (field: Field) => Entry
   errors: Texts
   /** Without the marks that are blank or wrong. Null while a setting is wrong. */
   marks: Marks | null
 }
 
-/** The saved marks with what was typed laid over them, checked by the server's schema. */
+/** The saved marks of these rows with what was typed laid over them, checked by the server's schema. */
 export function marksForm(report: Pick<Report, 'rows' | 'marks'>, typed: Texts): MarksForm {
   const saved = savedTexts(report.marks)
   const text = (field: Field): string => typed[field] ?? saved[field] ?? ''
@@ -54,5 +68,6 @@ export function marksForm(report: Pick<Report, 'rows' | 'marks'>, typed: Texts):
     teams: input.teams.filter(usable).map(({ team, mark }) => ({ team, mark })),
     overrides: input.overrides.filter(usable).map(({ studentId, mark }) => ({ studentId, mark })),
   }
-  return { text, errors, marks: errors.outOf || errors.peerWeight ? null : marks }
+  const entry = (field: Field): Entry => ({ field, text: text(field), error: errors[field] })
+  return { entry, errors, marks: errors.outOf || errors.peerWeight ? null : marks }
 }

@@ -1,4 +1,4 @@
-import { shownName, TOTAL, WITHHELD_MARK, type ReportRow } from '@classround/core'
+import { shownName, TOTAL, type ReportRow } from '@classround/core'
 import { memo, useEffect, useMemo, useRef, useState, type ReactNode, type Ref } from 'react'
 import {
   Animated,
@@ -18,6 +18,7 @@ import {
   cellText,
   isStudent,
   MARK,
+  noteOf,
   spokenRow,
   type FigureColumn,
   type TableLine,
@@ -48,10 +49,10 @@ const NameCell = memo(function NameCell({
   grouped,
   onOpen,
 }: RowProps): ReactNode {
-  const note = row.withheld ? WITHHELD_MARK : (!grouped && row.team) || row.externalId
+  const note = noteOf(row, grouped)
   return (
     <Touchable
-      aria-label={spokenRow(row, columns)}
+      aria-label={spokenRow(row, columns, note)}
       onPress={() => onOpen(row)}
       style={[styles.name, { height: layout.rowHeight, borderColor: useInk().divider }]}
     >

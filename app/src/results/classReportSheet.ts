@@ -69,6 +69,6 @@ export function classReportSheet(report: Report): string {
     `.marks { font-size: 8.5pt } .who { overflow-wrap: anywhere } .marks td:nth-child(3) { font-weight: 700 } ol { margin: 0 }
      .bin { margin: 0; font-size: 9pt } .bin i { display: inline-block; border-top: 7pt solid ${PAPER.accent} }
      .team { break-inside: avoid } .team th { padding-top: 9pt; font-size: 10pt } .team span, small { font-weight: 400 }
-     small { display: block; font-size: 7.5pt } td small { white-space: nowrap } .marks td.mark { font-weight: 700 }`,
+     small { display: block; font-size: 7.5pt } .team td { padding-inline: 2pt } .team td.who { min-width: 75pt; padding-left: 4pt } .marks td.mark { font-weight: 700 }`,
   )
 }

@@ -85,17 +85,19 @@ export const underTeams = (rows: ReportRow[], teams: TeamSummary[]): TableLine[]
     ...members,
   ])
 
-/** A whole row in words, for screen readers. */
-export const spokenRow = (row: ReportRow, columns: FigureColumn[]): string =>
+/** What is written under a student's name. */
+export const noteOf = (row: ReportRow, grouped: boolean): string | null =>
+  row.withheld ? WITHHELD_MARK : (!grouped && row.team) || row.externalId
+
+/** A whole row in words, for screen readers. It starts as the cell reads, for voice control. */
+export const spokenRow = (row: ReportRow, columns: FigureColumn[], note: string | null): string =>
   [
     shownName(row),
-    row.externalId,
-    row.team,
-    row.withheld && WITHHELD_MARK,
+    ...new Set([note, row.externalId, row.team]),
     ...columns.flatMap(({ key, title, remark }) => {
       if (valueIn(row, key) === null) return []
-      const note = remark?.(row)
-      return [`${title} ${cellText(row, key)}`, note?.spoken ?? note?.text]
+      const said = remark?.(row)
+      return [`${title} ${cellText(row, key)}`, said?.spoken ?? said?.text]
     }),
   ]
     .filter(Boolean)
