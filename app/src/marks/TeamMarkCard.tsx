@@ -1,7 +1,7 @@
 import { markOf, shownName, twoPlaces } from '@classround/core'
 import type { Report, ReportRow, Team } from '@classround/core'
 import { memo, useState, type ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 import { NO_TEAM, SOURCE_LABELS } from '../results/teamWording'
 import { figureText } from '../results/wording'
 import { useInk } from '../theme/LookProvider'
@@ -138,7 +138,14 @@ export const TeamMarkCard = memo(
 )
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: GAP.xs, marginBottom: GAP.md },
+  card: {
+    paddingBottom: GAP.xs,
+    marginBottom: GAP.md,
+    // A browser then skips the teams that are out of view when it paints.
+    ...Platform.select({
+      web: { contentVisibility: 'auto', containIntrinsicHeight: 'auto 340px' } as object,
+    }),
+  },
   member: {
     flexDirection: 'row',
     alignItems: 'center',
