@@ -1,26 +1,6 @@
-import AxeBuilder from '@axe-core/playwright'
 import { starterRubric, STARTERS } from '../core/src'
+import { audit } from './audit'
 import { expect, periodPath, radio, tap, test, text } from './fixtures'
-
-async function audit(page, name) {
-  await expect(page.getByRole('heading').first()).toBeVisible()
-  await expect(text(page, 'Loading…')).toHaveCount(0)
-  const { violations } = await new AxeBuilder({ page }).analyze()
-  expect
-    .soft(
-      violations.flatMap(({ id, nodes }) =>
-        nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
-      ),
-      name,
-    )
-    .toEqual([])
-  expect
-    .soft(
-      await page.evaluate(() => document.documentElement.scrollWidth - innerWidth),
-      `${name} overflows`,
-    )
-    .toBe(0)
-}
 
 for (const [theme, width] of [
   ['light', 320],
