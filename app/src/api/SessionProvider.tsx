@@ -1,4 +1,11 @@
-import { createApi, DEVICE_HEADER, ENDPOINTS, hasCode, IDEMPOTENCY_HEADER } from '@classround/core'
+import {
+  createApi,
+  DEVICE_HEADER,
+  ENDPOINTS,
+  hasCode,
+  IDEMPOTENCY_HEADER,
+  withConditionalReads,
+} from '@classround/core'
 import type { EndpointName } from '@classround/core'
 import { QueryClientProvider } from '@tanstack/react-query'
 import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react'
@@ -57,6 +64,7 @@ function toolsFor(
     setState({ ...next, generation: state.generation + 1 })
   }
 
+  const transport = withConditionalReads(send)
   const call: Call = async (name, args, key) => {
     const extra = {
       // A key that reached a log beside a submit would name its giver.
@@ -64,7 +72,7 @@ function toolsFor(
       ...(key && ENDPOINTS[name].role === 'anyone' && { [DEVICE_HEADER]: deviceId() }),
     }
     const api = createApi(
-      (request) => send({ ...request, headers: { ...request.headers, ...extra } }),
+      (request) => transport({ ...request, headers: { ...request.headers, ...extra } }),
       ENDPOINTS[name].role === 'anyone' ? undefined : session?.token,
     )
     try {

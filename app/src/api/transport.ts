@@ -16,6 +16,7 @@ export const send: Transport = async ({ path, ...init }) => {
       status: response.status,
       text: await response.text(),
       link: response.headers.get('link'),
+      etag: response.headers.get('etag'),
     }
   } catch {
     throw controller.signal.aborted

@@ -13,6 +13,7 @@ export interface WireAnswer {
   text: string
   /** The `Link` header, which a long list uses to say where it goes on. */
   link?: string | null
+  etag?: string | null
 }
 
 /** On a write: sent again with the same key and body, it changes nothing more. */

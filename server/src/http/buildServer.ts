@@ -100,7 +100,7 @@ export async function buildServer(
     await server.register(cors, {
       origin: METRO_ORIGIN,
       methods: '*',
-      exposedHeaders: ['date', 'link'],
+      exposedHeaders: ['date', 'link', 'etag'],
     })
   }
   await server.register(swagger, {

@@ -6,5 +6,10 @@ export const injectTransport =
   (server: FastifyInstance, remoteAddress?: string): Transport =>
   async ({ method, path, headers, body }) => {
     const answer = await server.inject({ method, url: path, headers, payload: body, remoteAddress })
-    return { status: answer.statusCode, text: answer.body, link: answer.headers.link?.toString() }
+    return {
+      status: answer.statusCode,
+      text: answer.body,
+      link: answer.headers.link?.toString(),
+      etag: answer.headers.etag,
+    }
   }

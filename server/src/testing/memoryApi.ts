@@ -85,16 +85,20 @@ export async function createMemoryApi(
           { status: ERROR_STATUS[fault] },
         )
       }
-      const { status, text, link } = await send({
+      const { status, text, link, etag } = await send({
         method: method as Method,
         path: pathname + search,
         headers: { ...headers } as Record<string, string>,
         body: body as string | undefined,
       })
       if (fault) throw new TypeError('Network request failed')
-      return new Response(text, {
+      return new Response(status === 304 ? null : text, {
         status,
-        headers: { date: new Date(context.now()).toUTCString(), ...(link && { link }) },
+        headers: {
+          date: new Date(context.now()).toUTCString(),
+          ...(link && { link }),
+          ...(etag && { etag }),
+        },
       })
     },
     close: () => server.close().then(() => store.close()),

@@ -26,7 +26,13 @@ export const httpTransport =
   (url: string): Transport =>
   async ({ path, ...init }) => {
     const answer = await fetch(url + path, init)
-    return { status: answer.status, text: await answer.text(), link: answer.headers.get('link') }
+    const { status, headers } = answer
+    return {
+      status,
+      text: await answer.text(),
+      link: headers.get('link'),
+      etag: headers.get('etag'),
+    }
   }
 
 /** Runs the command line with only the given settings. */
