@@ -4,6 +4,7 @@ import * as classes from './classes'
 import * as evaluations from './evaluations'
 import * as marks from './marks'
 import * as periods from './periods'
+import * as presenters from './presenters'
 import * as results from './results'
 import * as rubrics from './rubrics'
 
@@ -59,9 +60,9 @@ export const ENDPOINTS = {
   duplicateRubric: { role: 'teacher', kind: 'write', route: 'POST /rubrics/:id/duplicate', answer: rubrics.rubricAnswer },
 
   listPeriods:     { role: 'teacher', kind: 'read',  route: 'GET /classes/:id/periods', answer: periods.periodListAnswer },
-  createPeriod:    { role: 'teacher', kind: 'write', route: 'POST /classes/:id/periods', body: periods.periodInput, answer: periods.periodAnswer },
-  getPeriod:       { role: 'teacher', kind: 'read',  route: 'GET /periods/:id', answer: periods.periodAnswer },
-  updatePeriod:    { role: 'teacher', kind: 'write', route: 'PATCH /periods/:id', body: periods.periodChange, answer: periods.periodAnswer },
+  createPeriod:    { role: 'teacher', kind: 'write', route: 'POST /classes/:id/periods', body: periods.periodInput, answer: periods.periodSetupAnswer },
+  getPeriod:       { role: 'teacher', kind: 'read',  route: 'GET /periods/:id', answer: periods.periodSetupAnswer },
+  updatePeriod:    { role: 'teacher', kind: 'write', route: 'PATCH /periods/:id', body: periods.periodChange, answer: periods.periodSetupAnswer },
   deletePeriod:    { role: 'teacher', kind: 'write', route: 'DELETE /periods/:id', answer: done },
   startPeriod:     { role: 'teacher', kind: 'write', route: 'POST /periods/:id/start', answer: periods.periodAnswer },
   closePeriod:     { role: 'teacher', kind: 'write', route: 'POST /periods/:id/close', answer: periods.periodAnswer },
@@ -69,6 +70,10 @@ export const ENDPOINTS = {
   revealScores:    { role: 'teacher', kind: 'write', route: 'POST /periods/:id/reveal', answer: periods.periodAnswer },
   releaseResults:  { role: 'teacher', kind: 'write', route: 'POST /periods/:id/release', answer: periods.periodAnswer },
   correctTeam:     { role: 'teacher', kind: 'write', route: 'POST /periods/:id/team', body: classes.membership, answer: done },
+  setAttendance:   { role: 'teacher', kind: 'write', route: 'POST /periods/:id/attendance', body: periods.attendanceInput, answer: done },
+  findRaters:      { role: 'teacher', kind: 'write', route: 'POST /periods/:id/find-raters', answer: periods.foundRatersAnswer },
+  putUp:           { role: 'teacher', kind: 'write', route: 'POST /periods/:id/present', body: presenters.presenterInput, answer: done },
+  takeBack:        { role: 'teacher', kind: 'write', route: 'POST /periods/:id/take-back', body: presenters.presenterInput, answer: done },
   getProgress:     { role: 'teacher', kind: 'read',  route: 'GET /periods/:id/progress', answer: periods.progressAnswer },
 
   openReview:      { role: 'teacher', kind: 'write', route: 'POST /periods/:id/review', answer: results.reviewAnswer },
@@ -84,6 +89,8 @@ export const ENDPOINTS = {
   myHome:          { role: 'student', kind: 'read',  route: 'GET /me', answer: evaluations.myHomeAnswer },
   myPeriods:       { role: 'student', kind: 'read',  route: 'GET /me/periods', answer: evaluations.myPeriodsAnswer },
   myPeriod:        { role: 'student', kind: 'read',  route: 'GET /me/periods/:id', answer: evaluations.myPeriodAnswer },
+  markOpened:      { role: 'student', kind: 'write', route: 'POST /me/periods/:id/opened', answer: done },
+  skipTalk:        { role: 'student', kind: 'write', route: 'POST /me/periods/:id/skips', body: evaluations.skipInput, answer: done },
   submit:          { role: 'student', kind: 'write', route: 'POST /me/periods/:id/submissions', body: evaluations.submissionInput, answer: done },
   myResults:       { role: 'student', kind: 'read',  route: 'GET /me/periods/:id/results', answer: results.myResultsAnswer },
 } as const satisfies Record<string, Endpoint>

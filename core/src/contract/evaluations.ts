@@ -7,8 +7,9 @@ import { rubricView } from './rubrics'
 
 export const commentText = paragraphText('A comment', LIMITS.comment)
 
-export const submissionInput = z.object({
-  targetStudentId: z.guid('Choose a classmate.'),
+export const skipInput = z.object({ targetStudentId: z.guid('Choose a classmate.') })
+
+export const submissionInput = skipInput.extend({
   scores: z.record(z.string(), z.number('Each score must be a number.')),
   comment: commentText.nullish(),
 })
@@ -22,6 +23,13 @@ const studentPeriod = z.object({
   closesAt: z.string().nullable(),
   /** It can never be reopened, so nothing more can be sent. */
   final: z.boolean(),
+  absent: z.boolean(),
+  /** False in a presentation period, until they or their team have been up. */
+  hasResult: z.boolean(),
+  /** Who is up, in an open presentation period, and what that asks of this student. */
+  onStage: z
+    .object({ id: z.string(), ...named, part: z.enum(['present', 'rate', 'wait']) })
+    .nullable(),
   done: z.number(),
   total: z.number(),
 })
@@ -31,6 +39,8 @@ export const myHomeAnswer = z.object({ me, periods: myPeriodsAnswer })
 
 export const myPeriodAnswer = studentPeriod.extend({
   me,
+  /** The teacher has been told that they opened it. */
+  opened: z.boolean(),
   commentsClosed: z.boolean(),
   rubric: rubricView,
   targets: z.array(z.object({ id: z.string(), ...named, done: z.boolean() })),

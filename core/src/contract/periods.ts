@@ -2,17 +2,20 @@ import { z } from 'zod'
 import { LIMITS, MIN_EVALUATORS } from '../limits'
 import { requiredLine } from '../text'
 import { named } from './classes'
+import { presenterChoice, presenterList, presenterProgress } from './presenters'
 
 const PEERS_RULE = `Use a whole number from ${MIN_EVALUATORS} to ${LIMITS.classSize - 1}.`
 
 export const periodState = z.enum(['draft', 'open', 'closed', 'released'])
 
-export const periodMode = z.enum(['class', 'teams'], 'Choose who rates whom.')
+export const periodMode = z.enum(['class', 'teams', 'presentations'], 'Choose who rates whom.')
 
 export const periodInput = z.object({
   rubricId: z.guid('Choose a rubric.'),
   title: requiredLine('Title', LIMITS.periodTitle),
   mode: periodMode.optional(),
+  /** In a period that has started, those who have been up stay, and these follow them. */
+  presenters: presenterList.optional(),
   allowSelf: z.boolean().optional(),
   closesAt: z.iso
     .datetime({ offset: true, error: 'Give the close time as a full date and time.' })
@@ -47,6 +50,17 @@ export const periodAnswer = z.object({
   revealed: z.boolean(),
   /** Comment review has been opened at some time, so new submissions carry scores only. */
   commentsClosed: z.boolean(),
+  /** The number of the talk that is on, or 0 before the first. */
+  turn: z.number(),
+})
+
+export const periodSetupAnswer = periodAnswer.extend({ presenters: z.array(presenterChoice) })
+
+export const attendanceInput = z.object({ studentId: z.guid(), absent: z.boolean() })
+export const foundRatersAnswer = z.object({
+  /** Extra forms given out, and students for whom there were not enough raters. */
+  forms: z.number(),
+  stillShort: z.number(),
 })
 
 const totals = { received: z.number(), expected: z.number() }
@@ -61,16 +75,24 @@ export const progressAnswer = z.object({
   activeStudents: z.number(),
   /** Counting active students, in the class as it is grouped now. */
   largestTeam: z.number(),
+  availablePresenters: z.number(),
   /** The title of another open period in the class. */
   otherOpen: z.string().nullable(),
   hiddenComments: z.number(),
+  /** Ids. A draft has these too, though it has no `students` yet. */
+  absentees: z.array(z.string()),
+  presenters: z.array(presenterProgress),
   students: z.array(
     z.object({
       id: z.string(),
       ...named,
       team: z.string().nullable(),
       active: z.boolean(),
+      absent: z.boolean(),
+      /** Has opened this period. */
       signedIn: z.boolean(),
+      /** False in a presentation period, except for someone who has been up alone. */
+      rated: z.boolean(),
       given: z.number(),
       assigned: z.number(),
       /** Ratings from classmates so far, and those still to come. A self-rating is in neither. */
@@ -85,5 +107,6 @@ export const progressAnswer = z.object({
 export type PeriodState = z.output<typeof periodState>
 export type PeriodMode = z.output<typeof periodMode>
 export type Period = z.output<typeof periodAnswer>
+export type PeriodSetup = z.output<typeof periodSetupAnswer>
 export type Progress = z.output<typeof progressAnswer>
 export type StudentProgress = Progress['students'][number]

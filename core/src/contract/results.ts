@@ -45,6 +45,10 @@ export const reportAnswer = z.object({
       studentId: z.string(),
       ...named,
       externalId: z.string().nullable(),
+      /** In the row of a team that presented, whose `studentId` is the presenter's id. */
+      members: z
+        .array(z.object({ studentId: z.string(), ...named, externalId: z.string().nullable() }))
+        .nullable(),
       given: z.number(),
       assigned: z.number(),
       /** These four are the teacher's alone, and null outside a team period. */
@@ -77,6 +81,10 @@ export const sheetsAnswer = z.array(
 
 export const myResultsAnswer = outcome.extend({
   me,
+  /** False for someone who did not present. They are not withheld. */
+  hasResult: z.boolean(),
+  /** The team whose talk this is the result of. */
+  presentedAs: z.string().nullable(),
   title: z.string(),
   allowSelf: z.boolean(),
   rubric: rubricView,

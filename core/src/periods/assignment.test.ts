@@ -12,7 +12,7 @@ const pairs = (everyone) =>
   )
 function start(size, peersEach, random) {
   const everyone = Array.from({ length: size }, (_, seat) => newcomer(seat))
-  assignWork(everyone, everyone, { peersEach, allowSelf: false }, random)
+  assignWork(everyone, everyone, { mode: 'class', peersEach, allowSelf: false }, random)
   return everyone
 }
 const setups = [
@@ -58,7 +58,12 @@ it('moves nothing when students join and leave, and keeps everyone within reach 
       const active = everyone.slice(Math.min(leaving, size - 3))
       for (const one of everyone) if (!active.includes(one)) one.status = 'left'
       const kept = pairs(active)
-      assignWork(everyone, everyone.slice(-1), { peersEach: k, allowSelf: false }, seeded(seed + 1))
+      assignWork(
+        everyone,
+        everyone.slice(-1),
+        { mode: 'class', peersEach: k, allowSelf: false },
+        seeded(seed + 1),
+      )
       expect(pairs(everyone)).toEqual(expect.arrayContaining(kept))
       expect(pairs(everyone)).toEqual(pairs(active))
       expect(workloadOf(everyone.at(-1)).assigned).toBeGreaterThanOrEqual(

@@ -1,5 +1,8 @@
-/** What one participant has to do about another. These letters are a stored format. */
-export const FORM = { none: '-', pending: 'p', done: 'd' } as const
+/**
+ * What one participant has to do about another. A form is held while its giver is absent. These
+ * letters are a stored format.
+ */
+export const FORM = { none: '-', pending: 'p', done: 'd', held: 'h', skipped: 's' } as const
 export type Form = (typeof FORM)[keyof typeof FORM]
 
 /** Someone's place in a period. Together, a period's participants are a grid of who rates whom. */
@@ -9,13 +12,25 @@ export interface Participant {
   /**
    * Only the active are given work. A rater who was deleted before scores were shown stays in the
    * means but counts toward nobody's 3: deleted and added again, one person would count twice.
+   * A team that has presented has a seat of its own, to be rated in.
    */
-  status: 'active' | 'left' | 'deleted'
+  status: 'active' | 'absent' | 'left' | 'deleted' | 'team'
   /** As it was when they joined, unless it has been corrected. Null where teams play no part. */
   team: string | null
   /** Their form for each seat. A seat past the end has none. */
   forms: Form[]
 }
+
+export const hasGone = ({ status }: Participant): boolean =>
+  status === 'left' || status === 'deleted'
+
+/** A student who still belongs to the period, whether or not they are in the room. */
+export const isEnrolled = ({ status }: Participant): boolean =>
+  status === 'active' || status === 'absent'
+
+/** Whether a result about this target is that student's own. */
+export const isAbout = (target: Participant, student: Participant): boolean =>
+  target.id === student.id || (target.status === 'team' && target.team === student.team)
 
 export const formOf = (giver: Participant, target: Pick<Participant, 'seat'>): Form =>
   giver.forms[target.seat] ?? FORM.none
@@ -30,7 +45,8 @@ export function assign(giver: Participant, target: Participant): void {
 }
 
 export function cancel(giver: Participant, target: Participant): void {
-  if (formOf(giver, target) === FORM.pending) setForm(giver, target, FORM.none)
+  const form = formOf(giver, target)
+  if (form !== FORM.none && form !== FORM.done) setForm(giver, target, FORM.none)
 }
 
 export interface Workload {
@@ -57,8 +73,8 @@ export function workloadOf({ forms }: Participant): Workload {
 export function coverageOf(target: Participant, everyone: Participant[]): Coverage {
   let [received, awaited] = [0, 0]
   for (const giver of everyone) {
-    if (giver === target || giver.status === 'deleted') continue
     const form = formOf(giver, target)
+    if (form === FORM.none || giver.status === 'deleted' || isAbout(target, giver)) continue
     if (form === FORM.done) received++
     else if (form === FORM.pending) awaited++
   }
@@ -67,7 +83,7 @@ export function coverageOf(target: Participant, everyone: Participant[]): Covera
 
 /** Someone who left without giving or receiving a rating was never really part of the period. */
 export const leftNoTrace = (person: Participant, everyone: Participant[]): boolean =>
-  person.status !== 'active' &&
+  hasGone(person) &&
   !person.forms.includes(FORM.done) &&
   everyone.every((giver) => formOf(giver, person) !== FORM.done)
 

@@ -6,6 +6,7 @@ export interface PeriodFacts {
   period: Period
   activeStudents: number
   largestTeam: number
+  availablePresenters: number
   /** The title of another open period in the class. */
   otherOpen: string | null
 }
@@ -30,6 +31,14 @@ const GUARDS = {
     period.mode === 'teams' &&
     largestTeam < MIN_TEAM_SIZE &&
     `A team period needs at least one team of ${MIN_TEAM_SIZE}.`,
+  no_presenter: ({ period, availablePresenters }) =>
+    period.mode === 'presentations' &&
+    availablePresenters === 0 &&
+    'Choose at least one presenter.',
+  no_talks: ({ period }) => period.mode !== 'presentations' && 'This is not a presentation period.',
+  no_set_number: ({ period }) =>
+    period.peersEach === null && 'Raters are found only where each student rates a set number.',
+  whole_class: ({ period }) => period.mode === 'class' && 'This period has no teams.',
   no_teams: ({ period }) => period.mode !== 'teams' && 'This is not a team period.',
   another_open: ({ otherOpen }) =>
     otherOpen !== null &&
@@ -56,23 +65,32 @@ const USUAL_REFUSALS: Record<PeriodState, string> = {
 }
 const STARTED = 'This period has already started.'
 const ONLY_A_DRAFT = { open: STARTED, closed: STARTED, released: STARTED }
+const ONLY_WHILE_OPEN = { closed: 'Reopen the period first.' }
 
 /** Everything that can be done to a period: in which states, unless what, and to what effect. */
 const TRANSITIONS = {
   edit: { from: ['draft'], refusals: ONLY_A_DRAFT },
-  /** The title and the close time. */
+  /** The title, the close time, the presenters still to come and who is absent. */
   adjust: { from: ['draft', 'open'] },
   start: {
     from: ['draft'],
     refusals: ONLY_A_DRAFT,
-    guards: ['too_few_students', 'no_full_team', 'another_open', 'close_time_passed'],
+    guards: [
+      'too_few_students',
+      'no_full_team',
+      'no_presenter',
+      'another_open',
+      'close_time_passed',
+    ],
     effect: (_, at) => ({ state: 'open', startedAt: at }),
   },
   correctTeam: {
     from: ['open'],
-    guards: ['no_teams'],
-    refusals: { closed: 'Reopen the period first.' },
+    guards: ['whole_class'],
+    refusals: ONLY_WHILE_OPEN,
   },
+  findRaters: { from: ['open'], guards: ['no_set_number'], refusals: ONLY_WHILE_OPEN },
+  present: { from: ['open'], guards: ['no_talks'], refusals: ONLY_WHILE_OPEN },
   mark: { from: ['open', 'closed', 'released'], guards: ['no_teams'] },
   close: { from: ['open'], effect: (_, at) => ({ state: 'closed', closedAt: at }) },
   reopen: {

@@ -1,15 +1,23 @@
 import { isWithheld } from '../results/scoring'
-import { assign, cancel, coverageOf, FORM, formOf, type Participant } from './participants'
+import {
+  assign,
+  cancel,
+  coverageOf,
+  FORM,
+  formOf,
+  isEnrolled,
+  type Participant,
+} from './participants'
 
 /** Teammates rate each other, and nobody is asked to rate someone who can never reach 3. */
 export function assignWithinTeams(everyone: Participant[], allowSelf: boolean): void {
-  const active = everyone.filter(({ status }) => status === 'active')
-  for (const target of active) {
-    const mates = active.filter((one) => one !== target && one.team && one.team === target.team)
+  const enrolled = everyone.filter(isEnrolled)
+  for (const target of enrolled) {
+    const mates = enrolled.filter((one) => one !== target && one.team && one.team === target.team)
     const toCome = mates.filter((mate) => formOf(mate, target) !== FORM.done).length
     const reachable = !isWithheld(coverageOf(target, everyone).received + toCome)
     const raters = reachable && target.team ? [...mates, ...(allowSelf ? [target] : [])] : []
-    for (const giver of active) (raters.includes(giver) ? assign : cancel)(giver, target)
+    for (const giver of enrolled) (raters.includes(giver) ? assign : cancel)(giver, target)
   }
 }
 
