@@ -4,6 +4,7 @@ import { firstFormat } from './migrations/001-first-format'
 import { receiptsAndDevices } from './migrations/002-receipts-and-devices'
 import { formsBySeat } from './migrations/003-forms-by-seat'
 import { teams } from './migrations/004-teams'
+import { talksAndAbsences } from './migrations/005-talks-and-absences'
 import type { Sql, Store } from './store'
 
 export type Migrations = Record<string, (dialect: Store['dialect']) => Migration>
@@ -13,6 +14,7 @@ export const MIGRATIONS: Migrations = {
   '002-receipts-and-devices': receiptsAndDevices,
   '003-forms-by-seat': formsBySeat,
   '004-teams': teams,
+  '005-talks-and-absences': talksAndAbsences,
 }
 
 /** Stands in for the foreign keys that are off meanwhile: a broken one undoes the migration. */

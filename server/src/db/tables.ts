@@ -45,7 +45,6 @@ export interface Tables {
     team: string | null
     accessCode: string
     codeActive: Flag
-    codeUsed: Flag
     createdAt: string
   }
   /** Every code a student has had. Replaced ones stay, so that they are never reissued. */
@@ -88,7 +87,19 @@ export interface Tables {
     reviewed: Flag
     revealed: Flag
     commentsClosed: Flag
+    turn: number
   }
+  /** A student or a team. `turn` numbers the talks as they are put up. */
+  presenters: {
+    periodId: string
+    id: string
+    studentId: string | null
+    team: string | null
+    position: number
+    turn: number | null
+  }
+  /** Apart from the participants, because a draft has none. */
+  absences: { periodId: string; studentId: string }
   /** Each one's forms in a period. Only the participation module touches this and the ledger. */
   participants: {
     periodId: string
@@ -100,6 +111,9 @@ export interface Tables {
     forms: string
     given: number
     assigned: number
+    /** Has a result of their own. In a presentation period, only those who have been up do. */
+    rated: Flag
+    opened: Flag
     /** Had 3 raters at the first review. Otherwise no comment about them leaves the server. */
     commentsCleared: Flag
     /** The student has been deleted, and the sweep has yet to reach this period. */

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { cancelLeaversWork, FORM, formOf, leftNoTrace, setForm } from '@classround/core'
+import { cancelLeaversWork, FORM, formOf, isAbout, leftNoTrace, setForm } from '@classround/core'
 import { sql as raw } from 'kysely'
 import type { Sql } from '../db/store'
 import { changeParticipants, removeParticipants, type Stored } from './rows'
@@ -63,6 +63,18 @@ export async function finishErasures(tx: Sql, periodId: string): Promise<void> {
   await changeParticipants(tx, periodId, async (everyone) => {
     for (const leaver of everyone.filter(({ erasing }) => erasing))
       await erase(tx, leaver, everyone, !!due.revealed)
+    // A team's result goes with its last member.
+    const deserted = everyone.filter(
+      (team) =>
+        team.status === 'team' && !everyone.some((one) => one !== team && isAbout(team, one)),
+    )
+    for (const team of deserted) {
+      await tx
+        .deleteFrom('presenters')
+        .where((eb) => eb.and({ periodId, id: team.id }))
+        .execute()
+      await erase(tx, team, everyone, !!due.revealed)
+    }
     if (due.revealed) return everyone
     cancelLeaversWork(everyone)
     return everyone.filter((one) => !leftNoTrace(one, everyone))

@@ -1,4 +1,4 @@
-import { workloadOf, type Form, type Participant } from '@classround/core'
+import { workloadOf, type Form, type Named, type Participant } from '@classround/core'
 import type { Sql } from '../db/store'
 import type { Tables } from '../db/tables'
 
@@ -19,16 +19,24 @@ export const storedForms = (
   ...workloadOf(one),
 })
 
+/** A team's seat has no student behind it. */
+export const nameOf = (row: {
+  displayName: string | null
+  namesake: number | null
+  team: string | null
+}): Named => ({
+  displayName: row.displayName ?? row.team!,
+  namesake: row.namesake ?? 1,
+})
+
 export type Stored = Omit<ParticipantRow, 'forms'> & Participant
 
 export const newcomer = (
   periodId: string,
-  id: string,
-  seat: number,
-  team: string | null,
+  details: Pick<Stored, 'id' | 'seat' | 'status' | 'team' | 'rated'>,
 ): Stored => ({
-  ...{ periodId, id, seat, team, status: 'active', forms: [] },
-  ...{ given: 0, assigned: 0, commentsCleared: 0, erasing: 0 },
+  ...{ periodId, ...details, forms: [] },
+  ...{ given: 0, assigned: 0, opened: 0, commentsCleared: 0, erasing: 0 },
 })
 
 export async function removeParticipants(tx: Sql, periodId: string, ids: string[]): Promise<void> {

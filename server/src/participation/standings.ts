@@ -1,12 +1,20 @@
-import { byName, coverageOf, FORM, formOf, isWithheld, MIN_EVALUATORS, sum } from '@classround/core'
-import type { Classmate, Coverage, Named, Workload } from '@classround/core'
+import {
+  byName,
+  coverageOf,
+  FORM,
+  formOf,
+  isAbout,
+  isWithheld,
+  MIN_EVALUATORS,
+  sum,
+} from '@classround/core'
+import type { Coverage, Named, Workload } from '@classround/core'
 import type { Sql } from '../db/store'
-import { flag, type Flag } from '../db/tables'
-import { changeParticipants, fromRow, type Stored } from './rows'
+import { flag } from '../db/tables'
+import { changeParticipants, fromRow, nameOf, type Stored } from './rows'
 
 interface Details extends Named {
   externalId: string | null
-  codeUsed: Flag
 }
 
 /** A student in a period, with their counts. */
@@ -22,24 +30,36 @@ const totalsOf = (workloads: Workload[]): Totals => ({
   expected: sum(workloads.map(({ assigned }) => assigned)),
 })
 
-/** The students in name order. The totals also have the ratings of raters who were deleted. */
-export async function readStandings(
-  sql: Sql,
-  periodId: string,
-): Promise<Totals & { students: Standing[] }> {
+export interface Standings extends Totals {
+  students: Standing[]
+  /** Those who have a result: every student, or else the students and teams who have presented. */
+  subjects: Standing[]
+}
+
+/** In name order. The totals also have the ratings of raters who were deleted. */
+export async function readStandings(sql: Sql, periodId: string): Promise<Standings> {
   const rows = await sql
     .selectFrom('participants')
     .leftJoin('students', 'students.id', 'participants.id')
     .selectAll('participants')
-    .select(['displayName', 'namesake', 'externalId', 'codeUsed'])
+    .select(['displayName', 'namesake', 'externalId'])
     .where('periodId', '=', periodId)
     .execute()
   const everyone = rows.map(fromRow)
-  const students = everyone
-    .filter(({ displayName }) => displayName !== null)
-    .map((one) => ({ ...one, ...coverageOf(one, everyone) }) as Standing)
-  return { ...totalsOf(everyone), students: students.sort(byName) }
+  const named = everyone
+    .filter(({ displayName, status }) => displayName !== null || status === 'team')
+    .map((one) => ({ ...one, ...nameOf(one), ...coverageOf(one, everyone) }))
+    .sort(byName)
+  return {
+    ...totalsOf(everyone),
+    students: named.filter(({ status }) => status !== 'team'),
+    subjects: named.filter(({ rated }) => rated),
+  }
 }
+
+/** The result that is a student's own, if they have one. */
+export const subjectFor = (student: Standing, subjects: Standing[]): Standing | undefined =>
+  student.rated ? student : subjects.find((subject) => isAbout(subject, student))
 
 export async function readTotals(sql: Sql, periodId: string): Promise<Totals> {
   return totalsOf(
@@ -55,57 +75,18 @@ export async function readTotals(sql: Sql, periodId: string): Promise<Totals> {
   )
 }
 
-/** What a student is told about their own part in a period. */
-export type Place = Workload & { team: string | null }
-
-/** A student's workload in each period that they are in. */
-export const readWorkloads = (
-  sql: Sql,
-  studentId: string,
-): Promise<(Place & { periodId: string })[]> =>
-  sql
-    .selectFrom('participants')
-    .select(['periodId', 'team', 'given', 'assigned'])
-    .where('id', '=', studentId)
-    .execute()
-
-/** Everyone whom a student has rated or has yet to rate. Undefined if they are not in the period. */
-export async function readList(
-  sql: Sql,
-  periodId: string,
-  id: string,
-): Promise<(Place & { targets: Classmate[] }) | undefined> {
-  const row = await sql
-    .selectFrom('participants')
-    .selectAll()
-    .where((eb) => eb.and({ periodId, id }))
-    .executeTakeFirst()
-  if (!row) return undefined
-  const giver = fromRow(row)
-  const classmates = await sql
-    .selectFrom('participants')
-    .innerJoin('students', 'students.id', 'participants.id')
-    .select(['students.id', 'seat', 'displayName', 'namesake'])
-    .where('periodId', '=', periodId)
-    .execute()
-  const targets = classmates
-    .filter((target) => formOf(giver, target) !== FORM.none)
-    .map((target) => ({ ...target, done: formOf(giver, target) === FORM.done }))
-  return { team: row.team, given: row.given, assigned: row.assigned, targets: targets.sort(byName) }
-}
-
 /** Who has just enough raters, with this student among them. */
 export async function dependentsOf(
   sql: Sql,
   periodId: string,
   studentId: string,
 ): Promise<Standing[]> {
-  const { students } = await readStandings(sql, periodId)
+  const { students, subjects } = await readStandings(sql, periodId)
   const giver = students.find(({ id }) => id === studentId)
-  return students.filter(
+  return subjects.filter(
     (target) =>
       giver &&
-      target !== giver &&
+      !isAbout(target, giver) &&
       target.received === MIN_EVALUATORS &&
       formOf(giver, target) === FORM.done,
   )

@@ -91,7 +91,6 @@ export const addStudents = (
         team: spelledAs(data.team, roster),
         accessCode,
         codeActive: 1,
-        codeUsed: 0,
         createdAt: instant(caller.now()),
       })
     })
@@ -134,7 +133,7 @@ export const updateStudent = (
     if (saved.codeActive !== row.codeActive) await followRoster(tx, row.classId, caller.now())
     if (change.team !== undefined) {
       const open = await findOpenPeriod(tx, row.classId, caller.now())
-      if (open?.mode === 'teams') await moveToTeam(tx, open, id, saved.team)
+      if (open && open.mode !== 'class') await moveToTeam(tx, open, id, saved.team)
     }
     return present(saved)
   })
@@ -142,7 +141,7 @@ export const updateStudent = (
 export const regenerateCode = (caller: TeacherCaller, id: string): Promise<Student> =>
   changeRoster(caller, id, async (tx, row) => {
     const [accessCode] = await unusedCodes(tx, 1)
-    const saved = await queries.changeStudent(tx, id, { accessCode, codeActive: 1, codeUsed: 0 })
+    const saved = await queries.changeStudent(tx, id, { accessCode, codeActive: 1 })
     await queries.recordCodes(tx, [saved])
     await queries.endStudentSessions(tx, id)
     if (!row.codeActive) await followRoster(tx, row.classId, caller.now())

@@ -43,7 +43,6 @@ export async function enterCode(
     const student = await holderOf(tx, code)
     const { token, row } = issueToken(visitor.now(), SESSION_LIFETIME)
     await insertToken(tx, 'student_sessions', { ...row, studentId: student.id })
-    if (!student.codeUsed) await queries.changeStudent(tx, student.id, { codeUsed: 1 })
     return { ...student, studentId: student.id, token }
   })
 }
