@@ -1,10 +1,11 @@
-import { heldUpBy, type Progress } from '@classround/core'
+import { heldUpBy, isEnrolled, type Progress } from '@classround/core'
 import { nameOfClass } from './classes/queries'
 import type { TeacherCaller } from './context'
-import { readStandings, withShowableComments } from './participation'
+import { readAbsentees, readStandings, withShowableComments } from './participation'
 import { readPeriod } from './periods/queries'
 import { factsAbout } from './periods/transition'
 import { countHiddenComments } from './results/commentQueries'
+import { presentersProgress } from './talks/order'
 
 /** Counts only. Nothing here may depend on what a submission says. */
 export async function getProgress(
@@ -12,7 +13,8 @@ export async function getProgress(
   id: string,
 ): Promise<Progress> {
   const period = await readPeriod(sql, id, now())
-  const { students, ...totals } = await readStandings(sql, id)
+  const standings = await readStandings(sql, id)
+  const { students, subjects, ...totals } = standings
   const inReview = period.state === 'closed' && period.reviewed
   return {
     ...(await factsAbout(sql, period, now())),
@@ -20,16 +22,20 @@ export async function getProgress(
     state: period.state,
     className: await nameOfClass(sql, period.classId),
     hiddenComments: inReview
-      ? await countHiddenComments(sql, id, withShowableComments(students))
+      ? await countHiddenComments(sql, id, withShowableComments(subjects))
       : 0,
+    absentees: await readAbsentees(sql, id),
+    presenters: await presentersProgress(sql, period, standings),
     students: students.map((one) => ({
       ...one,
-      active: one.status === 'active',
+      active: isEnrolled(one),
+      absent: one.status === 'absent',
+      rated: !!one.rated,
       holdingUp:
         period.mode === 'teams'
           ? heldUpBy(one, students).map((other) => students.indexOf(other))
           : [],
-      signedIn: !!one.codeUsed,
+      signedIn: !!one.opened || one.given > 0,
     })),
   }
 }

@@ -35,12 +35,18 @@ export const OUTDATES: Record<WriteName, ReadName[]> = {
   revealScores: PERIOD,
   releaseResults: PERIOD,
   correctTeam: ['getProgress', 'listStudents'],
+  setAttendance: ['getProgress'],
+  findRaters: ['getProgress'],
+  putUp: ['getProgress'],
+  takeBack: ['getProgress'],
   setMarks: ['getReport'],
   openReview: PERIOD,
   approveAll: ['listComments'],
   moderateComment: ['listComments'],
   enterCode: [],
   studentSignOut: [],
+  markOpened: ['myPeriod'],
+  skipTalk: ['myPeriod'],
   submit: ['myPeriod'],
 }
 

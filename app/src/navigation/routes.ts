@@ -27,6 +27,8 @@ export type Routes = {
   Periods: InClass
   PeriodForm: InClass & { periodId?: string }
   Monitor: InPeriod
+  Register: InPeriod
+  Presenters: InPeriod
   Projector: InPeriod
   CommentReview: InPeriod
   Report: InPeriod

@@ -1,60 +1,39 @@
 import { randomUUID } from 'node:crypto'
 import { ApiError, scoresProblem } from '@classround/core'
-import type { Answer, Body, MyPeriod, Period } from '@classround/core'
-import { stillThere } from '../access'
+import type { Body, Period } from '@classround/core'
 import { instant, MINUTE, type StudentCaller } from '../context'
-import { classLock } from '../db/store'
-import { readList, readWorkloads, recordRating, type Place } from '../participation'
-import { readPeriod, selectPeriods } from '../periods/queries'
-import { rubricOfPeriod } from '../rubrics/service'
-import { readNames } from '../students/queries'
+import { classLock, type Lock, type Sql } from '../db/store'
+import { recordOpening, recordRating, recordSkip } from '../participation'
+import { readPeriod } from '../periods/queries'
 import { blendIn } from './blendIn'
 import { lockedScale } from './scales'
 
-type Summary = Answer<'myPeriods'>[number]
+const giverLock = (studentId: string): Lock => ({ key: `giver:${studentId}` })
 
-const summary = (period: Period, { team, given, assigned }: Place): Period & Summary => ({
-  ...period,
-  team,
-  final: period.revealed,
-  done: given,
-  total: assigned,
-})
+async function requireOpen(tx: Sql, periodId: string, now: number): Promise<Period> {
+  const period = await readPeriod(tx, periodId, now)
+  if (period.state !== 'open') throw new ApiError('wrong_state', 'This period has closed.')
+  return period
+}
 
-async function joinedPeriods({
-  store: { sql },
-  studentId,
-  classId,
-  now,
-}: StudentCaller): Promise<Summary[]> {
-  const workloads = new Map((await readWorkloads(sql, studentId)).map((row) => [row.periodId, row]))
-  return (await selectPeriods(sql, classId, now())).flatMap((period) => {
-    const workload = workloads.get(period.id)
-    return workload ? summary(period, workload) : []
+export const markOpened = (caller: StudentCaller, periodId: string): Promise<void> =>
+  caller.commit(async (tx) => {
+    await caller.store.lock(tx, classLock(caller.classId, true))
+    await recordOpening(tx, periodId, caller.studentId)
+    await requireOpen(tx, periodId, caller.now())
   })
-}
 
-export const myHome = async (caller: StudentCaller): Promise<Answer<'myHome'>> => ({
-  me: await readNames(caller.store.sql, caller.studentId),
-  periods: await joinedPeriods(caller),
-})
-
-export const myPeriods = async (caller: StudentCaller): Promise<Summary[]> =>
-  (await joinedPeriods(caller)).filter(({ state }) => state !== 'closed')
-
-export async function myPeriod(
-  { store: { sql }, studentId, now }: StudentCaller,
-  id: string,
-): Promise<MyPeriod> {
-  const list = stillThere(await readList(sql, id, studentId), 'period')
-  const period = await readPeriod(sql, id, now())
-  return {
-    ...summary(period, list),
-    me: await readNames(sql, studentId),
-    rubric: await rubricOfPeriod(sql, period.rubricId),
-    targets: list.targets,
-  }
-}
+export const skipTalk = (
+  caller: StudentCaller,
+  periodId: string,
+  { targetStudentId }: Body<'skipTalk'>,
+): Promise<void> =>
+  caller.commit(async (tx) => {
+    await caller.store.lock(tx, classLock(caller.classId, true), giverLock(caller.studentId))
+    await recordSkip(tx, { periodId, giverStudentId: caller.studentId, targetStudentId })
+    const { mode } = await requireOpen(tx, periodId, caller.now())
+    if (mode !== 'presentations') throw new ApiError('wrong_state', 'Only a talk can be skipped.')
+  })
 
 export function submit(
   caller: StudentCaller,
@@ -64,17 +43,13 @@ export function submit(
   const { store, studentId: giverStudentId, classId } = caller
   const { targetStudentId, scores } = input
   // The giver's forms and the target's submissions are both rewritten. Givers always come first.
-  const locks = [
-    { key: `giver:${giverStudentId}` },
-    { key: `target:${classId}:${targetStudentId}` },
-  ]
+  const locks = [giverLock(giverStudentId), { key: `target:${classId}:${targetStudentId}` }]
 
   return caller.commit(async (tx) => {
     await store.lock(tx, classLock(classId, true), ...locks)
     // First, so that a retry after a lost answer hears "Already submitted" even after the close.
     await recordRating(tx, { periodId, giverStudentId, targetStudentId })
-    const period = await readPeriod(tx, periodId, caller.now())
-    if (period.state !== 'open') throw new ApiError('wrong_state', 'This period has closed.')
+    const period = await requireOpen(tx, periodId, caller.now())
     if (input.comment && period.commentsClosed) {
       throw new ApiError(
         'comments_closed',

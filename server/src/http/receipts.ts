@@ -21,10 +21,11 @@ export interface Write {
 }
 
 /**
- * A stored key would name a submit's giver, and the ledger makes it safe to repeat. A sign-in sent
+ * A stored key would name a submit's giver, and the ledger makes it safe to repeat. Skips and
+ * openings are safe as they are, and need leave no time behind. A sign-in sent
  * twice can only open a second session, because the first one's token is not stored.
  */
-const WITHOUT_RECEIPT: EndpointName[] = ['submit', 'signIn', 'enterCode']
+const WITHOUT_RECEIPT: EndpointName[] = ['submit', 'skipTalk', 'markOpened', 'signIn', 'enterCode']
 
 /** Their receipts belong to the session, so that a retry is answered although that has ended. */
 const ENDS_SESSION: EndpointName[] = ['teacherSignOut', 'studentSignOut', 'deleteAccount']

@@ -10,9 +10,12 @@ import * as accounts from '../accounts/service'
 import * as classes from '../classes/service'
 import type { StudentCaller, TeacherCaller, Visitor } from '../context'
 import * as evaluations from '../evaluations/service'
+import * as studentViews from '../evaluations/views'
 import * as monitor from '../monitor'
 import type { Listing } from '../paging'
+import * as attendance from '../periods/attendance'
 import * as periods from '../periods/service'
+import * as talks from '../talks/service'
 import * as comments from '../results/comments'
 import * as results from '../results/service'
 import * as rubrics from '../rubrics/service'
@@ -55,6 +58,9 @@ export const SERVICES: Services = {
   ...marks,
   ...rubrics,
   ...periods,
+  ...attendance,
+  ...talks,
+  ...studentViews,
   ...monitor,
   ...evaluations,
   ...comments,

@@ -1,25 +1,41 @@
 import { randomUUID } from 'node:crypto'
 import { ApiError, isPast, PAST_CLOSE_TIME } from '@classround/core'
-import type { Answer, Body, Period } from '@classround/core'
+import type { Answer, Body, Period, PeriodSetup, PresenterChoice } from '@classround/core'
 import { requireAccess } from '../access'
 import { changeClass } from '../classes/service'
 import { instant, type TeacherCaller } from '../context'
+import type { Sql } from '../db/store'
 import { Listing } from '../paging'
 import { alignWithRoster, readTotals } from '../participation'
 import { requireRoom } from '../quotas'
 import { markLocked } from '../rubrics/queries'
 import { holdRubric } from '../rubrics/service'
+import { choiceOf, savePresenters, selectPresenters } from '../talks/order'
 import { actOnPeriod, movePeriod } from './transition'
 import { readPeriod, removePeriod, savePeriod, selectPeriods } from './queries'
 
 const inUtc = (time: string | null | undefined): string | null =>
   time ? instant(Date.parse(time)) : null
 
-/** Leaves out the settings that belong to another kind of period. */
-const consistent = (period: Period): Period => ({
+const withPresenters = async (sql: Sql, period: Period): Promise<PeriodSetup> => ({
   ...period,
-  peersEach: period.mode === 'class' ? period.peersEach : null,
+  presenters: (await selectPresenters(sql, period)).map(choiceOf),
 })
+
+/** Leaves out the settings that belong to another kind of period. */
+async function saveSetup(
+  tx: Sql,
+  wanted: Period,
+  presenters?: PresenterChoice[],
+): Promise<PeriodSetup> {
+  const period = await savePeriod(tx, {
+    ...wanted,
+    peersEach: wanted.mode === 'class' ? wanted.peersEach : null,
+    allowSelf: wanted.allowSelf && wanted.mode !== 'presentations',
+  })
+  if (presenters) await savePresenters(tx, period, presenters)
+  return withPresenters(tx, period)
+}
 
 export async function listPeriods(
   { store: { sql }, now }: TeacherCaller,
@@ -30,21 +46,23 @@ export async function listPeriods(
   ])
 }
 
-export const getPeriod = (caller: TeacherCaller, id: string): Promise<Period> =>
-  readPeriod(caller.store.sql, id, caller.now())
+export const getPeriod = async (
+  { store: { sql }, now }: TeacherCaller,
+  id: string,
+): Promise<PeriodSetup> => withPresenters(sql, await readPeriod(sql, id, now()))
 
 export async function createPeriod(
   caller: TeacherCaller,
   classId: string,
   input: Body<'createPeriod'>,
-): Promise<Period> {
+): Promise<PeriodSetup> {
   await requireAccess(caller, 'rubric', input.rubricId)
   return changeClass(caller, classId, async (tx) => {
     await requireRoom(caller, tx, 'classPeriods', classId)
     await requireRoom(caller, tx, 'periods')
-    return savePeriod(
+    return saveSetup(
       tx,
-      consistent({
+      {
         id: randomUUID(),
         classId,
         rubricId: (await holdRubric(caller, tx, input.rubricId)).id,
@@ -61,17 +79,19 @@ export async function createPeriod(
         reviewed: false,
         revealed: false,
         commentsClosed: false,
-      }),
+        turn: 0,
+      },
+      input.presenters,
     )
   })
 }
 
-/** A draft can change in every way. An open period can change its title and close time. */
+/** A draft can change in every way. An open period can change its title, close time and presenters. */
 export async function updatePeriod(
   caller: TeacherCaller,
   id: string,
-  change: Body<'updatePeriod'>,
-): Promise<Period> {
+  { presenters, ...change }: Body<'updatePeriod'>,
+): Promise<PeriodSetup> {
   if (change.rubricId) await requireAccess(caller, 'rubric', change.rubricId)
   const setup = ['rubricId', 'mode', 'allowSelf', 'peersEach'].some((field) => field in change)
   return actOnPeriod(caller, id, setup ? 'edit' : 'adjust', async (tx, period) => {
@@ -81,7 +101,7 @@ export async function updatePeriod(
       throw new ApiError('invalid', PAST_CLOSE_TIME)
     }
     if (change.rubricId) await holdRubric(caller, tx, change.rubricId)
-    return savePeriod(tx, consistent(next))
+    return saveSetup(tx, next, presenters)
   })
 }
 

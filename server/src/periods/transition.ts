@@ -4,15 +4,19 @@ import { changeClass } from '../classes/service'
 import { instant, type TeacherCaller } from '../context'
 import type { Sql } from '../db/store'
 import { activeStudents, finishErasures } from '../participation'
+import { presentersProgress } from '../talks/order'
 import * as queries from './queries'
 
 export async function factsAbout(sql: Sql, period: Period, now: number): Promise<PeriodFacts> {
   const open = await queries.findOpenPeriod(sql, period.classId, now)
   const students = await activeStudents(sql, period.classId)
+  // Only Start asks.
+  const presenters = period.state === 'draft' ? await presentersProgress(sql, period) : []
   return {
     period,
     activeStudents: students.length,
     largestTeam: largestTeam(students),
+    availablePresenters: presenters.filter(({ available }) => available).length,
     otherOpen: open && open.id !== period.id ? open.title : null,
   }
 }

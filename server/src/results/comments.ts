@@ -13,11 +13,11 @@ import * as queries from './commentQueries'
 export async function openReview(caller: TeacherCaller, id: string): Promise<void> {
   const { store } = caller
   const indexer = async (sql: Sql): Promise<(tx: Sql) => Promise<boolean>> => {
-    const { students } = await readStandings(sql, id)
+    const { subjects } = await readStandings(sql, id)
     return async (tx) => {
-      const student = students.pop()
-      if (student) await queries.indexComments(tx, id, student.id)
-      return !!student
+      const subject = subjects.pop()
+      if (subject) await queries.indexComments(tx, id, subject.id)
+      return !!subject
     }
   }
   // The slow part changes nothing that anyone can see, so it is done beforehand, in steps.
@@ -40,7 +40,7 @@ export async function listComments(
   const wrongState = stateObstacle('review', period.state)
   if (wrongState) throw refusal([wrongState])
   if (!period.reviewed) throw new ApiError('review_not_opened', 'Open the comment review first.')
-  const recipients = withShowableComments((await readStandings(sql, id)).students)
+  const recipients = withShowableComments((await readStandings(sql, id)).subjects)
   return Listing.of(recipients, (studentId) => queries.selectComments(sql, id, studentId))
 }
 

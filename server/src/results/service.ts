@@ -1,11 +1,11 @@
-import { ApiError, factorOf, markOf, notFound } from '@classround/core'
-import type { Answer, Body, Period, Report, StudentSheet } from '@classround/core'
+import { ApiError, factorOf, markOf, notFound, sum } from '@classround/core'
+import type { Answer, Body, Period, Report, ReportRow, StudentSheet } from '@classround/core'
 import { stillThere } from '../access'
 import { nameOfClass } from '../classes/queries'
 import type { StudentCaller, TeacherCaller } from '../context'
 import { groupBy, type Sql } from '../db/store'
 import { Listing } from '../paging'
-import { hasShowableComments, readStandings, type Standing } from '../participation'
+import { hasShowableComments, readStandings, subjectFor, type Standing } from '../participation'
 import { movePeriod } from '../periods/transition'
 import { readPeriod } from '../periods/queries'
 import { rubricOfPeriod } from '../rubrics/service'
@@ -33,12 +33,27 @@ const showScores =
 export const revealScores = showScores('reveal')
 export const releaseResults = showScores('release')
 
+/** A team's row has its members, and their forms in place of its own. */
+function membersOf(
+  subject: Standing,
+  students: Standing[],
+): Pick<ReportRow, 'members' | 'given' | 'assigned'> {
+  if (subject.status !== 'team')
+    return { members: null, given: subject.given, assigned: subject.assigned }
+  const members = students.filter((one) => subjectFor(one, [subject]) === subject)
+  return {
+    members: members.map((one) => ({ ...one, studentId: one.id })),
+    given: sum(members.map(({ given }) => given)),
+    assigned: sum(members.map(({ assigned }) => assigned)),
+  }
+}
+
 export async function getReport(caller: TeacherCaller, id: string): Promise<Report> {
   const { sql } = caller.store
   const period = await readPeriod(sql, id, caller.now())
   const className = await nameOfClass(sql, period.classId)
   const rubric = await rubricOfPeriod(sql, period.rubricId)
-  const { students, ...totals } = await readStandings(sql, id)
+  const { students, subjects, ...totals } = await readStandings(sql, id)
   const snapshots = groupBy(await selectSnapshots(sql, id), (row) => row.studentId)
   const marks = await readMarks(sql, id, students)
   return {
@@ -47,19 +62,26 @@ export async function getReport(caller: TeacherCaller, id: string): Promise<Repo
     className,
     rubric,
     marks,
-    rows: students.map((student) => {
+    rows: subjects.map((student) => {
       const snapshot = snapshots.get(student.id)?.[0]
       const outcome = outcomeOf(rubric, student.received, snapshot)
       const teamMean = snapshot?.teamMean ?? null
       const factor = factorOf(outcome.weightedTotal, teamMean)
-      const row = { ...student, ...outcome, studentId: student.id, teamMean, factor }
+      const row = {
+        ...student,
+        ...outcome,
+        ...membersOf(student, students),
+        studentId: student.id,
+        teamMean,
+        factor,
+      }
       // Until scores are shown, every mark would be the bare team mark.
       return { ...row, mark: (period.revealed && marks ? markOf(row, marks)?.mark : null) ?? null }
     }),
   }
 }
 
-/** What a student's page has beyond the report: for one student, or for all of them. */
+/** What a student's page has beyond the report: for one student or team, or for all who have a result. */
 export async function getSheets(
   caller: TeacherCaller,
   id: string,
@@ -68,14 +90,16 @@ export async function getSheets(
   const { sql } = caller.store
   const period = await readPeriod(sql, id, caller.now())
   if (!period.revealed) throw new ApiError('wrong_state', 'Scores have not been shown yet.')
-  const students = (await readStandings(sql, id)).students.filter(
-    (one) => one.id === (studentId ?? one.id),
-  )
-  if (studentId && students.length === 0) throw notFound('student')
-  return Listing.of(students, async (student) => [
+  const { students, subjects } = await readStandings(sql, id)
+  const asked = studentId
+    ? [...students, ...subjects].filter((one) => one.id === studentId).slice(0, 1)
+    : students
+  const withResults = asked.filter((one) => subjectFor(one, subjects))
+  if (studentId && withResults.length === 0) throw notFound('student')
+  return Listing.of(withResults, async (student) => [
     {
       studentId: student.id,
-      comments: await approvedText(sql, student),
+      comments: await approvedText(sql, subjectFor(student, subjects)!),
       history: await selectHistory(sql, period, student.id),
     },
   ])
@@ -85,7 +109,7 @@ export async function myResults(
   { store: { sql }, studentId, now }: StudentCaller,
   id: string,
 ): Promise<Answer<'myResults'>> {
-  const { students } = await readStandings(sql, id)
+  const { students, subjects } = await readStandings(sql, id)
   const student = stillThere(
     students.find((one) => one.id === studentId),
     'period',
@@ -95,12 +119,16 @@ export async function myResults(
     throw new ApiError('wrong_state', 'Your teacher has not released these results yet.')
   const rubric = await rubricOfPeriod(sql, period.rubricId)
   const [snapshot] = await selectSnapshots(sql, id, studentId)
+  const subject = subjectFor(student, subjects)
   return {
-    ...outcomeOf(rubric, student.received, snapshot),
+    ...outcomeOf(rubric, subject?.received ?? 0, snapshot),
+    ...(!subject && { withheld: false }),
+    hasResult: !!subject,
+    presentedAs: subject?.status === 'team' ? subject.team : null,
     me: await readNames(sql, studentId),
     title: period.title,
     allowSelf: period.allowSelf,
     rubric,
-    comments: await approvedText(sql, student),
+    comments: subject ? await approvedText(sql, subject) : [],
   }
 }

@@ -2,7 +2,7 @@ import { criterionMeans, isWithheld, teamMeanOf, teamsOf, weightedTotal } from '
 import type { Outcome, Period, RubricView } from '@classround/core'
 import type { Sql } from '../db/store'
 import { flag, fromJson, toJson } from '../db/tables'
-import { readStandings } from '../participation'
+import { readStandings, subjectFor } from '../participation'
 import { rubricOfPeriod } from '../rubrics/service'
 import { insertSnapshots, selectScores, type Snapshot } from './queries'
 
@@ -10,8 +10,8 @@ import { insertSnapshots, selectScores, type Snapshot } from './queries'
 export async function takeSnapshots(tx: Sql, period: Period): Promise<void> {
   const weights = (await rubricOfPeriod(tx, period.rubricId)).criteria.map(({ weight }) => weight)
   const snapshots: Snapshot[] = []
-  const { students } = await readStandings(tx, period.id)
-  for (const { periodId, id: studentId, received } of students) {
+  const { students, subjects } = await readStandings(tx, period.id)
+  for (const { periodId, id: studentId, received } of subjects) {
     const withheld = isWithheld(received)
     const means = withheld ? null : criterionMeans(await selectScores(tx, periodId, studentId))
     snapshots.push({
@@ -25,11 +25,16 @@ export async function takeSnapshots(tx: Sql, period: Period): Promise<void> {
     })
   }
   if (period.mode === 'teams') {
-    const members = students.map(({ team }, index) => ({ team, snapshot: snapshots[index]! }))
+    const members = subjects.map(({ team }, index) => ({ team, snapshot: snapshots[index]! }))
     for (const team of teamsOf(members).filter(({ name }) => name)) {
       const mean = teamMeanOf(team.members.map(({ snapshot }) => snapshot.weightedTotal))
       for (const { snapshot } of team.members) snapshot.teamMean = mean
     }
+  }
+  // Each member of a team that presented gets its result as their own.
+  for (const member of students.filter(({ rated }) => !rated)) {
+    const team = subjectFor(member, subjects)
+    if (team) snapshots.push({ ...snapshots[subjects.indexOf(team)]!, studentId: member.id })
   }
   await insertSnapshots(tx, snapshots)
 }
