@@ -5,12 +5,14 @@ import { expect, it, onTestFinished } from 'vitest'
 import { setUpClassroom } from '../testing/classroom'
 import { POSTGRES_URL } from '../testing/databases'
 import { outcome, testFolder, testRoom, testServer, testSettings } from '../testing/harness'
+import { wholeRoom } from '../testing/wholeRoom'
 import { openPostgres } from './postgres'
 import { openSqlite } from './sqlite'
 
 const KILLS = [
   [20, 'class'],
   [5, 'teams'],
+  [5, 'presentations'],
 ]
 
 it.each(KILLS)(
@@ -19,10 +21,7 @@ it.each(KILLS)(
   async (kills, mode) => {
     const settings = await testSettings()
     let server = await testServer(settings)
-    const room = await setUpClassroom(server.client, {
-      teams: Array(80).fill('One large team'),
-      period: { mode },
-    })
+    const room = await wholeRoom((options) => setUpClassroom(server.client, options), 80, mode)
     const seats = [...room.seats.keys()]
     const todo = seats.flatMap((giver) =>
       seats.filter((seat) => seat !== giver).map((target) => [giver, target]),

@@ -105,6 +105,38 @@ describe.runIf(POSTGRES_URL)('two servers on one PostgreSQL', () => {
     },
   )
 
+  race(
+    'a submit against "Next presenter" counts',
+    { presenters: [1, 2] },
+    async (here, there, both) => {
+      await here.putUp(1)
+      expect(
+        await both(
+          () => here.putUp(2),
+          () => there.rate(0, 1),
+        ),
+      ).toEqual(['ok', 'ok'])
+      expect(await here.seats[0].api.myPeriod(here.periodId)).toMatchObject({ done: 1, total: 2 })
+      const takeBack = () => here.teacher.takeBack(here.periodId, { presenterId: here.seats[2].id })
+      const [, submit] = await both(takeBack, () => there.rate(0, 2))
+      const { turn } = await here.teacher.getPeriod(here.periodId)
+      expect([turn, (await stored(here)).length]).toEqual(submit === 'ok' ? [2, 2] : [1, 1])
+    },
+  )
+
+  race('a submit against an absence either counts or is refused', {}, async (here, there, both) => {
+    const absent = () =>
+      here.teacher.setAttendance(here.periodId, { studentId: here.seats[0].id, absent: true })
+    const [marked, submit] = await both(absent, () => there.rate(0, 1))
+    const count = submit === 'ok' ? 1 : 0
+    expect([marked, submit]).toEqual(['ok', expect.stringMatching(/^ok|not_assigned/)])
+    expect(await stored(here)).toHaveLength(count)
+    expect(await here.teacher.getProgress(here.periodId)).toMatchObject({
+      received: count,
+      expected: 9 + count,
+    })
+  })
+
   race('only one of two periods starts', { draft: true }, async (here, there, both) => {
     const first = here.periodId
     await here.nextPeriod('Two')

@@ -3,6 +3,7 @@ import { sql as raw } from 'kysely'
 import { expect, it } from 'vitest'
 import { MINUTE } from '../context'
 import { groupBy } from '../db/store'
+import { wholeRoom } from '../testing/wholeRoom'
 import { testRoom } from '../testing/harness'
 
 const SIZE = 20
@@ -50,10 +51,10 @@ async function linkRates({ store: { sql, dialect } }, arrivals) {
   })
 }
 
-it.each(['class', 'teams'])(
+it.each(['class', 'teams', 'presentations'])(
   'a dump of a %s period links submissions to givers no better than chance, open or closed',
   async (mode) => {
-    const room = await testRoom({ teams: Array(SIZE).fill('One large team'), period: { mode } })
+    const room = await wholeRoom(testRoom, SIZE, mode)
     const seats = [...room.seats.keys()]
     const pairs = seats.flatMap((giver) =>
       seats.filter((seat) => seat !== giver).map((target) => [giver, target]),

@@ -12,6 +12,7 @@ const COUNTS = [
   'evaluatorCount',
   'withheld',
   'holdingUp',
+  'signedIn',
 ]
 const TEAMS = ['Otters', 'Otters', 'Otters', 'Herons', 'Herons', null]
 
@@ -52,6 +53,14 @@ const STEPS = {
   join: (room, _, pick) => room.join('Latecomer', TEAMS[pick % TEAMS.length]),
   move: (room, seat, pick) =>
     outcome(room.teacher.updateStudent(room.seats[seat].id, { team: TEAMS[pick % TEAMS.length] })),
+  attend: (room, seat, pick) =>
+    outcome(
+      room.teacher.setAttendance(room.periodId, {
+        studentId: room.seats[seat].id,
+        absent: pick % 3 > 0,
+      }),
+    ),
+  findRaters: (room) => outcome(room.teacher.findRaters(room.periodId)),
   disable: (room, seat) =>
     outcome(room.teacher.updateStudent(room.seats[seat].id, { codeActive: false })),
   enable: (room, seat) =>
@@ -66,7 +75,7 @@ const STEPS = {
   reveal: (room) => outcome(room.teacher.revealScores(room.periodId)),
   release: (room) => outcome(room.teacher.releaseResults(room.periodId)),
 }
-const ROSTER_CHANGES = ['join', 'move', 'disable', 'enable', 'remove']
+const ROSTER_CHANGES = ['join', 'move', 'attend', 'findRaters', 'disable', 'enable', 'remove']
 
 /** What must hold after every step, against the test's own record of who sent what. */
 async function check(room) {
@@ -101,13 +110,17 @@ async function check(room) {
       weightedTotal:
         period.revealed && raters >= 3 ? meanOf(theirs.map(({ score }) => score)) : null,
     })
+    if (student.absent) expect(student.assigned).toBe(student.given)
     const reach = student.received + student.awaited
     if (state === 'open' && student.active && period.mode === 'class')
-      expect(reach).toBeGreaterThanOrEqual(Math.min(3, active.length - 1))
+      expect(reach).toBeGreaterThanOrEqual(
+        Math.min(3, active.filter((s) => !s.absent && s.id !== id).length),
+      )
     if (state === 'open' && student.active && period.mode === 'teams') {
       const mates = active.filter((s) => s.id !== id && s.team && s.team === student.team)
-      const owing = mates.filter((mate) => !theirs.some(({ giver }) => giver === mate.id)).length
-      expect(student.awaited).toBe(raters + owing >= 3 ? owing : 0)
+      const owing = mates.filter((mate) => !theirs.some(({ giver }) => giver === mate.id))
+      const present = owing.filter(({ absent }) => !absent)
+      expect(student.awaited).toBe(raters + owing.length >= 3 ? present.length : 0)
     }
     const own = await room.seats
       .find((seat) => seat.id === id)

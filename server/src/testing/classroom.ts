@@ -23,6 +23,8 @@ export interface ClassroomOptions {
   teams?: (string | null)[]
   rubric?: Partial<CallArgs<'createRubric'>[0]>
   period?: Partial<CallArgs<'createPeriod'>[1]>
+  /** Seats or team names. They make it a presentation period. */
+  presenters?: (number | string)[]
   /** Leaves the period a draft. */
   draft?: boolean
 }
@@ -38,7 +40,15 @@ export interface Classroom {
   seats: Seat[]
   join(displayName: string, team?: string): Promise<Seat>
   /** One score for each criterion; a short list repeats. */
-  rate(giver: number, target: number, scores?: number[], comment?: string): Promise<unknown>
+  rate(
+    giver: number,
+    target: number | string,
+    scores?: number[],
+    comment?: string,
+  ): Promise<unknown>
+  /** A seat's id, or the presenter id of the team with this name. */
+  idOf(target: number | string): Promise<string>
+  putUp(target: number | string): Promise<unknown>
   rateAll(scores?: number[]): Promise<void>
   /** Closes, opens the review and releases. */
   release(): Promise<void>
@@ -87,9 +97,16 @@ export async function setUpClassroom(
       room.seats.push(...(await enrol([displayName], [team])))
       return room.seats.at(-1)!
     },
-    rate: (giver, target, scores = [4, 2], comment) =>
+    idOf: async (target) =>
+      typeof target === 'number'
+        ? room.seats[target]!.id
+        : (await teacher.getProgress(room.periodId)).presenters.find(
+            ({ displayName }) => displayName === target,
+          )!.id,
+    putUp: async (target) => teacher.putUp(room.periodId, { presenterId: await room.idOf(target) }),
+    rate: async (giver, target, scores = [4, 2], comment) =>
       room.seats[giver]!.api.submit(room.periodId, {
-        targetStudentId: room.seats[target]!.id,
+        targetStudentId: await room.idOf(target),
         scores: Object.fromEntries(
           rubric.criteria.map(({ id }, i) => [id, scores[i % scores.length]!]),
         ),
@@ -109,8 +126,19 @@ export async function setUpClassroom(
       await teacher.releaseResults(room.periodId)
     },
     async nextPeriod(title) {
+      const talks = options.presenters && {
+        mode: 'presentations' as const,
+        presenters: options.presenters.map((one) =>
+          typeof one === 'number' ? { studentId: room.seats[one]!.id } : { team: one },
+        ),
+      }
       room.periodId = (
-        await teacher.createPeriod(classId, { rubricId: rubric.id, title, ...options.period })
+        await teacher.createPeriod(classId, {
+          rubricId: rubric.id,
+          title,
+          ...talks,
+          ...options.period,
+        })
       ).id
       if (!options.draft) await teacher.startPeriod(room.periodId)
     },

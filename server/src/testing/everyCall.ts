@@ -54,6 +54,24 @@ async function teamPeriod(room: Room): Promise<string> {
   const { id } = await teacher.updatePeriod(...(await draft(room)), { mode: 'teams' })
   return (await teacher.startPeriod(id)).id
 }
+async function talksPeriod(room: Room): Promise<string> {
+  const presenters = [{ studentId: room.seats[1]!.id }, { team: 'Otters' }]
+  await room.teacher.updateStudent(room.seats[2]!.id, { team: 'Otters' })
+  const { id } = await room.teacher.updatePeriod(...(await draft(room)), {
+    mode: 'presentations',
+    presenters,
+  })
+  return (await room.teacher.startPeriod(id)).id
+}
+const firstTalk = async (room: Room): Promise<CallArgs<'putUp'>> => [
+  await talksPeriod(room),
+  { presenterId: room.seats[1]!.id },
+]
+async function talkIsOn(room: Room): Promise<CallArgs<'putUp'>> {
+  const args = await firstTalk(room)
+  await room.teacher.putUp(...args)
+  return args
+}
 const unusedRubric = async ({ teacher }: Room): Promise<[string]> => [
   (await teacher.createRubric(rubricBody())).id,
 ]
@@ -104,7 +122,10 @@ const ARGUMENTS: { [N in EndpointName]: (room: Room) => CallArgs<N> | Promise<Ca
   duplicateRubric: unusedRubric,
 
   listPeriods: theClass,
-  createPeriod: (room) => [room.classId, periodBody(room)],
+  createPeriod: (room) => [
+    room.classId,
+    { ...periodBody(room), mode: 'presentations', presenters: [{ studentId: room.seats[0]!.id }] },
+  ],
   getPeriod: open,
   updatePeriod: async (room) => [...(await draft(room)), { ...periodBody(room), title: 'U' }],
   deletePeriod: draft,
@@ -117,6 +138,10 @@ const ARGUMENTS: { [N in EndpointName]: (room: Room) => CallArgs<N> | Promise<Ca
     await teamPeriod(room),
     { studentId: room.seats[0]!.id, team: 'Herons' },
   ],
+  setAttendance: (room) => [room.periodId, { studentId: room.seats[0]!.id, absent: true }],
+  findRaters: async (room) => [(await room.teacher.startPeriod(...(await draft(room)))).id],
+  putUp: firstTalk,
+  takeBack: talkIsOn,
   getProgress: open,
 
   openReview: closed,
@@ -140,6 +165,8 @@ const ARGUMENTS: { [N in EndpointName]: (room: Room) => CallArgs<N> | Promise<Ca
   myHome: none,
   myPeriods: none,
   myPeriod: open,
+  markOpened: open,
+  skipTalk: async (room) => [(await talkIsOn(room))[0], { targetStudentId: room.seats[1]!.id }],
   submit: ({ periodId, seats, rubric }) => [
     periodId,
     {
