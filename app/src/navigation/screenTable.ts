@@ -19,6 +19,7 @@ import { PeriodsScreen } from '../screens/teacher/PeriodsScreen'
 import { PrintCodesScreen } from '../screens/teacher/PrintCodesScreen'
 import { PrivacyScreen } from '../screens/visitor/PrivacyScreen'
 import { ProjectorScreen } from '../screens/teacher/ProjectorScreen'
+import { RegisterScreen } from '../screens/teacher/RegisterScreen'
 import { ReportScreen } from '../screens/teacher/ReportScreen'
 import { ResetPasswordScreen } from '../screens/visitor/ResetPasswordScreen'
 import { RubricEditorScreen } from '../screens/teacher/RubricEditorScreen'
@@ -66,6 +67,7 @@ export const SCREENS: Record<Audience, ScreenTable> = {
     Periods: [`${CLASS}/periods`, PeriodsScreen],
     PeriodForm: [`${CLASS}/periods/form`, PeriodFormScreen],
     Monitor: [PERIOD, MonitorScreen],
+    Register: [`${PERIOD}/register`, RegisterScreen],
     Projector: [`${PERIOD}/projector`, ProjectorScreen],
     CommentReview: [`${PERIOD}/comments`, CommentReviewScreen],
     Report: [`${PERIOD}/report`, ReportScreen],
