@@ -16,6 +16,7 @@ import { MyResultsScreen } from '../screens/student/MyResultsScreen'
 import { NewPasswordScreen } from '../screens/visitor/NewPasswordScreen'
 import { PeriodFormScreen } from '../screens/teacher/PeriodFormScreen'
 import { PeriodsScreen } from '../screens/teacher/PeriodsScreen'
+import { PresentersScreen } from '../screens/teacher/PresentersScreen'
 import { PrintCodesScreen } from '../screens/teacher/PrintCodesScreen'
 import { PrivacyScreen } from '../screens/visitor/PrivacyScreen'
 import { ProjectorScreen } from '../screens/teacher/ProjectorScreen'
@@ -68,6 +69,7 @@ export const SCREENS: Record<Audience, ScreenTable> = {
     PeriodForm: [`${CLASS}/periods/form`, PeriodFormScreen],
     Monitor: [PERIOD, MonitorScreen],
     Register: [`${PERIOD}/register`, RegisterScreen],
+    Presenters: [`${PERIOD}/presenters`, PresentersScreen],
     Projector: [`${PERIOD}/projector`, ProjectorScreen],
     CommentReview: [`${PERIOD}/comments`, CommentReviewScreen],
     Report: [`${PERIOD}/report`, ReportScreen],

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react'
 import { useRead } from '../api/useRead'
 import { useWriteActions } from '../api/useWrite'
 import { rubricShape } from '../rubrics/wording'
+import { DraftOrder } from '../talks/DraftOrder'
 import { TeamReadiness } from '../teams/TeamReadiness'
 import { momentText } from '../time/wording'
 import { Button } from '../ui/Button'
@@ -15,6 +16,7 @@ import { Row, Rows } from '../ui/Row'
 import { Line } from '../ui/Stack'
 import { useGoBack } from '../ui/useGoBack'
 import { StatePill } from './PeriodBadges'
+import { RegisterRow } from './RegisterRow'
 import { StepsCard } from './StepsCard'
 import { usePeriodSteps } from './usePeriodSteps'
 import { teamWorkloadText, workloadText } from './workload'
@@ -34,16 +36,19 @@ export function DraftOverview({
   const { next } = usePeriodSteps(progress)
   const rubric = useRead('getRubric', [period.rubricId]).data
   const inTeams = period.mode === 'teams'
-  const students = useRead('listStudents', [classId], { skip: !inTeams })
+  const talks = period.mode === 'presentations'
+  const students = useRead('listStudents', [classId], { skip: !inTeams && !talks })
   const roster = students.data
   // Start is not offered before the teacher can see who would be left out.
-  if (inTeams && !roster) return <Unloaded query={students} />
+  if ((inTeams || talks) && !roster) return <Unloaded query={students} />
   const [who, workload] = inTeams
     ? ['Each student rates their own team', teamWorkloadText(roster!, allowSelf)]
-    : [
-        peersEach ? `Each student rates ${peersEach} classmates` : 'Everyone rates everyone',
-        workloadText(activeStudents, peersEach, allowSelf),
-      ]
+    : talks
+      ? ['The class rates each presenter', 'one form for each talk']
+      : [
+          peersEach ? `Each student rates ${peersEach} classmates` : 'Everyone rates everyone',
+          workloadText(activeStudents, peersEach, allowSelf),
+        ]
   const remove = (): void =>
     confirm({
       title: `Delete ${period.title}?`,
@@ -71,6 +76,7 @@ export function DraftOverview({
           <TeamReadiness classId={classId} roster={roster!} />
         </Card>
       )}
+      {talks && <DraftOrder progress={progress} roster={roster!} />}
       <Card hero rows title={className} aside={<StatePill state="draft" />}>
         <Rows>
           {rubric && (
@@ -86,10 +92,13 @@ export function DraftOverview({
             title={who}
             meta={[plural(activeStudents, 'student'), workload].filter(Boolean).join(' · ')}
           />
-          <Row
-            icon="person-outline"
-            title={allowSelf ? 'Students also rate themselves' : 'No self-evaluation'}
-          />
+          <RegisterRow progress={progress} />
+          {!talks && (
+            <Row
+              icon="person-outline"
+              title={allowSelf ? 'Students also rate themselves' : 'No self-evaluation'}
+            />
+          )}
           <Row
             icon="alarm-outline"
             title={closesAt ? `Closes ${momentText(closesAt)}` : 'Closes when you close it'}

@@ -14,6 +14,7 @@ const CHOICES = [
   { value: 'everyone', label: 'Everyone' },
   { value: 'few', label: 'A few classmates' },
   { value: 'teams', label: 'Own team' },
+  { value: 'presentations', label: 'Presenters' },
 ] as const
 type Who = (typeof CHOICES)[number]['value']
 
@@ -26,6 +27,8 @@ interface WhoRatesWhomProps extends Pick<TextFieldProps, 'error' | 'ref'> {
   /** How many classmates: null for everyone, and 0 while the number is being retyped. */
   value: number | null | undefined
   onChange: (value: number | null) => void
+  /** Shown when "Presenters" is chosen. */
+  presenters: ReactNode
 }
 
 export function WhoRatesWhom({
@@ -36,17 +39,18 @@ export function WhoRatesWhom({
   onMode,
   value,
   onChange,
+  presenters,
   ...field
 }: WhoRatesWhomProps): ReactNode {
   const students = activeOf(roster).length
-  const who: Who = mode === 'teams' ? mode : typeof value === 'number' ? 'few' : 'everyone'
+  const who: Who = mode && mode !== 'class' ? mode : typeof value === 'number' ? 'few' : 'everyone'
   const suggested = Math.max(MIN_EVALUATORS, Math.min(SUGGESTED_PEERS, students - 1))
   const workload =
     who === 'teams'
       ? teamWorkloadText(roster, allowSelf)
-      : students > 1 && workloadText(students, value, allowSelf)
+      : who !== 'presentations' && students > 1 && workloadText(students, value, allowSelf)
   function choose(chosen: Who): void {
-    onMode(chosen === 'teams' ? chosen : 'class')
+    onMode(chosen === 'everyone' || chosen === 'few' ? 'class' : chosen)
     onChange(chosen === 'few' ? (value ?? suggested) : null)
   }
   return (
@@ -77,6 +81,7 @@ export function WhoRatesWhom({
         />
       )}
       {who === 'teams' && <TeamReadiness {...{ classId, roster }} />}
+      {who === 'presentations' && presenters}
     </Card>
   )
 }

@@ -29,9 +29,9 @@ export function useNextTalk(progress: Progress): Step | undefined {
       if (up?.received === 0 && Date.now() - seen.current.movedOnAt < SETTLE_MS)
         toast(`${shownName(up)} has just gone up.`, {
           label: 'Move on anyway',
-          onPress: () => putUp(next),
+          onPress: () => putUp(),
         })
-      else putUp(next)
+      else putUp()
     },
   }
 }

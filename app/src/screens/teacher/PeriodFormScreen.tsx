@@ -1,5 +1,11 @@
-import { periodInput, type Period, type Rubric, type Student } from '@classround/core'
-import type { ReactNode } from 'react'
+import {
+  periodInput,
+  type PeriodMode,
+  type PeriodSetup,
+  type Rubric,
+  type Student,
+} from '@classround/core'
+import { useState, type ReactNode } from 'react'
 import { Controller, useController, useWatch } from 'react-hook-form'
 import { UNCACHED, useRead } from '../../api/useRead'
 import { useSavingForm } from '../../api/useSavingForm'
@@ -8,6 +14,17 @@ import { CloseTimeField } from '../../periods/CloseTimeField'
 import { RubricChoice } from '../../periods/RubricChoice'
 import { WhoRatesWhom } from '../../periods/WhoRatesWhom'
 import { SUGGESTED_PEERS, suggestsFewer } from '../../periods/workload'
+import {
+  addable,
+  candidatesOf,
+  choicesOf,
+  kindOf,
+  membersOf,
+  type Kind,
+} from '../../talks/candidates'
+import { KindChoice } from '../../talks/KindChoice'
+import type { Order } from '../../talks/order'
+import { PresenterFields } from '../../talks/PresenterFields'
 import { Card } from '../../ui/Card'
 import { Choices } from '../../ui/Choices'
 import { Unloaded } from '../../ui/Loaded'
@@ -30,7 +47,7 @@ function PeriodFields({
 }: ScreenProps<'PeriodForm'> & {
   rubrics: Rubric[]
   roster: Student[]
-  existing?: Period
+  existing?: PeriodSetup
 }): ReactNode {
   const { classId } = route.params
   const students = roster.filter(({ codeActive }) => codeActive).length
@@ -38,6 +55,7 @@ function PeriodFields({
     rubricId: rubrics.length === 1 ? rubrics[0]?.id : '',
     title: '',
     mode: 'class' as const,
+    presenters: [],
     allowSelf: false,
     closesAt: null,
     peersEach: suggestsFewer(students) ? SUGGESTED_PEERS : null,
@@ -55,6 +73,18 @@ function PeriodFields({
   )
   const allowSelf = useWatch({ control, name: 'allowSelf' })
   const mode = useController({ control, name: 'mode' }).field
+  const presenters = useController({ control, name: 'presenters' }).field
+  const order = presenters.value as Order
+  const [kind, setKind] = useState(kindOf(order))
+  const talks = mode.value === 'presentations'
+  function listAll(chosen: Kind): void {
+    setKind(chosen)
+    presenters.onChange(choicesOf(addable(candidatesOf(membersOf(roster)), chosen)))
+  }
+  function chooseMode(chosen: PeriodMode): void {
+    mode.onChange(chosen)
+    if (chosen === 'presentations' && order.length === 0) listAll(kind)
+  }
   return (
     <FormPage write={write} label="Save draft" onPress={submit}>
       <Card>
@@ -79,30 +109,35 @@ function PeriodFields({
           <WhoRatesWhom
             {...{ classId, roster, allowSelf, value, onChange, ref }}
             mode={mode.value}
-            onMode={mode.onChange}
+            onMode={chooseMode}
+            presenters={<KindChoice {...{ classId, roster }} value={kind} onChange={listAll} />}
             error={fieldState.error?.message}
           />
         )}
       />
-      <Card title="Self-evaluation">
-        <Controller
-          control={control}
-          name="allowSelf"
-          render={({ field }) => (
-            <Choices
-              label="Self-evaluation"
-              options={SELF}
-              value={field.value}
-              onChange={field.onChange}
-            />
+      {talks ? (
+        <PresenterFields {...{ roster, kind }} value={order} onChange={presenters.onChange} />
+      ) : (
+        <Card title="Self-evaluation">
+          <Controller
+            control={control}
+            name="allowSelf"
+            render={({ field }) => (
+              <Choices
+                label="Self-evaluation"
+                options={SELF}
+                value={field.value}
+                onChange={field.onChange}
+              />
+            )}
+          />
+          {allowSelf && (
+            <Hint>
+              A self-rating is part of the mean, but does not count toward the 3 classmates needed.
+            </Hint>
           )}
-        />
-        {allowSelf && (
-          <Hint>
-            A self-rating is part of the mean, but does not count toward the 3 classmates needed.
-          </Hint>
-        )}
-      </Card>
+        </Card>
+      )}
       <Card title="Closes">
         <Controller
           control={control}

@@ -30,12 +30,13 @@ export function PeriodsScreen({
           <CardList
             items={periods}
             keyOf={idOf}
-            renderRow={({ id, title, state, received, expected }) => (
+            renderRow={({ id, title, state, mode, received, expected }) => (
               <Stack gap="none" style={state === 'open' && { paddingBottom: GAP.md }}>
                 <Row
                   title={title}
                   meta={
-                    state === 'draft' ? 'Not started' : `${received} of ${expected} evaluations`
+                    (mode === 'presentations' ? 'Presentations · ' : '') +
+                    (state === 'draft' ? 'Not started' : `${received} of ${expected} evaluations`)
                   }
                   status={<StatePill state={state} />}
                   onPress={() => navigation.navigate('Monitor', { classId, periodId: id })}

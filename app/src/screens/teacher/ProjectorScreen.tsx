@@ -8,6 +8,7 @@ import { Countdown } from '../../periods/PeriodBadges'
 import { PollStatus } from '../../periods/PollStatus'
 import { TeamBoard } from '../../periods/TeamBoard'
 import { useMonitor } from '../../periods/useMonitor'
+import { TalkBoard } from '../../talks/TalkBoard'
 import { Ring } from '../../ui/Gauges'
 import { Loaded } from '../../ui/Loaded'
 import { Page } from '../../ui/Page'
@@ -15,7 +16,7 @@ import { Screen } from '../../ui/Screen'
 import { Line, Stack } from '../../ui/Stack'
 import { Text } from '../../ui/Text'
 
-/** For the whole room to see, so it has no names and no codes. */
+/** For the whole room to see, so it has no codes, and no names but the presenters'. */
 export function ProjectorScreen({ route }: ScreenProps<'Projector'>): ReactNode {
   const query = useMonitor(route.params.periodId)
   const site = useRead('site', []).data
@@ -28,48 +29,60 @@ export function ProjectorScreen({ route }: ScreenProps<'Projector'>): ReactNode 
   return (
     <Screen wide title={query.data?.period.title ?? 'Period'}>
       <Loaded query={query} ownStaleLine>
-        {({ period, received, expected, students }) => (
-          <Page centred footer={<PollStatus query={query} />}>
-            <Line wrap style={{ justifyContent: 'center', gap: ring * 0.15 }}>
-              <Ring value={received} total={expected} size={ring} label="evaluations received" />
-              <Stack>
-                {headcount(students).map(({ label, value }) => (
-                  <Text key={label} tone="muted" style={sized(0.09)}>
-                    <Text weight="bold" style={sized(0.17)}>
-                      {value}
-                    </Text>{' '}
-                    {label}
+        {(progress) => {
+          const { period, received, expected, students } = progress
+          return (
+            <Page centred footer={<PollStatus query={query} />}>
+              {period.mode === 'presentations' && period.state === 'open' ? (
+                <TalkBoard {...{ progress, ring, sized }} />
+              ) : (
+                <Line wrap style={{ justifyContent: 'center', gap: ring * 0.15 }}>
+                  <Ring
+                    value={received}
+                    total={expected}
+                    size={ring}
+                    label="evaluations received"
+                  />
+                  <Stack>
+                    {headcount(students).map(({ label, value }) => (
+                      <Text key={label} tone="muted" style={sized(0.09)}>
+                        <Text weight="bold" style={sized(0.17)}>
+                          {value}
+                        </Text>{' '}
+                        {label}
+                      </Text>
+                    ))}
+                  </Stack>
+                </Line>
+              )}
+              {period.mode === 'teams' && <TeamBoard students={students} />}
+              {period.state !== 'open' ? (
+                <Text centred weight="bold" style={sized(0.14)}>
+                  Closed
+                </Text>
+              ) : (
+                period.closesAt && (
+                  <Countdown closesAt={period.closesAt} centred weight="bold" style={sized(0.14)} />
+                )
+              )}
+              {site && period.state === 'open' && (
+                <Stack gap="none">
+                  <Text centred tone="muted" style={sized(0.07)}>
+                    Enter the code from your card at
                   </Text>
-                ))}
-              </Stack>
-            </Line>
-            {period.mode === 'teams' && <TeamBoard students={students} />}
-            {period.state !== 'open' ? (
-              <Text centred weight="bold" style={sized(0.14)}>
-                Closed
-              </Text>
-            ) : (
-              period.closesAt && (
-                <Countdown closesAt={period.closesAt} centred weight="bold" style={sized(0.14)} />
-              )
-            )}
-            {site && period.state === 'open' && (
-              <Stack gap="none">
-                <Text centred tone="muted" style={sized(0.07)}>
-                  Enter the code from your card at
-                </Text>
-                <Text
-                  centred
-                  weight="bold"
-                  tone="accent"
-                  style={sized(Math.min(0.11, width / ring / 22))}
-                >
-                  {joinAddress(site).replace(/^https:\/\//, '')}
-                </Text>
-              </Stack>
-            )}
-          </Page>
-        )}
+                  <Text
+                    centred
+                    weight="bold"
+                    tone="accent"
+                    style={sized(Math.min(0.11, width / ring / 22))}
+                  >
+                    {joinAddress(site).replace(/^https:\/\//, '')}
+                  </Text>
+                </Stack>
+              )}
+            </Page>
+          )
+        }}
       </Loaded>
     </Screen>
   )
