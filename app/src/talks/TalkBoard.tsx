@@ -22,7 +22,7 @@ export function TalkBoard({ progress, ring, sized }: TalkBoardProps): ReactNode 
   const name = up ? shownName(up) : 'Starting soon'
   return (
     <Line wrap style={[styles.board, { gap: ring * 0.15 }]}>
-      <Stack aria-live="polite" style={[styles.names, { flexBasis: ring * 1.6 }]}>
+      <Stack aria-live="polite" style={[styles.names, { flexBasis: ring * 2.2 }]}>
         {up && (
           <Text centred tone="muted" style={sized(0.09)}>
             {talkNumberText(lineup)}
@@ -44,5 +44,5 @@ export function TalkBoard({ progress, ring, sized }: TalkBoardProps): ReactNode 
 
 const styles = StyleSheet.create({
   board: { justifyContent: 'center' },
-  names: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
+  names: { flexShrink: 1, minWidth: 0 },
 })

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { useWriteActions } from '../api/useWrite'
-import { GAP } from '../theme/measures'
+import { GAP, TAP_SIZE } from '../theme/measures'
 import { Button } from '../ui/Button'
 import { Card } from '../ui/Card'
 import { Meter } from '../ui/Gauges'
@@ -45,46 +45,48 @@ export function TalkPanel({ progress }: { progress: Progress }): ReactNode {
         )}
       </Line>
       {open && <Meter share={up ? up.received / up.expected : 0} />}
-      {open && (
-        <Line gap="none" style={styles.line}>
-          {waiting.length > 0 ? (
-            <Touchable
-              style={styles.waiting}
-              onPress={() => sheet.show('Yet to send', <Text>{waiting.join('\n')}</Text>)}
-            >
-              <Text size="small" numberOfLines={1}>
-                <Text size="small" weight="bold" tone="accent">
-                  {`${waiting.length} yet to send: `}
+      <Line wrap gap="none" style={styles.lines}>
+        {open && (
+          <Line gap="none" style={styles.line}>
+            {waiting.length > 0 ? (
+              <Touchable
+                style={styles.waiting}
+                onPress={() => sheet.show('Yet to send', <Text>{waiting.join('\n')}</Text>)}
+              >
+                <Text size="small" numberOfLines={1}>
+                  <Text size="small" weight="bold" tone="accent">
+                    {`${waiting.length} yet to send: `}
+                  </Text>
+                  {waiting.join(', ')}
                 </Text>
-                {waiting.join(', ')}
-              </Text>
-            </Touchable>
-          ) : (
-            <Hint grow numberOfLines={1}>
-              {up ? 'Nobody is left to send.' : 'Students wait for the first talk.'}
-            </Hint>
-          )}
-          {up?.received === 0 && (
-            <Button
-              kind="bare"
-              icon="arrow-undo-outline"
-              label="Take back"
-              onPress={() => attempt((api) => api.takeBack(period.id, { presenterId: up.id }))}
-            />
-          )}
+              </Touchable>
+            ) : (
+              <Hint grow numberOfLines={1}>
+                {up ? 'Nobody is left to send.' : 'Students wait for the first talk.'}
+              </Hint>
+            )}
+            {up?.received === 0 && (
+              <Button
+                kind="bare"
+                icon="arrow-undo-outline"
+                label="Take back"
+                onPress={() => attempt((api) => api.takeBack(period.id, { presenterId: up.id }))}
+              />
+            )}
+          </Line>
+        )}
+        <Line gap="none" style={styles.line}>
+          <Hint grow numberOfLines={1}>
+            {open ? nextText(lineup) : `${lineup.toCome.length} did not present`}
+          </Hint>
+          <Button
+            kind="bare"
+            icon="list-outline"
+            label="Order"
+            spoken="Order of presenters"
+            onPress={() => navigate('Presenters', { classId: period.classId, periodId: period.id })}
+          />
         </Line>
-      )}
-      <Line gap="none" style={styles.line}>
-        <Hint grow numberOfLines={1}>
-          {open ? nextText(lineup) : `${lineup.toCome.length} did not present`}
-        </Hint>
-        <Button
-          kind="bare"
-          icon="list-outline"
-          label="Order"
-          spoken="Order of presenters"
-          onPress={() => navigate('Presenters', { classId: period.classId, periodId: period.id })}
-        />
       </Line>
     </Card>
   )
@@ -92,6 +94,8 @@ export function TalkPanel({ progress }: { progress: Progress }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: GAP.sm, paddingBottom: 0 },
-  line: { minHeight: 44 },
+  // Side by side where there is room.
+  lines: { columnGap: GAP.xl },
+  line: { minHeight: TAP_SIZE, flexGrow: 1, flexShrink: 1, flexBasis: 280, minWidth: 0 },
   waiting: { flex: 1, minWidth: 0 },
 })

@@ -28,7 +28,9 @@ export function TalksGiven({
     <Card rows>
       <Disclosure
         title={`Talks given · ${over.length}`}
-        summary={short.length ? `${short.length} below ${MIN_EVALUATORS} ratings` : undefined}
+        summary={
+          short.length ? `${short.length} with fewer than ${MIN_EVALUATORS} ratings` : undefined
+        }
         startOpen={!open || over.length <= MOST_UNFOLDED}
       >
         <Rows>
