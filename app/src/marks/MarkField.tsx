@@ -1,10 +1,12 @@
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { Platform, type TextInputProps } from 'react-native'
 import { TextField, type TextFieldProps } from '../ui/TextField'
 import type { Entry, Field } from './marksForm'
+import type { Typing } from './typing'
 
 /** What every field of the screen shares. Keep it stable. */
 export interface Wiring {
+  typing: Typing
   type: (field: Field, text: string) => void
   register: (field: Field, input: { focus(): void } | null) => void
   focus: (field: Field) => void
@@ -18,11 +20,13 @@ const SELECTING: TextInputProps =
     ? { onFocus: ({ target }) => (target as unknown as HTMLInputElement).select() }
     : { selectTextOnFocus: true }
 
-export function MarkField({
-  entry: { field, text, error },
+export const MarkField = memo(function MarkField({
+  field,
+  text,
+  error,
   wiring,
   ...rest
-}: TextFieldProps & { entry: Entry; wiring: Wiring }): ReactNode {
+}: TextFieldProps & Entry & { wiring: Wiring }): ReactNode {
   return (
     <TextField
       inputMode="decimal"
@@ -39,4 +43,4 @@ export function MarkField({
       onSubmitEditing={() => wiring.next(field)}
     />
   )
-}
+})

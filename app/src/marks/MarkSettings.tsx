@@ -7,29 +7,27 @@ import { Line, Stack } from '../ui/Stack'
 import { Hint } from '../ui/Text'
 import { MarkField, type Wiring } from './MarkField'
 import { marksForm } from './marksForm'
+import { useTyped } from './typing'
 
 interface MarkSettingsProps {
   saved: Marks | null
-  /** As typed, if they have been changed. */
-  outOf: string | undefined
-  peerWeight: string | undefined
   wiring: Wiring
 }
 
 export const MarkSettings = memo(function MarkSettings({
   saved,
   wiring,
-  ...typed
 }: MarkSettingsProps): ReactNode {
+  const typed = useTyped(wiring.typing, ['outOf', 'peerWeight'])
   const { entry } = marksForm({ rows: [], marks: saved }, typed)
   return (
     <Card>
       <Line wrap gap="md" style={styles.fields}>
         <Stack style={styles.outOf}>
-          <MarkField label="Out of" entry={entry('outOf')} wiring={wiring} />
+          <MarkField label="Out of" {...entry('outOf')} wiring={wiring} />
         </Stack>
         <Stack style={styles.peerWeight}>
-          <MarkField label="Peer weighting (%)" entry={entry('peerWeight')} wiring={wiring} />
+          <MarkField label="Peer weighting (%)" {...entry('peerWeight')} wiring={wiring} />
         </Stack>
       </Line>
       <Hint>{MARK_RULE} Tap a student to give them a mark of their own.</Hint>

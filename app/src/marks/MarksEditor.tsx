@@ -1,26 +1,18 @@
 import { teamsOf, type Report } from '@classround/core'
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react'
-import { Keyboard, Platform, StyleSheet, View } from 'react-native'
+import { useMemo, useState, type ReactNode } from 'react'
+import { Keyboard } from 'react-native'
 import { MARKS_FOLLOW } from '../results/teamWording'
 import { FormPage } from '../ui/FormPage'
 import { Notice } from '../ui/Notice'
 import type { Wiring } from './MarkField'
 import { MarkSettings } from './MarkSettings'
 import { marksForm, teamField, type Field } from './marksForm'
-import { TeamMarkCard } from './TeamMarkCard'
+import { TeamMarkCards } from './TeamMarkCards'
 import { useMarksEditor } from './useMarksEditor'
 
-/** A setting changes every mark. The teams that can be seen beside it are drawn before the rest. */
-const NEAR_SETTINGS = 3
-
 export function MarksEditor({ report }: { report: Report }): ReactNode {
-  const { typed, restored, type, write, save } = useMarksEditor(report)
+  const { typing, restored, type, write, save } = useMarksEditor(report)
   const teams = useMemo(() => teamsOf(report.rows), [report.rows])
-  const lagging = {
-    ...typed,
-    outOf: useDeferredValue(typed.outOf),
-    peerWeight: useDeferredValue(typed.peerWeight),
-  }
 
   const [inputs] = useState(() => new Map<Field, { focus(): void } | null>())
   const wiring = useMemo((): Wiring => {
@@ -31,6 +23,7 @@ export function MarksEditor({ report }: { report: Report }): ReactNode {
     ]
     const focus: Wiring['focus'] = (field) => inputs.get(field)?.focus()
     return {
+      typing,
       type,
       focus,
       register: (field, input) => void inputs.set(field, input),
@@ -40,10 +33,10 @@ export function MarksEditor({ report }: { report: Report }): ReactNode {
         else Keyboard.dismiss()
       },
     }
-  }, [teams, inputs, type])
+  }, [teams, inputs, typing, type])
 
   function submit(): void {
-    const [wrong] = Object.keys(marksForm(report, typed).errors) as Field[]
+    const [wrong] = Object.keys(marksForm(report, typing.texts()).errors) as Field[]
     if (wrong) wiring.focus(wrong)
     else save()
   }
@@ -52,26 +45,8 @@ export function MarksEditor({ report }: { report: Report }): ReactNode {
     <FormPage label="Save marks" write={write} onPress={submit}>
       {restored && <Notice text="Marks that you had not saved are back. Save to keep them." />}
       {!report.period.revealed && <Notice text={`You can enter marks now. ${MARKS_FOLLOW}`} />}
-      <MarkSettings
-        saved={report.marks}
-        outOf={typed.outOf}
-        peerWeight={typed.peerWeight}
-        wiring={wiring}
-      />
-      <View style={styles.teams}>
-        {teams.map((team, index) => (
-          <TeamMarkCard
-            key={team.name ?? ''}
-            {...{ report, team, wiring }}
-            typed={index < NEAR_SETTINGS ? typed : lagging}
-          />
-        ))}
-      </View>
+      <MarkSettings saved={report.marks} wiring={wiring} />
+      <TeamMarkCards {...{ report, teams, wiring }} />
     </FormPage>
   )
 }
-
-const styles = StyleSheet.create({
-  // As flex items, a browser would lay out every team again at each keystroke.
-  teams: { display: (Platform.OS === 'web' ? 'block' : 'flex') as 'flex' },
-})

@@ -1,5 +1,5 @@
 import { ApiError, type Report } from '@classround/core'
-import { useCallback, useEffect, useState } from 'react'
+import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react'
 import { DRAFTS } from '../api/session'
 import { useDraft } from '../api/useDraft'
 import { useReadNow } from '../api/useRead'
@@ -8,10 +8,10 @@ import { useToast } from '../ui/Toasts'
 import { useLeaveGuard, type Leave } from '../ui/useLeaveGuard'
 import type { TaskState } from '../ui/useTask'
 import { marksForm, savedTexts, type Field, type Texts } from './marksForm'
+import { createTyping, type Typing } from './typing'
 
 interface MarksEditor {
-  /** Only the fields changed here, so that the others follow the server. */
-  typed: Texts
+  typing: Typing
   restored: boolean
   type: (field: Field, text: string) => void
   write: TaskState
@@ -20,15 +20,24 @@ interface MarksEditor {
 
 export function useMarksEditor({ period, marks: saved }: Report): MarksEditor {
   const draft = useDraft<Texts>(`${DRAFTS}marks.${period.id}`)
-  const [typed, setTyped] = useState(draft.restored ?? {})
-  const changed = Object.keys(typed).length > 0
-  useEffect(() => (changed ? draft.keep(typed) : draft.discard()), [draft, changed, typed])
+  const [typing] = useState(() => createTyping(draft.restored ?? {}))
+  const changed = useSyncExternalStore(
+    typing.subscribe,
+    () => Object.keys(typing.texts()).length > 0,
+  )
+  useEffect(
+    () =>
+      typing.subscribe(() =>
+        Object.keys(typing.texts()).length > 0 ? draft.keep(typing.texts()) : draft.discard(),
+      ),
+    [typing, draft],
+  )
 
   const readNow = useReadNow()
   const toast = useToast()
   const write = useWrite(async (api, leave: Leave) => {
     // A save replaces every mark, so it starts from what the server has now.
-    const { marks, errors } = marksForm(await readNow('getReport', period.id), typed)
+    const { marks, errors } = marksForm(await readNow('getReport', period.id), typing.texts())
     if (!marks || Object.keys(errors).length > 0) {
       const message = 'The marks were changed on another device. Correct those that no longer fit.'
       throw new ApiError('invalid', message)
@@ -42,17 +51,14 @@ export function useMarksEditor({ period, marks: saved }: Report): MarksEditor {
 
   // After a failed save the server may hold either value, so typing the old one is a change too.
   const inDoubt = !!write.error
+  const stored = useMemo(() => savedTexts(saved), [saved])
   const type = useCallback<MarksEditor['type']>(
     (field, text) =>
-      setTyped(({ [field]: _, ...others }) =>
-        text === (savedTexts(saved)[field] ?? '') && !inDoubt
-          ? others
-          : { ...others, [field]: text },
-      ),
-    [saved, inDoubt],
+      typing.set(field, text === (stored[field] ?? '') && !inDoubt ? undefined : text),
+    [typing, stored, inDoubt],
   )
   return {
-    typed,
+    typing,
     restored: changed && !!draft.restored,
     type,
     write,
