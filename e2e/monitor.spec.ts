@@ -2,16 +2,16 @@ import { button, expect, field, periodPath, radio, score, tap, test, text } from
 
 const rowNames = (page) =>
   page
-    .getByRole('button', { name: /Gave \d/ })
-    .evaluateAll((rows) => rows.map((row) => row.innerText.split(' ')[0]))
+    .getByRole('button', { name: / gave \d/ })
+    .evaluateAll((rows) => rows.map((row) => row.innerText.match(/[A-Z]\w+/)[0]))
 
-test('rows hold still as polls land, until sorted again', async ({ classroom }) => {
+test('tiles hold still as polls land, until sorted again', async ({ classroom }) => {
   const room = await classroom()
   const page = await room.asTeacher(periodPath(room))
   const before = await button(page, /^Adam/).boundingBox()
   await room.rateAll()
   await room.join('Aaron New')
-  await expect(button(page, /^Adam.*Gave 3 of 4/)).toBeVisible()
+  await expect(button(page, /^Adam.*gave 3 of 4/)).toBeVisible()
   expect(await button(page, /^Adam/).boundingBox()).toEqual(before)
   expect(await rowNames(page)).toEqual(['Adam', 'Bram', 'Ines', 'Kesia', 'Aaron'])
   await tap(page, /^Sort again/)
@@ -75,7 +75,7 @@ test("counts down on the server's clock, extends in place, and projects no names
   await expect(text(page, 'Closes in 25 min')).toBeVisible()
   await tap(page, 'Change time', '+ 10 min', 'Save close time')
   await expect(text(page, 'Closes in 35 min')).toBeVisible()
-  await tap(page, 'Project')
+  await tap(page, 'Show on projector')
   await expect(text(page, `${server.url}/student`)).toBeVisible()
   await expect(page.getByRole('main')).not.toContainText(/Adam|Bram|Ines|Kesia/)
 })

@@ -13,8 +13,11 @@ const PATIENCE_MS = 3000
 /** How old the counts are. It keeps one height, so nothing below it moves. */
 export function PollStatus({
   query: { isFetching, isError, dataUpdatedAt },
+  note,
 }: {
   query: UseQueryResult
+  /** Shown at the end of the line while all is well. */
+  note?: string
 }): ReactNode {
   const [slowSince, setSlowSince] = useState<number>()
   useEffect(() => {
@@ -33,6 +36,11 @@ export function PollStatus({
       <Line aria-live="polite">
         {reconnecting && <Pill kind="warning" icon="cloud-offline-outline" label="Reconnecting" />}
       </Line>
+      {!reconnecting && !!note && (
+        <Text size="caption" tone="muted">
+          {note}
+        </Text>
+      )}
     </Line>
   )
 }

@@ -1,17 +1,19 @@
 import type { Progress } from '@classround/core'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
+import { GAP } from '../theme/measures'
 import { momentText } from '../time/wording'
 import { Button } from '../ui/Button'
 import { Card } from '../ui/Card'
-import { Ring } from '../ui/Gauges'
+import { Figures, Meter } from '../ui/Gauges'
 import { Notice } from '../ui/Notice'
 import { useSheet } from '../ui/Sheets'
 import { Line, Stack } from '../ui/Stack'
 import { Hint, Text } from '../ui/Text'
 import { useAnnouncement } from '../ui/useAnnouncement'
-import { closingVerdict, headcount, isShort } from './attention'
+import { headcount } from './attention'
 import { CloseTimeSheet } from './CloseTimeSheet'
+import { closingOf } from './closing'
 import { Countdown, StatePill } from './PeriodBadges'
 import { Shortfall } from './Shortfall'
 
@@ -26,68 +28,108 @@ function SpokenProgress({ received, expected }: Progress): ReactNode {
   )
 }
 
-export function ProgressHero({ progress }: { progress: Progress }): ReactNode {
-  const { period, className, students, received, expected } = progress
-  const sheet = useSheet()
-  const open = period.state === 'open'
-  const anyShort = students.some(isShort)
-  const ended = period.releasedAt ?? period.closedAt
+function Received({ received, expected, className }: Progress): ReactNode {
   return (
-    <Card hero>
-      <Line>
-        <Hint grow numberOfLines={1}>
+    <Stack
+      gap="xs"
+      accessible
+      role="img"
+      aria-label={`${received} of ${expected} evaluations received`}
+    >
+      <Line gap="xs" style={styles.baseline}>
+        <Text size="heading">{received}</Text>
+        <Hint>{`of ${expected} in`}</Hint>
+        <Hint grow numberOfLines={1} style={styles.end}>
           {className}
         </Hint>
-        <StatePill state={period.state} />
       </Line>
-      <Line gap="xl" wrap style={styles.counts}>
-        <Ring value={received} total={expected} size={124} label="evaluations received" />
-        <Stack gap="xs">
-          {headcount(students).map(({ label, value }) => (
-            <Line key={label} accessible>
-              <Text size="figure" style={styles.count}>
-                {value}
-              </Text>
-              <Hint>{label}</Hint>
-            </Line>
-          ))}
-        </Stack>
-      </Line>
-      {open && <SpokenProgress {...progress} />}
-      {open ? (
-        <Line style={styles.tight}>
-          <Countdown closesAt={period.closesAt} size="small" weight="medium" grow />
+      <Meter share={received / expected} />
+    </Stack>
+  )
+}
+
+function Timing({ period }: Progress): ReactNode {
+  const sheet = useSheet()
+  const ended = period.releasedAt ?? period.closedAt
+  return (
+    <Line style={styles.timing}>
+      <StatePill state={period.state} />
+      {period.state === 'open' ? (
+        <>
+          <Countdown
+            closesAt={period.closesAt}
+            size="small"
+            weight="medium"
+            grow
+            numberOfLines={1}
+          />
           <Button
             kind="bare"
             label={period.closesAt ? 'Change time' : 'Set time'}
             onPress={() => sheet.show('Close time', <CloseTimeSheet period={period} />)}
           />
-        </Line>
+        </>
       ) : (
-        ended && <Hint>{`${period.releasedAt ? 'Released' : 'Closed'} ${momentText(ended)}`}</Hint>
+        ended && <Hint grow>{momentText(ended)}</Hint>
       )}
-      {/* Tall enough for either verdict, so that the list below holds still when it changes. */}
-      <Notice
-        tall
-        kind={anyShort ? 'warning' : 'good'}
-        text={`${open && !anyShort ? 'Safe to close. ' : ''}${closingVerdict(students)}`}
-        action={
-          anyShort
-            ? {
-                label: 'Who?',
-                onPress: () =>
-                  sheet.show(open ? 'Can I close?' : 'Withheld', <Shortfall students={students} />),
-              }
-            : undefined
-        }
-      />
+    </Line>
+  )
+}
+
+function Verdict({ progress }: { progress: Progress }): ReactNode {
+  const sheet = useSheet()
+  const { safe, verdict, waiting, outOfReach, leftOut } = closingOf(progress)
+  const anyShort = [...waiting, ...outOfReach, ...leftOut].length > 0
+  const title = progress.period.state === 'open' ? 'Can I close?' : 'Withheld'
+  const explain = (): void => sheet.show(title, <Shortfall progress={progress} />)
+  return (
+    <Notice
+      tall
+      kind={safe ? 'good' : anyShort ? 'warning' : 'info'}
+      text={verdict}
+      action={anyShort ? { label: 'Who?', onPress: explain } : undefined}
+    />
+  )
+}
+
+/** The period in three parts: one band on a laptop, and one below another on a phone. */
+export function ProgressHero({ progress }: { progress: Progress }): ReactNode {
+  return (
+    <Card hero style={styles.card}>
+      <Stack gap="none" style={styles.part}>
+        <Received {...progress} />
+        <Timing {...progress} />
+      </Stack>
+      {/* Among talks, the panel above says who has yet to send. */}
+      {progress.period.mode !== 'presentations' && (
+        <Stack style={styles.part}>
+          {' '}
+          <Figures items={headcount(progress.students)} />{' '}
+        </Stack>
+      )}
+      <Stack style={styles.part}>
+        <Verdict progress={progress} />
+      </Stack>
+      {progress.period.state === 'open' && <SpokenProgress {...progress} />}
     </Card>
   )
 }
 
 const styles = StyleSheet.create({
-  counts: { justifyContent: 'center', columnGap: 18 },
-  count: { minWidth: 32 },
-  tight: { marginVertical: -8 },
+  card: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    rowGap: GAP.xs,
+    columnGap: GAP.xl,
+    paddingVertical: GAP.sm,
+    paddingHorizontal: GAP.md,
+  },
+  part: { flexGrow: 1, flexShrink: 1, flexBasis: 320, maxWidth: '100%' },
+  baseline: { alignItems: 'baseline' },
+  end: { textAlign: 'right' },
+  timing: { minHeight: 44, marginBottom: -GAP.sm },
   unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', opacity: 0 },
 })

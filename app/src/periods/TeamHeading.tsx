@@ -1,32 +1,56 @@
+import { plural } from '@classround/core'
 import type { ReactNode } from 'react'
-import { GAP } from '../theme/measures'
-import { Notice } from '../ui/Notice'
-import { Pill } from '../ui/Pill'
+import { StyleSheet, useWindowDimensions } from 'react-native'
+import { GAP, TEXT_SIZES } from '../theme/measures'
+import { Icon } from '../ui/Icon'
 import { Line, Stack } from '../ui/Stack'
-import { Heading } from '../ui/Text'
+import { Heading, Text } from '../ui/Text'
+import { standingOf } from './attention'
 import type { TeamProgress } from './teamProgress'
 
+function noteOn({ name, assigned, complete, holdUps }: TeamProgress): string | undefined {
+  if (complete) return 'Complete'
+  if (assigned === 0) return name ? 'Too small' : 'No forms'
+  return holdUps.length > 1
+    ? `${holdUps.map(({ by }) => by).join(' and ')} are holding up results`
+    : holdUps[0]?.summary
+}
+
+/** Its note always has room for two lines, so that the tiles below hold still. */
 export function TeamHeading({ team }: { team: TeamProgress }): ReactNode {
-  const { name, given, assigned, complete, holdUps } = team
+  const { name, given, assigned, complete, members } = team
+  const note = noteOn(team)
+  const finished = members.filter((one) => standingOf(one) === 'done').length
+  const minHeight = 2 * TEXT_SIZES.caption.lineHeight * useWindowDimensions().fontScale
+  const tone = complete ? 'accent' : 'warning'
   return (
-    <Stack gap="xs" style={{ paddingVertical: GAP.sm }}>
-      <Line>
-        <Heading grow>{name ?? 'No team'}</Heading>
-        {complete ? (
-          <Pill icon="checkmark" label="Complete" />
-        ) : assigned > 0 ? (
-          <Pill kind="quiet" label={`${given} of ${assigned}`} />
-        ) : (
-          <Pill
-            kind="warning"
-            icon="alert-circle-outline"
-            label={name ? 'Too small' : 'No forms'}
-          />
-        )}
+    <Stack
+      gap="none"
+      style={[styles.heading, { minHeight: minHeight + TEXT_SIZES.small.lineHeight }]}
+    >
+      <Line gap="xs">
+        <Heading numberOfLines={1} grow>
+          {name ?? 'No team'}
+        </Heading>
+        {assigned > 0 && <Text size="caption" tone="muted">{`${given} of ${assigned}`}</Text>}
       </Line>
-      {holdUps.map((text) => (
-        <Notice key={text} kind="warning" icon="hourglass-outline" text={text} />
-      ))}
+      {note ? (
+        <Line gap="xs">
+          <Icon name={complete ? 'checkmark-done' : 'alert-circle-outline'} size={14} tone={tone} />
+          <Text size="caption" weight="medium" tone={tone} grow numberOfLines={2}>
+            {note}
+          </Text>
+        </Line>
+      ) : (
+        <Text
+          size="caption"
+          tone="muted"
+        >{`${finished} finished, ${plural(assigned - given, 'form')} to go`}</Text>
+      )}
     </Stack>
   )
 }
+
+const styles = StyleSheet.create({
+  heading: { marginTop: GAP.xs, paddingHorizontal: GAP.sm },
+})

@@ -1,31 +1,43 @@
-import { isWithheld, plural, MIN_EVALUATORS, type StudentProgress } from '@classround/core'
+import { isWithheld, type StudentProgress } from '@classround/core'
 
 /** From who most needs the teacher to who least does. */
-export const STANDINGS = ['absent', 'idle', 'working', 'spare', 'done', 'left'] as const
+export const STANDINGS = ['unopened', 'idle', 'working', 'spare', 'done', 'absent', 'left'] as const
 export type Standing = (typeof STANDINGS)[number]
 
-export function standingOf({ active, signedIn, given, assigned }: StudentProgress): Standing {
+/** Among talks, someone with no forms is waiting for the next, and should have the period open. */
+export function standingOf(student: StudentProgress, talks = false): Standing {
+  const { active, absent, signedIn, given, assigned } = student
   if (!active) return 'left'
-  if (assigned === 0) return 'spare'
+  if (absent) return 'absent'
+  if (assigned === 0) return talks && !signedIn ? 'unopened' : 'spare'
   if (given >= assigned) return 'done'
-  if (!signedIn) return 'absent'
+  if (!signedIn) return 'unopened'
   return given > 0 ? 'working' : 'idle'
 }
 
-export const isShort = (student: StudentProgress): boolean => isWithheld(student.received)
-export const isOutOfReach = (student: StudentProgress): boolean =>
-  isWithheld(student.received + student.awaited)
+interface Coverage {
+  received: number
+  awaited: number
+}
+
+export const isShort = ({ received }: Coverage): boolean => isWithheld(received)
+export const isOutOfReach = ({ received, awaited }: Coverage): boolean =>
+  isWithheld(received + awaited)
 
 export const FILTERS = {
   unfinished: (student: StudentProgress): boolean => student.given < student.assigned,
-  short: isShort,
+  short: (student: StudentProgress): boolean => student.rated && isShort(student),
   all: (): boolean => true,
 }
 export type Filter = keyof typeof FILTERS
 
 /** The ids that pass a filter, neediest first. Ties keep their order, which is by name. */
-export function attentionOrder(students: StudentProgress[], filter: Filter): string[] {
-  const rank = (student: StudentProgress): number => STANDINGS.indexOf(standingOf(student))
+export function attentionOrder(
+  students: StudentProgress[],
+  filter: Filter,
+  talks = false,
+): string[] {
+  const rank = (student: StudentProgress): number => STANDINGS.indexOf(standingOf(student, talks))
   const left = (student: StudentProgress): number => student.assigned - student.given
   return students
     .filter(FILTERS[filter])
@@ -34,21 +46,13 @@ export function attentionOrder(students: StudentProgress[], filter: Filter): str
 }
 
 export function headcount(students: StudentProgress[]): { label: string; value: number }[] {
-  const active = students.filter(({ active, assigned }) => active && assigned > 0)
-  const finished = active.filter(({ given, assigned }) => given >= assigned).length
-  const unstarted = active.filter(({ given }) => given === 0).length
+  const count = (...standings: Standing[]): number =>
+    students.filter((student) => standings.includes(standingOf(student))).length
+  const absent = count('absent')
   return [
-    { label: 'finished', value: finished },
-    { label: 'in progress', value: active.length - finished - unstarted },
-    { label: 'not started', value: unstarted },
+    { label: 'finished', value: count('done') },
+    { label: 'in progress', value: count('working') },
+    { label: 'not started', value: count('unopened', 'idle') },
+    ...(absent > 0 ? [{ label: 'absent', value: absent }] : []),
   ]
-}
-
-/** The answer to "Can I close?". */
-export function closingVerdict(students: StudentProgress[]): string {
-  const short = students.filter(isShort).length
-  const lost = students.filter(isOutOfReach).length
-  if (short === 0) return `Everyone has at least ${MIN_EVALUATORS} evaluations.`
-  const verdict = `${plural(short, 'student has', 'students have')} fewer than ${MIN_EVALUATORS} evaluations.`
-  return lost ? `${verdict} ${lost} can no longer reach ${MIN_EVALUATORS}.` : verdict
 }

@@ -6,8 +6,8 @@ export interface TeamProgress {
   given: number
   assigned: number
   complete: boolean
-  /** Such as "Leo is holding up 3 results: Ann, Bo, Cy". */
-  holdUps: string[]
+  /** A summary reads "Leo is holding up 3 results", and `results` says whose. */
+  holdUps: { by: string; summary: string; results: string[] }[]
 }
 
 export function progressByTeam(students: StudentProgress[]): TeamProgress[] {
@@ -20,8 +20,9 @@ export function progressByTeam(students: StudentProgress[]): TeamProgress[] {
     const holdUps = stragglers
       .filter(({ holdingUp }) => holdingUp.length > 0)
       .map((one) => {
-        const names = one.holdingUp.map((place) => shownName(students[place]!))
-        return `${shownName(one)} is holding up ${plural(names.length, 'result')}: ${names.join(', ')}`
+        const by = shownName(one)
+        const results = one.holdingUp.map((place) => shownName(students[place]!))
+        return { by, results, summary: `${by} is holding up ${plural(results.length, 'result')}` }
       })
     return { name, members, given, assigned, complete: assigned > 0 && given === assigned, holdUps }
   })

@@ -6,7 +6,7 @@ import { serverNow } from '../time/serverClock'
 import type { IconName } from '../ui/Icon'
 import { useSheet } from '../ui/Sheets'
 import { Text } from '../ui/Text'
-import { isShort } from './attention'
+import { closingOf } from './closing'
 import { Shortfall } from './Shortfall'
 
 export interface Step {
@@ -19,7 +19,7 @@ export interface Step {
 
 /** The one next action, and the others that make sense in this state. */
 export function usePeriodSteps(progress: Progress): { next: Step; others: Step[] } {
-  const { period, students, received, expected } = progress
+  const { period, received, expected } = progress
   const { id, state, reviewed, commentsClosed, closesAt } = period
   const { confirm, attempt } = useWriteActions()
   const readNow = useReadNow()
@@ -60,7 +60,7 @@ export function usePeriodSteps(progress: Progress): { next: Step; others: Step[]
       title: `Close ${period.title}?`,
       body: (
         <>
-          <Shortfall students={students} />
+          <Shortfall progress={progress} />
           <Text>{`${received} of ${expected} evaluations are in. You can reopen it until scores are shown.`}</Text>
         </>
       ),
@@ -76,10 +76,10 @@ export function usePeriodSteps(progress: Progress): { next: Step; others: Step[]
   )
   const release = step('release', 'Release', 'send-outline', () =>
     attempt(async () => {
-      const { students, hiddenComments } = await readNow('getProgress', id)
+      const fresh = await readNow('getProgress', id)
       confirm({
         title: 'Release the results?',
-        body: `Each student will see their own scores and approved comments. ${plural(students.filter(isShort).length, 'student is', 'students are')} withheld and ${plural(hiddenComments, 'comment is', 'comments are')} hidden. The period cannot be reopened afterwards.`,
+        body: `Each ${period.mode === 'presentations' ? 'presenter' : 'student'} will see their own scores and approved comments. ${closingOf(fresh).withheld} withheld and ${plural(fresh.hiddenComments, 'comment is', 'comments are')} hidden. The period cannot be reopened afterwards.`,
         label: 'Release now',
         run: (api) => api.releaseResults(id),
       })

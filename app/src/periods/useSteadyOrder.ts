@@ -13,8 +13,12 @@ interface SteadyOrder {
  * Rows keep their places while polls land, so nothing moves under a finger. The order is renewed
  * by a change of filter, by coming back to the screen, or on request. Newcomers go at the end.
  */
-export function useSteadyOrder(students: StudentProgress[], filter: Filter): SteadyOrder {
-  const live = useMemo(() => attentionOrder(students, filter), [students, filter])
+export function useSteadyOrder(
+  students: StudentProgress[],
+  filter: Filter,
+  talks: boolean,
+): SteadyOrder {
+  const live = useMemo(() => attentionOrder(students, filter, talks), [students, filter, talks])
   const occasion = `${filter} ${useIsFocused()}`
   const [held, setHeld] = useState({ occasion, ids: live })
   if (held.occasion !== occasion) setHeld({ occasion, ids: live })

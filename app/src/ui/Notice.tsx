@@ -19,6 +19,7 @@ interface NoticeProps {
   text: string
   kind?: keyof typeof KINDS
   icon?: IconName
+  /** Two lines high whatever it says, so that what is below holds still. */
   tall?: boolean
   action?: { label: string; onPress: () => void }
 }
@@ -42,7 +43,8 @@ export function Notice({ text, kind = 'info', icon, tall, action }: NoticeProps)
           size="small"
           tone={tone}
           grow
-          style={styles.text}
+          style={!tall && styles.text}
+          numberOfLines={tall ? 2 : undefined}
           role={urgent ? 'alert' : undefined}
           aria-live={urgent ? 'assertive' : undefined}
         >
@@ -56,6 +58,6 @@ export function Notice({ text, kind = 'info', icon, tall, action }: NoticeProps)
 
 const styles = StyleSheet.create({
   notice: { borderRadius: CORNER.input, paddingHorizontal: GAP.md },
-  tall: { minHeight: 60 },
+  tall: { minHeight: 48 },
   text: { paddingVertical: 10 },
 })
