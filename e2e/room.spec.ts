@@ -11,16 +11,16 @@ const namesOf = (size) =>
     (_, seat) => `${firsts[seat % firsts.length]} ${lasts[seat % lasts.length]}`,
   )
 
+const teamsOf = (size) => (names) => ({
+  teams: names.map((_, seat) => `Team ${1 + Math.floor(seat / size)}`),
+  period: { mode: 'teams' },
+})
+
 const KINDS = {
   'a set number each': () => ({ period: { peersEach: 3 } }),
-  'teams of 4': (names) => ({
-    teams: names.map((_, seat) => `Team ${1 + Math.floor(seat / 4)}`),
-    period: { mode: 'teams' },
-  }),
-  'teams of 6': (names) => ({
-    teams: names.map((_, seat) => `Team ${1 + Math.floor(seat / 6)}`),
-    period: { mode: 'teams' },
-  }),
+  'teams of 4': teamsOf(4),
+  'teams of 5': teamsOf(5),
+  'teams of 6': teamsOf(6),
   talks: () => ({ presenters: [0, 1, 2] }),
 }
 
@@ -77,10 +77,13 @@ for (const [kind, size] of [
     for (const { name, settings } of LOOKS) {
       const page = await room.asTeacher(periodPath(room), settings)
       await audit(page, `monitor ${name}`)
-      await tap(page, 'Take register')
+      await tap(page, ...(settings.viewport.width < 360 ? ['More actions'] : []), /^Take register/)
       await expect(button(page, 'Done')).toBeVisible()
       await audit(page, `register ${name}`)
     }
+    await room.teacher.closePeriod(room.periodId)
+    for (const { name, settings } of LOOKS)
+      await audit(await room.asTeacher(periodPath(room), settings), `closed ${name}`)
   })
 }
 

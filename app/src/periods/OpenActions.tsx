@@ -1,7 +1,7 @@
 import type { Progress } from '@classround/core'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 import { useNextTalk } from '../talks/useNextTalk'
 import { Button, IconButton } from '../ui/Button'
 import { useSheet } from '../ui/Sheets'
@@ -10,6 +10,9 @@ import { closingOf } from './closing'
 import { useFindRaters } from './useFindRaters'
 import { usePeriodSteps, type Step } from './usePeriodSteps'
 import { useReminder } from './useReminder'
+
+/** The narrowest screen on which two labels fit side by side. */
+const TWO_BUTTONS = 360
 
 /** An open period's buttons. Those that there is no room for go in a menu. */
 export function OpenActions({ progress, wide }: { progress: Progress; wide: boolean }): ReactNode {
@@ -20,6 +23,7 @@ export function OpenActions({ progress, wide }: { progress: Progress; wide: bool
   const findRaters = useFindRaters(progress)
   const { navigate } = useNavigation()
   const sheet = useSheet()
+  const { width } = useWindowDimensions()
   const register: Step = {
     label: 'Take register',
     icon: 'clipboard-outline',
@@ -28,7 +32,7 @@ export function OpenActions({ progress, wide }: { progress: Progress; wide: bool
   }
   const main = nextTalk ?? close
   const lesser = [register, reminder, findRaters, nextTalk && close].filter((step) => !!step)
-  const shown = wide ? lesser : mode === 'presentations' ? [] : [register]
+  const shown = wide ? lesser : mode === 'presentations' || width < TWO_BUTTONS ? [] : [register]
   const showMore = (): void =>
     sheet.menu(
       'More',

@@ -5,7 +5,7 @@ import { GAP, TEXT_SIZES } from '../theme/measures'
 import { Icon } from '../ui/Icon'
 import { Line, Stack } from '../ui/Stack'
 import { Heading, Text } from '../ui/Text'
-import { standingOf } from './attention'
+import { FILTERS } from './attention'
 import type { TeamProgress } from './teamProgress'
 
 function noteOn({ name, assigned, complete, holdUps }: TeamProgress): string | undefined {
@@ -20,7 +20,7 @@ function noteOn({ name, assigned, complete, holdUps }: TeamProgress): string | u
 export function TeamHeading({ team }: { team: TeamProgress }): ReactNode {
   const { name, given, assigned, complete, members } = team
   const note = noteOn(team)
-  const finished = members.filter((one) => standingOf(one) === 'done').length
+  const unfinished = members.filter(FILTERS.unfinished).length
   const minHeight = 2 * TEXT_SIZES.caption.lineHeight * useWindowDimensions().fontScale
   const tone = complete ? 'accent' : 'warning'
   return (
@@ -42,15 +42,12 @@ export function TeamHeading({ team }: { team: TeamProgress }): ReactNode {
           </Text>
         </Line>
       ) : (
-        <Text
-          size="caption"
-          tone="muted"
-        >{`${finished} finished, ${plural(assigned - given, 'form')} to go`}</Text>
+        <Text size="caption" tone="muted">{`${plural(unfinished, 'student')} to finish`}</Text>
       )}
     </Stack>
   )
 }
 
 const styles = StyleSheet.create({
-  heading: { marginTop: GAP.xs, paddingHorizontal: GAP.sm },
+  heading: { marginTop: 2, paddingHorizontal: GAP.sm },
 })
