@@ -33,7 +33,8 @@ import { useTableLayout } from './useTableLayout'
 
 const TABLE_HEADER_INDEX = [1]
 
-const searchText = (row: ReportRow): string => `${studentText(row)} ${row.team ?? ''}`
+const searchText = (row: ReportRow): string =>
+  [row, ...(row.members ?? [])].map(studentText).join(' ')
 
 export function ClassReport({ report }: { report: Report }): ReactNode {
   const { navigate } = useNavigation()

@@ -1,10 +1,4 @@
-import {
-  LIMITS,
-  plural,
-  shownName,
-  type ReviewComment,
-  type StudentProgress,
-} from '@classround/core'
+import { LIMITS, plural, shownName, type ReviewComment, type Named } from '@classround/core'
 import { useNavigation } from '@react-navigation/native'
 import { useCallback, useMemo, type ReactNode } from 'react'
 import { useReadNow } from '../api/useRead'
@@ -20,29 +14,30 @@ import { CommentRow } from './CommentRow'
 import { useModeration } from './useModeration'
 
 /** A recipient's name, or one of the comments that follow it. */
-type Entry = StudentProgress | ReviewComment
-const isRecipient = (entry: Entry): entry is StudentProgress => 'displayName' in entry
+type Recipient = Named & { id: string }
+type Entry = Recipient | ReviewComment
+const isRecipient = (entry: Entry): entry is Recipient => 'displayName' in entry
 
 interface CommentListProps {
   periodId: string
   comments: ReviewComment[]
-  students: StudentProgress[]
+  recipients: Recipient[]
 }
 
 const hiddenAmong = (comments: ReviewComment[]): string[] =>
   comments.filter(({ status }) => status === 'hidden').map(idOf)
 
-export function CommentList({ periodId, comments, students }: CommentListProps): ReactNode {
+export function CommentList({ periodId, comments, recipients }: CommentListProps): ReactNode {
   const { confirm, attempt } = useWriteActions()
   const { unsaved, moderate } = useModeration()
   const { goBack } = useNavigation()
   const readNow = useReadNow()
   const toast = useToast()
   const entries = useMemo(() => {
-    const groups = new Map(students.map((student): [string, Entry[]] => [student.id, [student]]))
+    const groups = new Map(recipients.map((one): [string, Entry[]] => [one.id, [one]]))
     for (const comment of comments) groups.get(comment.targetStudentId)?.push(comment)
     return [...groups.values()].filter((group) => group.length > 1).flat()
-  }, [comments, students])
+  }, [comments, recipients])
 
   const renderEntry = useCallback(
     (entry: Entry) =>

@@ -2,6 +2,7 @@ import {
   CSV_LAYOUTS,
   hasMarks,
   reportCsv,
+  rowsByStudent,
   safeFileName,
   type CsvLayout,
   type Report,
@@ -63,7 +64,8 @@ export function CsvFooter({ report }: { report: Report }): ReactNode {
         onPress: () => setLayout(value),
       })),
     )
-  const missingIds = layout === 'gradebook' && report.rows.some((row) => !row.externalId)
+  const missingIds =
+    layout === 'gradebook' && rowsByStudent(report.rows).some((row) => !row.externalId)
   const lacking = layout === 'gradebook' && byTeams(report) && missingMarks(report)
   return (
     <>

@@ -1,4 +1,11 @@
-import { figureOf, plural, shownName, twoPlaces, workedTotal } from '@classround/core'
+import {
+  figureOf,
+  plural,
+  rowsByStudent,
+  shownName,
+  twoPlaces,
+  workedTotal,
+} from '@classround/core'
 import type { Report, ReportRow, StudentSheet } from '@classround/core'
 import { figureRow, listItem, paragraph, printHandouts, titled, together } from '../printing/pages'
 import type { Block, PageOptions } from '../printing/pages'
@@ -56,8 +63,9 @@ export function studentSheets(
   options?: PageOptions,
 ): string {
   const { className, period, rows } = report
-  const caption = `${className} · ${period.title}`
-  const handouts = rows.flatMap((row) => {
+  const handouts = [...rowsByStudent(rows), ...rows.filter((row) => row.members)].flatMap((row) => {
+    const talk = rows.find(({ members }) => members?.some((one) => one.studentId === row.studentId))
+    const caption = [className, period.title, talk?.displayName].filter(Boolean).join(' · ')
     const sheet = sheets.find(({ studentId }) => studentId === row.studentId)
     return sheet ? { name: shownName(row), caption, blocks: results(report, row, sheet) } : []
   })

@@ -87,13 +87,17 @@ export const underTeams = (rows: ReportRow[], teams: TeamSummary[]): TableLine[]
 
 /** What is written under a student's name. */
 export const noteOf = (row: ReportRow, grouped: boolean): string | null =>
-  row.withheld ? WITHHELD_MARK : (!grouped && row.team) || row.externalId
+  row.withheld
+    ? WITHHELD_MARK
+    : row.members
+      ? `Team of ${row.members.length}`
+      : (!grouped && row.team) || row.externalId
 
 /** A whole row in words, for screen readers. It starts as the cell reads, for voice control. */
 export const spokenRow = (row: ReportRow, columns: FigureColumn[], note: string | null): string =>
   [
     shownName(row),
-    ...new Set([note, row.externalId, row.team]),
+    ...new Set([note, row.externalId, !row.members && row.team]),
     ...columns.flatMap(({ key, title, remark }) => {
       if (valueIn(row, key) === null) return []
       const said = remark?.(row)

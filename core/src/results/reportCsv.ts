@@ -3,6 +3,7 @@ import { writeCsv } from '../csv/write'
 import { MIN_EVALUATORS } from '../limits'
 import { shownName } from '../names'
 import { percentOf, twoPlaces } from './decimal'
+import { rowsByStudent } from './members'
 import { figureOf } from './summary'
 
 export const CSV_LAYOUTS = ['standard', 'semicolon', 'gradebook'] as const
@@ -11,6 +12,8 @@ export type CsvLayout = (typeof CSV_LAYOUTS)[number]
 export const WITHHELD_MARK = `withheld (<${MIN_EVALUATORS})`
 
 type Column = [heading: string, cell: (row: ReportRow) => string]
+
+const MEMBERS: Column = ['Members', (row) => row.members?.map(shownName).join('; ') ?? '']
 
 const statusOf = (row: ReportRow): string =>
   row.withheld ? WITHHELD_MARK : row.weightedTotal === null ? 'not shown yet' : 'scored'
@@ -53,15 +56,17 @@ function columnsFor({ rubric, rows, period, className }: Report, layout: CsvLayo
         figure(weightedTotal === null ? null : percentOf(weightedTotal, rubric.scaleMax)),
     ],
     ...(period.mode === 'teams' ? teamColumns : []),
+    ...(rows.some((row) => row.members) ? [MEMBERS] : []),
   ]
 }
 
 export function reportCsv(report: Report, layout: CsvLayout = 'standard'): string {
   const columns = columnsFor(report, layout)
+  const rows = layout === 'gradebook' ? rowsByStudent(report.rows) : report.rows
   return writeCsv(
     [
       columns.map(([heading]) => heading),
-      ...report.rows.map((row) => columns.map(([, cell]) => cell(row))),
+      ...rows.map((row) => columns.map(([, cell]) => cell(row))),
     ],
     layout === 'semicolon' ? ';' : ',',
   )

@@ -44,9 +44,15 @@ function NotStarted({ period }: Progress): ReactNode {
   )
 }
 
-const Started = ({ period, students }: Progress): ReactNode => (
+const Started = ({ period, students, presenters }: Progress): ReactNode => (
   <Loaded query={useRead('listComments', [period.id], UNCACHED)}>
-    {(comments) => <CommentList periodId={period.id} {...{ comments, students }} />}
+    {(comments) => (
+      <CommentList
+        periodId={period.id}
+        comments={comments}
+        recipients={period.mode === 'presentations' ? presenters : students}
+      />
+    )}
   </Loaded>
 )
 

@@ -11,6 +11,7 @@ import { TrendCard } from '../../results/TrendCard'
 import { Button } from '../../ui/Button'
 import { Loaded } from '../../ui/Loaded'
 import { Message } from '../../ui/Message'
+import { Notice } from '../../ui/Notice'
 import { Page } from '../../ui/Page'
 import { Screen } from '../../ui/Screen'
 import { useSheet } from '../../ui/Sheets'
@@ -40,6 +41,12 @@ function StudentPage({ report, row }: { report: Report; row: ReportRow }): React
         return (
           <Page footer={<Button icon="print-outline" label="Print this sheet" onPress={print} />}>
             {byTeams(report) && <MarkCard report={report} row={row} />}
+            {row.members && (
+              <Notice
+                icon="people-outline"
+                text={`Presented by ${row.members.map(shownName).join(', ')}. Each of them sees this result as their own.`}
+              />
+            )}
             <OutcomeCards
               {...{ rubric, title: period.title, allowSelf: period.allowSelf }}
               outcome={row}
