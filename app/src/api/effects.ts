@@ -45,7 +45,7 @@ export const OUTDATES: Record<WriteName, ReadName[]> = {
   moderateComment: ['listComments'],
   enterCode: [],
   studentSignOut: [],
-  markOpened: ['myPeriod'],
+  markOpened: [],
   skipTalk: ['myPeriod'],
   submit: ['myPeriod'],
 }
@@ -54,6 +54,8 @@ type Patch<N extends WriteName> = (cache: Cache, args: CallArgs<N>) => void
 
 /** Effects that are known exactly. After a success they are applied in place of fetching again. */
 export const PATCHES: { [N in WriteName]?: Patch<N> } = {
+  markOpened: (cache, [periodId]) =>
+    cache.update('myPeriod', [periodId], (period) => ({ ...period, opened: true })),
   submit: (cache, [periodId, { targetStudentId }]) =>
     cache.update('myPeriod', [periodId], (period) => ({
       ...period,

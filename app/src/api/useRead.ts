@@ -45,4 +45,4 @@ export function useReadNow(): ReadNow {
 export const UNCACHED = { gcTime: 0 }
 
 /** Students wait on their screens for a period to start, change, close or be released. */
-export const WATCHED = { refetchInterval: 7000 }
+export const WATCHED = { refetchInterval: 8000 }

@@ -27,6 +27,9 @@ interface EvaluationFieldsProps {
   period: MyPeriod
   target: Classmate
   name: string
+  /** Above Submit, where it is seen however far the form has been scrolled. */
+  news?: ReactNode
+  wayOut?: ReactNode
   onSending: () => void
   onDone: (outcome: Outcome) => void
 }
@@ -35,6 +38,8 @@ export function EvaluationFields({
   period,
   target,
   name,
+  news,
+  wayOut,
   onSending,
   onDone,
 }: EvaluationFieldsProps): ReactNode {
@@ -84,7 +89,7 @@ export function EvaluationFields({
       // On a retry it was this very form that got there.
       else if (!isRetry) outcome = 'already_submitted'
     }
-    draft.discard()
+    if (outcome !== 'not_assigned') draft.discard()
     onDone(outcome)
   }
 
@@ -136,6 +141,7 @@ export function EvaluationFields({
       subject={target.id}
       footer={
         <>
+          {news}
           {commentsClosed && commented && scoresOnly}
           {!online && (
             <Notice
@@ -153,6 +159,7 @@ export function EvaluationFields({
         text="Nobody is shown what you gave. Your teacher can tell whom you rated, and wording can give you away."
         action={{ label: 'More', onPress: () => navigate('Privacy') }}
       />
+      {wayOut}
       <RubricQuestions
         rubric={rubric}
         scores={scores}

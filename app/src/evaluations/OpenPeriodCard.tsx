@@ -8,7 +8,8 @@ import { Meter } from '../ui/Gauges'
 import { Notice } from '../ui/Notice'
 import { Pill } from '../ui/Pill'
 import { Hint, Text } from '../ui/Text'
-import { noFormsText } from './wording'
+import { TalkInvitation } from './TalkInvitation'
+import { ABSENT, noFormsText } from './wording'
 
 export function OpenPeriodCard({ period }: { period: Answer<'myPeriods'>[number] }): ReactNode {
   const { id, title, team, done, total, closesAt } = period
@@ -16,7 +17,11 @@ export function OpenPeriodCard({ period }: { period: Answer<'myPeriods'>[number]
   return (
     <Card hero title={title} aside={<Pill kind="live" label="Open" />}>
       {team && <Text weight="medium">Your team: {team}</Text>}
-      {total === 0 ? (
+      {period.absent ? (
+        <Notice text={ABSENT} />
+      ) : period.mode === 'presentations' ? (
+        <TalkInvitation period={period} />
+      ) : total === 0 ? (
         <Notice text={noFormsText(period)} />
       ) : (
         <>

@@ -11,8 +11,8 @@ export interface EvaluationDraft {
 interface EvaluationDrafts {
   keyOf(periodId: string, targetId: string): string
   has(periodId: string, target: Classmate): boolean
-  /** Drops a period's drafts, except those about these classmates. */
-  keepOnly(periodId: string, targetIds: string[]): void
+  /** Drops a period's drafts, except those that pass the test. */
+  keepOnly(periodId: string, wanted: (targetId: string) => boolean): void
 }
 
 export function useEvaluationDrafts(): EvaluationDrafts {
@@ -24,9 +24,9 @@ export function useEvaluationDrafts(): EvaluationDrafts {
     return {
       keyOf,
       has: (periodId, { id, done }) => !done && area.read(keyOf(periodId, id)) !== undefined,
-      keepOnly(periodId, targetIds) {
-        const kept = targetIds.map((id) => keyOf(periodId, id))
-        const dead = area.keys(keyOf(periodId, '')).filter((key) => !kept.includes(key))
+      keepOnly(periodId, wanted) {
+        const stem = keyOf(periodId, '')
+        const dead = area.keys(stem).filter((key) => !wanted(key.slice(stem.length)))
         area.remove(...dead).catch(() => {})
       },
     }

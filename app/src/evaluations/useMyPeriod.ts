@@ -1,8 +1,16 @@
 import type { MyPeriod } from '@classround/core'
 import type { UseQueryResult } from '@tanstack/react-query'
-import { useEffect } from 'react'
+import { useEffect, useEffectEvent } from 'react'
 import { useRead, WATCHED } from '../api/useRead'
+import { useWrite } from '../api/useWrite'
 import { useEvaluationDrafts } from './drafts'
+
+/** Whether a draft about this classmate may yet be sent. */
+function isSendable({ final, targets, absent, mode }: MyPeriod, targetId: string): boolean {
+  const target = targets.find(({ id }) => id === targetId)
+  // An absence can be undone, and a talk that was taken back comes up again.
+  return !final && (target ? !target.done : absent || mode === 'presentations')
+}
 
 /** A student's period, kept current. Drafts that can never be sent are dropped as that comes out. */
 export function useMyPeriod(periodId: string): UseQueryResult<MyPeriod> {
@@ -10,12 +18,14 @@ export function useMyPeriod(periodId: string): UseQueryResult<MyPeriod> {
   const { keepOnly } = useEvaluationDrafts()
   const period = query.data
   useEffect(() => {
-    if (!period) return
-    const pending = period.final ? [] : period.targets.filter(({ done }) => !done)
-    keepOnly(
-      period.id,
-      pending.map(({ id }) => id),
-    )
+    if (period) keepOnly(period.id, (targetId) => isSendable(period, targetId))
   }, [period, keepOnly])
+
+  // For the teacher's monitor. If it fails, the next poll tries again.
+  const tellTeacher = useEffectEvent(useWrite((api) => api.markOpened(periodId)).start)
+  const untoldAt = period?.state === 'open' && !period.opened && query.dataUpdatedAt
+  useEffect(() => {
+    if (untoldAt) tellTeacher()
+  }, [untoldAt])
   return query
 }

@@ -43,6 +43,7 @@ export type Routes = {
   StudentHome: undefined
   EvaluateList: { periodId: string }
   EvaluationForm: { periodId: string; targetId?: string }
+  Talks: { periodId: string }
   MyResults: { periodId: string }
 }
 

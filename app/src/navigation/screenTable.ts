@@ -25,6 +25,7 @@ import { ReportScreen } from '../screens/teacher/ReportScreen'
 import { ResetPasswordScreen } from '../screens/visitor/ResetPasswordScreen'
 import { RubricEditorScreen } from '../screens/teacher/RubricEditorScreen'
 import { RubricsScreen } from '../screens/teacher/RubricsScreen'
+import { TalksScreen } from '../screens/student/TalksScreen'
 import { StudentHomeScreen } from '../screens/student/StudentHomeScreen'
 import { StudentReportScreen } from '../screens/teacher/StudentReportScreen'
 import { TeacherSignInScreen } from '../screens/visitor/TeacherSignInScreen'
@@ -85,6 +86,7 @@ export const SCREENS: Record<Audience, ScreenTable> = {
     StudentHome: ['student', StudentHomeScreen],
     EvaluateList: ['student/periods/:periodId', EvaluateListScreen],
     EvaluationForm: ['student/periods/:periodId/rate', EvaluationFormScreen],
+    Talks: ['student/talks/:periodId', TalksScreen],
     MyResults: ['student/results/:periodId', MyResultsScreen],
     ...FOR_EVERYONE,
   },

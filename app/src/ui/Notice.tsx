@@ -21,13 +21,22 @@ interface NoticeProps {
   icon?: IconName
   /** Two lines high whatever it says, so that what is below holds still. */
   tall?: boolean
+  /** It appears unasked, so a screen reader says it. */
+  spoken?: boolean
   action?: { label: string; onPress: () => void }
 }
 
 /** A sentence on its own tint, so that it is legible on any ground. Errors are spoken. */
-export function Notice({ text, kind = 'info', icon, tall, action }: NoticeProps): ReactNode {
+export function Notice({
+  text,
+  kind = 'info',
+  icon,
+  tall,
+  spoken,
+  action,
+}: NoticeProps): ReactNode {
   const [tone, background, usualIcon] = KINDS[kind]
-  const urgent = kind === 'danger'
+  const urgent = spoken || kind === 'danger'
   useAnnouncement(urgent ? text : undefined)
   return (
     <Surface value="card">

@@ -5,7 +5,7 @@ import { useStudent } from '../../api/SessionProvider'
 import { useEvaluationDrafts } from '../../evaluations/drafts'
 import { nextPending } from '../../evaluations/nextPending'
 import { useMyPeriod } from '../../evaluations/useMyPeriod'
-import { noFormsText } from '../../evaluations/wording'
+import { ABSENT, noFormsText } from '../../evaluations/wording'
 import type { ScreenProps } from '../../navigation/routes'
 import { momentText } from '../../time/wording'
 import { Button } from '../../ui/Button'
@@ -45,7 +45,7 @@ export function EvaluateListScreen({
     <Screen title={query.data?.title ?? 'Classmates'}>
       <SignedInAs me={query.data?.me} />
       <Loaded query={query}>
-        {({ targets, closesAt, mode, team }) => {
+        {({ targets, closesAt, mode, team, absent }) => {
           const done = targets.filter((target) => target.done).length
           const next = nextPending(targets)
           return (
@@ -58,8 +58,10 @@ export function EvaluateListScreen({
                   {team && <Text weight="medium">Your team: {team}</Text>}
                   <Meter share={done / targets.length} />
                   {!open && <Notice icon="lock-closed-outline" text="This period has closed." />}
-                  {targets.length === 0 && <Notice text={noFormsText({ mode, team })} />}
-                  {open && !next && done > 0 && (
+                  {(absent || targets.length === 0) && (
+                    <Notice text={absent ? ABSENT : noFormsText({ mode, team })} />
+                  )}
+                  {open && !absent && !next && done > 0 && (
                     <Notice
                       kind="good"
                       text="All done. You will see your results when your teacher releases them."

@@ -6,6 +6,7 @@ import { useEvaluationDrafts } from '../../evaluations/drafts'
 import { EvaluationFields, type Outcome } from '../../evaluations/EvaluationFields'
 import { nextPending } from '../../evaluations/nextPending'
 import { useMyPeriod } from '../../evaluations/useMyPeriod'
+import { ABSENT, OUTCOME_TEXT } from '../../evaluations/wording'
 import type { ScreenProps } from '../../navigation/routes'
 import { Loaded } from '../../ui/Loaded'
 import { Message } from '../../ui/Message'
@@ -14,12 +15,6 @@ import { Screen } from '../../ui/Screen'
 import { Text } from '../../ui/Text'
 import { useToast } from '../../ui/Toasts'
 import { useGoBack } from '../../ui/useGoBack'
-
-const SAID: Record<Outcome, (name: string) => string> = {
-  submitted: (name) => `Submitted for ${name}.`,
-  already_submitted: (name) => `Already submitted for ${name}.`,
-  not_assigned: (name) => `${name} is no longer on your list.`,
-}
 
 export function EvaluationFormScreen({
   route: { params },
@@ -52,7 +47,7 @@ export function EvaluationFormScreen({
     else goBack()
   }
   function report(outcome: Outcome): void {
-    toast(SAID[outcome](nameOf(target!)))
+    toast(OUTCOME_TEXT[outcome](nameOf(target!)))
     moveOn()
   }
 
@@ -92,10 +87,17 @@ export function EvaluationFormScreen({
                   text="It takes no more ratings."
                   action={back}
                 />
+              ) : period.absent ? (
+                <Message
+                  icon="person-remove-outline"
+                  title="Marked absent"
+                  text={ABSENT}
+                  action={back}
+                />
               ) : target && !listed ? (
                 <Message
                   icon="exit-outline"
-                  title={SAID.not_assigned(nameOf(target))}
+                  title={OUTCOME_TEXT.not_assigned(nameOf(target))}
                   text="There is nothing to send for them."
                   action={{ label: 'Move on', onPress: moveOn }}
                 />

@@ -4,6 +4,8 @@ import { UNCACHED, useRead } from '../../api/useRead'
 import type { ScreenProps } from '../../navigation/routes'
 import { OutcomeCards } from '../../results/OutcomeCards'
 import { Loaded } from '../../ui/Loaded'
+import { Message } from '../../ui/Message'
+import { Notice } from '../../ui/Notice'
 import { Page } from '../../ui/Page'
 import { Screen } from '../../ui/Screen'
 
@@ -15,7 +17,21 @@ export function MyResultsScreen({ route }: ScreenProps<'MyResults'>): ReactNode 
       <Loaded query={query}>
         {(results) => (
           <Page>
-            <OutcomeCards {...results} outcome={results} />
+            {results.presentedAs && (
+              <Notice
+                icon="people-outline"
+                text={`This is the result of your team's talk: ${results.presentedAs}.`}
+              />
+            )}
+            {results.hasResult ? (
+              <OutcomeCards {...results} outcome={results} />
+            ) : (
+              <Message
+                icon="mic-off-outline"
+                title="No result for you here"
+                text="Only those who presented were rated. Thank you for rating them."
+              />
+            )}
           </Page>
         )}
       </Loaded>

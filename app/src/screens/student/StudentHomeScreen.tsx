@@ -21,7 +21,7 @@ export function StudentHomeScreen({ navigation }: ScreenProps<'StudentHome'>): R
   const { className } = useStudent()
   const { keepOnly } = useEvaluationDrafts()
   useEffect(() => {
-    for (const { id, final } of query.data?.periods ?? []) if (final) keepOnly(id, [])
+    for (const { id, final } of query.data?.periods ?? []) if (final) keepOnly(id, () => false)
   }, [query.data, keepOnly])
   return (
     <Screen
@@ -38,10 +38,12 @@ export function StudentHomeScreen({ navigation }: ScreenProps<'StudentHome'>): R
       <SignedInAs me={query.data?.me} />
       <Loaded query={query}>
         {({ periods }) => {
-          const released = periods.filter(({ state }) => state === 'released')
+          const released = periods.filter(
+            ({ state, hasResult }) => state === 'released' && hasResult,
+          )
           return (
             <Page>
-              {periods.every(({ state }) => state === 'closed') && (
+              {released.length === 0 && periods.every(({ state }) => state !== 'open') && (
                 <Message
                   icon="hourglass-outline"
                   title="Nothing to do yet"
