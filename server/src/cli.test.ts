@@ -41,6 +41,7 @@ describe('the command line', () => {
       'released',
       'released',
       'released',
+      'released',
     ])
     expect(
       await outcome(demo.client().enterCode({ code: /Student +(\S+)/.exec(demo.output())[1] })),

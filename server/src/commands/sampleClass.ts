@@ -20,6 +20,9 @@ const COMMENTS = [
 const TEAMS = ['Otters', 'Herons', 'Lynxes', 'Falcons']
 const FREE_RIDER = 'Finn Brady'
 
+const starter = (wanted: string): (typeof STARTERS)[number] =>
+  STARTERS.find(({ key }) => key === wanted)!
+
 export interface Sample {
   email: string
   password: string
@@ -38,7 +41,7 @@ async function rate(
     students.map(async (student, seat) => {
       const { rubric, targets } = await student.myPeriod(periodId)
       for (const target of targets.slice(0, forms(seat))) {
-        const rank = NAMES.indexOf(target.displayName)
+        const rank = [...NAMES, ...TEAMS].indexOf(target.displayName)
         const usual = freeRider
           ? 3.7 + (rank % 3) * 0.15
           : 2.2 + ((rank * 7) % 10) / 4.5 + round * 0.25
@@ -76,7 +79,9 @@ export async function createSampleClass(send: Transport): Promise<Sample> {
       team: TEAMS[Math.max(0, seat - 1) % TEAMS.length],
     })),
   })
-  const { id: rubricId } = await teacher.createRubric(starterRubric(STARTERS[0]!, randomUUID))
+  const { id: rubricId } = await teacher.createRubric(
+    starterRubric(starter('teamwork'), randomUUID),
+  )
   // The first two students never sign in, so the monitor has someone to point at.
   const students = await Promise.all(
     added
@@ -104,6 +109,18 @@ export async function createSampleClass(send: Transport): Promise<Sample> {
     ...NO_MARKS,
     teams: TEAMS.map((team, index) => ({ team, mark: 64 + 6 * index })),
   })
+
+  const talks = await teacher.createPeriod(classId, {
+    rubricId: (await teacher.createRubric(starterRubric(starter('presentation'), randomUUID))).id,
+    title: 'Bridge presentations',
+    mode: 'presentations',
+    presenters: TEAMS.map((team) => ({ team })),
+  })
+  await teacher.startPeriod(talks.id)
+  for (const { id } of (await teacher.getProgress(talks.id)).presenters)
+    await teacher.putUp(talks.id, { presenterId: id })
+  await rate(students, talks.id, 2, () => Infinity)
+  await release(talks.id)
 
   for (const round of [1, 2, 3]) {
     const open = round === 3
