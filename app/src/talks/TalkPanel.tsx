@@ -96,6 +96,6 @@ const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: GAP.sm, paddingBottom: 0 },
   // Side by side where there is room.
   lines: { columnGap: GAP.xl },
-  line: { minHeight: TAP_SIZE, flexGrow: 1, flexShrink: 1, flexBasis: 280, minWidth: 0 },
+  line: { minHeight: TAP_SIZE, flexGrow: 1, flexShrink: 1, flexBasis: 400, minWidth: 0 },
   waiting: { flex: 1, minWidth: 0 },
 })
