@@ -1,4 +1,5 @@
 import { sql as raw } from 'kysely'
+import { markChanged } from './classes/queries'
 import { instant, type Context } from './context'
 import { classLock, type Sql } from './db/store'
 import { inSteps } from './pacing'
@@ -71,7 +72,10 @@ export async function sweep(
   const jobs = [
     ...periods.map(({ id, classId }) => ({
       lock: classLock(classId),
-      step: (tx: Sql) => finishErasures(tx, id).then(() => false),
+      step: (tx: Sql) =>
+        finishErasures(tx, id)
+          .then(() => markChanged(tx, classId))
+          .then(() => false),
     })),
     ...classes
       .filter(({ id }) => wanted(id))

@@ -63,3 +63,11 @@ export async function saveClass(
 
 export const nameOfClass = async (sql: Sql, id: string): Promise<string> =>
   stillThere(await findClass(sql, id), 'class').name
+
+export async function markChanged(sql: Sql, id: string): Promise<void> {
+  await sql
+    .updateTable('classes')
+    .set((eb) => ({ revision: eb('revision', '+', 1) }))
+    .where('id', '=', id)
+    .execute()
+}

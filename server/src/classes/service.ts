@@ -16,6 +16,7 @@ export const changeClass = <T>(
 ): Promise<T> =>
   caller.commit(async (tx) => {
     await caller.store.lock(tx, classLock(id))
+    await queries.markChanged(tx, id)
     return work(tx, stillThere(await queries.findClass(tx, id), 'class'))
   })
 
@@ -51,6 +52,7 @@ export const createClass = (
       createdAt: instant(caller.now()),
       archived: 0,
       deletedAt: null,
+      revision: 0,
     })
     return readClass(tx, id, caller.now())
   })

@@ -35,6 +35,8 @@ export interface Tables {
     archived: Flag
     /** Set while its rows are being swept. */
     deletedAt: string | null
+    /** Goes up with every change that a teacher makes in the class, for polls to compare. */
+    revision: number
   }
   students: {
     id: string

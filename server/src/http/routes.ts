@@ -8,7 +8,7 @@ import { identifyTeacher } from '../accounts/service'
 import type { Caller, Context, TeacherCaller, Visitor } from '../context'
 import { pageOf, type Listing } from '../paging'
 import { identifyStudent } from '../students/sessions'
-import { answerIfChanged } from './conditional'
+import { skipIfUnchanged } from './conditional'
 import { endedSession, runOnce } from './receipts'
 import { ANSWERED_BY, SERVICES } from './services'
 
@@ -94,7 +94,7 @@ export function registerRoutes(server: FastifyInstance, context: Context): void 
         request.setDecorator('caller', caller)
         if (takesId && !recordId.safeParse(request.params.id).success) throw notFound('record')
       },
-      ...(POLLED.includes(name) && { onSend: answerIfChanged }),
+      ...(POLLED.includes(name) && { preHandler: skipIfUnchanged }),
       async handler(request, reply) {
         const caller = request.getDecorator<Caller>('caller')
         const { id } = request.params

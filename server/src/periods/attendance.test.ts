@@ -2,6 +2,7 @@ import { createApi, withConditionalReads } from '@classround/core'
 import { describe, expect, it } from 'vitest'
 import { injectTransport } from '../http/injectTransport'
 import { outcome, testRoom } from '../testing/harness'
+import { watchPolls } from '../testing/pollers'
 
 const mark = ({ teacher, periodId, seats }, seat, absent = true) =>
   teacher.setAttendance(periodId, { studentId: seats[seat].id, absent })
@@ -91,4 +92,20 @@ it('answers an unchanged poll with no body, and a changed one in full', async ()
   await room.rate(0, 1)
   expect((await teacher.getProgress(room.periodId)).received).toBe(1)
   expect([wire.map(({ status }) => status), wire[1].text]).toEqual([[200, 304, 200], ''])
+})
+
+it('lets no poll miss an opening, a rename or the close time', async () => {
+  const room = await testRoom({ period: { closesAt: new Date(Date.now() + 60_000).toISOString() } })
+  const polls = watchPolls(room.api, room)
+  for (const change of [
+    () => room.seats[0].api.markOpened(room.periodId),
+    () => room.teacher.updateClass(room.classId, { name: '8C' }),
+    () => (room.api.clockOffset = 61_000),
+  ]) {
+    const [before] = await polls()
+    await change()
+    const [polled, fresh] = await polls()
+    expect(polled).toEqual(fresh)
+    expect(polled).not.toEqual(before)
+  }
 })

@@ -3,6 +3,7 @@ import fc from 'fast-check'
 import { expect, it } from 'vitest'
 import { setUpClassroom } from '../testing/classroom'
 import { outcome, testApi } from '../testing/harness'
+import { watchPolls } from '../testing/pollers'
 
 const COUNTS = [
   'received',
@@ -164,9 +165,12 @@ it.each(['class', 'teams'])(
           period: { ...period, mode },
         })
         Object.assign(room, { sql: api.context.store.sql, ratings: [], deleted: new Set() })
+        const polls = watchPolls(api, room)
         for (const [kind, seat, pick] of script.flat()) {
           await STEPS[kind](room, seat % room.seats.length, pick)
           await check(room)
+          const [polled, fresh] = await polls()
+          expect(polled).toEqual(fresh)
         }
         expect((await room.teacher.getPeriod(room.periodId)).state).toBe('released')
         scored += room.shown.filter((row) => !row.withheld).length

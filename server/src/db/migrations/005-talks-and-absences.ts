@@ -5,6 +5,7 @@ import { ddlFor, runAll } from './ddl'
 export function talksAndAbsences(dialect: Store['dialect']): Migration {
   const { key, byKey, owner, index } = ddlFor(dialect)
   const statements = [
+    'alter table classes add column revision integer not null default 0',
     'alter table periods add column turn integer not null default 0',
     'alter table participants add column rated integer not null default 1',
     'alter table participants add column opened integer not null default 0',
