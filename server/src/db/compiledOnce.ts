@@ -4,7 +4,7 @@ import type { Sql } from './store'
 const SLOT = '\0slot:'
 
 /**
- * For the queries of every submit, where building the SQL cost as much as running it. `build` runs
+ * For the queries of every submit and poll, where building the SQL cost as much as running it. `build` runs
  * once for each dialect, on stand-ins for its arguments, so it must not branch on them.
  */
 export function compiledOnce<Args extends { [K in keyof Args]: string | number }, Row = unknown>(

@@ -5,8 +5,8 @@ import { instant, MINUTE, type StudentCaller } from '../context'
 import { classLock, type Lock, type Sql } from '../db/store'
 import { recordOpening, recordRating, recordSkip } from '../participation'
 import { readPeriod } from '../periods/queries'
+import { lockedRubric } from '../rubrics/locked'
 import { blendIn } from './blendIn'
-import { lockedScale } from './scales'
 
 const giverLock = (studentId: string): Lock => ({ key: `giver:${studentId}` })
 
@@ -56,8 +56,8 @@ export function submit(
         'This period was reopened for scores only. Send your scores without the comment.',
       )
     }
-    const scale = await lockedScale(tx, period.rubricId)
-    const problem = scoresProblem(scale, scores)
+    const rubric = await lockedRubric(tx, period.rubricId)
+    const problem = scoresProblem(rubric, scores)
     if (problem) throw new ApiError('invalid', problem)
 
     await blendIn(tx, {
@@ -65,7 +65,7 @@ export function submit(
       targetStudentId,
       id: randomUUID(),
       submittedAt: instant(Math.floor(caller.now() / MINUTE) * MINUTE),
-      scores: JSON.stringify(scale.criteria.map(({ id }) => scores[id])),
+      scores: JSON.stringify(rubric.criteria.map(({ id }) => scores[id])),
       comment: input.comment || null,
       commentStatus: 'approved',
     })

@@ -4,7 +4,7 @@ import type { StudentCaller } from '../context'
 import type { Sql } from '../db/store'
 import { presenterOnStage, readList, readPlaces, type List } from '../participation'
 import { readPeriod, selectPeriods } from '../periods/queries'
-import { rubricOfPeriod } from '../rubrics/service'
+import { lockedRubric } from '../rubrics/locked'
 import { readNames } from '../students/queries'
 
 type Summary = Answer<'myPeriods'>[number]
@@ -51,6 +51,6 @@ export async function myPeriod(
     ...period,
     final: period.revealed,
     me: await readNames(sql, studentId),
-    rubric: await rubricOfPeriod(sql, period.rubricId),
+    rubric: await lockedRubric(sql, period.rubricId),
   }
 }

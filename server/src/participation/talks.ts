@@ -9,22 +9,24 @@ import {
   spelledAs,
 } from '@classround/core'
 import type { AssignmentRules, Period } from '@classround/core'
+import { compiledOnce } from '../db/compiledOnce'
 import type { Sql } from '../db/store'
 import type { Tables } from '../db/tables'
 import { changeParticipants, newcomer } from './rows'
+
+const selectTurn = compiledOnce((sql, { periodId, turn }: { periodId: string; turn: number }) =>
+  sql
+    .selectFrom('presenters')
+    .select('id')
+    .where((eb) => eb.and({ periodId, turn })),
+)
 
 /** Undefined before the first talk, and if that presenter has been deleted. */
 export async function presenterOnStage(
   sql: Sql,
   { id, turn }: Period,
 ): Promise<string | undefined> {
-  if (turn === 0) return undefined
-  const row = await sql
-    .selectFrom('presenters')
-    .select('id')
-    .where((eb) => eb.and({ periodId: id, turn }))
-    .executeTakeFirst()
-  return row?.id
+  return turn === 0 ? undefined : (await selectTurn(sql, { periodId: id, turn })).rows[0]?.id
 }
 
 export const rulesOf = async (sql: Sql, period: Period): Promise<AssignmentRules> => ({

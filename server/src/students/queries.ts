@@ -17,16 +17,16 @@ export const readStudent = async (sql: Sql, id: string): Promise<StudentRow> =>
     'student',
   )
 
+const selectNames = compiledOnce((sql, { id }: { id: string }) =>
+  sql
+    .selectFrom('students')
+    .innerJoin('classes', 'classes.id', 'students.classId')
+    .select(['displayName', 'namesake', 'classes.name as className'])
+    .where('students.id', '=', id),
+)
+
 export const readNames = async (sql: Sql, id: string): Promise<Me> =>
-  stillThere(
-    await sql
-      .selectFrom('students')
-      .innerJoin('classes', 'classes.id', 'students.classId')
-      .select(['displayName', 'namesake', 'classes.name as className'])
-      .where('students.id', '=', id)
-      .executeTakeFirst(),
-    'student',
-  )
+  stillThere((await selectNames(sql, { id })).rows[0], 'student')
 
 export async function issuedAmong(sql: Sql, codes: string[]): Promise<string[]> {
   const rows = await sql
