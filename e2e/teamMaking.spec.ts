@@ -87,7 +87,7 @@ for (const [count, prefix, least] of [
     const teams = names.map((_, seat) => `${prefix} ${(seat % count) + 1}`)
     const room = await classroom({ names, teams, draft: true })
     const page = await room.asTeacher(teamsPath(room), { viewport: { width: 1280, height: 720 } })
-    await tap(page, 'Project')
+    await tap(page, 'Projector')
     await expect(text(page, '8B Science teams')).toBeVisible()
     for (const name of names) await expect(text(page, name)).toBeInViewport({ ratio: 1 })
     const size = await text(page, names[0]).evaluate((node) => getComputedStyle(node).fontSize)

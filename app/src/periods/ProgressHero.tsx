@@ -28,7 +28,7 @@ function SpokenProgress({ received, expected }: Progress): ReactNode {
   )
 }
 
-function Received({ received, expected, className }: Progress): ReactNode {
+function Received({ received, expected, className, period }: Progress): ReactNode {
   return (
     <Stack
       gap="xs"
@@ -38,7 +38,7 @@ function Received({ received, expected, className }: Progress): ReactNode {
     >
       <Line gap="xs" style={styles.baseline}>
         <Text size="heading">{received}</Text>
-        <Hint>{`of ${expected} in`}</Hint>
+        <Hint>{`of ${expected} in${period.mode === 'presentations' ? ' all' : ''}`}</Hint>
         <Hint grow numberOfLines={1} style={styles.end}>
           {className}
         </Hint>

@@ -25,7 +25,7 @@ export function TeamsScreen({ route, navigation }: ScreenProps<'Teams'>): ReactN
           <Button
             kind="bare"
             icon="easel-outline"
-            label="Project"
+            label="Projector"
             onPress={() => navigation.navigate('TeamsProjector', { classId })}
           />
         )
