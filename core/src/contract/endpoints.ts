@@ -1,12 +1,14 @@
 import { z } from 'zod'
 import * as accounts from './accounts'
 import * as classes from './classes'
+import * as comments from './comments'
 import * as evaluations from './evaluations'
 import * as marks from './marks'
 import * as periods from './periods'
 import * as presenters from './presenters'
 import * as results from './results'
 import * as rubrics from './rubrics'
+import * as term from './term'
 
 export type Role = 'anyone' | 'teacher' | 'student'
 export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'
@@ -41,6 +43,8 @@ export const ENDPOINTS = {
   createClass:     { role: 'teacher', kind: 'write', route: 'POST /classes', body: classes.classInput, answer: classes.classAnswer },
   getClass:        { role: 'teacher', kind: 'read',  route: 'GET /classes/:id', answer: classes.classAnswer },
   updateClass:     { role: 'teacher', kind: 'write', route: 'PATCH /classes/:id', body: classes.classChange, answer: classes.classAnswer },
+  copyClass:       { role: 'teacher', kind: 'write', route: 'POST /classes/:id/copy', body: classes.classInput, answer: classes.classAnswer },
+  getGradebook:    { role: 'teacher', kind: 'read',  route: 'GET /classes/:id/gradebook', answer: term.gradebookAnswer },
   deleteClass:     { role: 'teacher', kind: 'write', route: 'DELETE /classes/:id', answer: done },
 
   listStudents:    { role: 'teacher', kind: 'read',  route: 'GET /classes/:id/students', answer: z.array(classes.studentAnswer) },
@@ -49,6 +53,7 @@ export const ENDPOINTS = {
   updateStudent:   { role: 'teacher', kind: 'write', route: 'PATCH /students/:id', body: classes.studentChange, answer: classes.studentAnswer },
   deleteStudent:   { role: 'teacher', kind: 'write', route: 'DELETE /students/:id', answer: done },
   getDeparture:    { role: 'teacher', kind: 'read',  route: 'GET /students/:id/departure', answer: classes.departureAnswer },
+  getRecord:       { role: 'teacher', kind: 'read',  route: 'GET /students/:id/record', answer: term.recordAnswer },
   setTeams:        { role: 'teacher', kind: 'write', route: 'PATCH /classes/:id/teams', body: classes.teamsInput, answer: z.array(classes.studentAnswer) },
   regenerateCode:  { role: 'teacher', kind: 'write', route: 'POST /students/:id/regenerate', answer: classes.studentAnswer },
 
@@ -64,6 +69,7 @@ export const ENDPOINTS = {
   getPeriod:       { role: 'teacher', kind: 'read',  route: 'GET /periods/:id', answer: periods.periodSetupAnswer },
   updatePeriod:    { role: 'teacher', kind: 'write', route: 'PATCH /periods/:id', body: periods.periodChange, answer: periods.periodSetupAnswer },
   deletePeriod:    { role: 'teacher', kind: 'write', route: 'DELETE /periods/:id', answer: done },
+  copyPeriod:      { role: 'teacher', kind: 'write', route: 'POST /periods/:id/copies', body: term.periodCopiesInput, answer: z.array(periods.periodAnswer) },
   startPeriod:     { role: 'teacher', kind: 'write', route: 'POST /periods/:id/start', answer: periods.periodAnswer },
   closePeriod:     { role: 'teacher', kind: 'write', route: 'POST /periods/:id/close', answer: periods.periodAnswer },
   reopenPeriod:    { role: 'teacher', kind: 'write', route: 'POST /periods/:id/reopen', answer: periods.periodAnswer },
@@ -76,10 +82,13 @@ export const ENDPOINTS = {
   takeBack:        { role: 'teacher', kind: 'write', route: 'POST /periods/:id/take-back', body: presenters.presenterInput, answer: done },
   getProgress:     { role: 'teacher', kind: 'read',  route: 'GET /periods/:id/progress', answer: periods.progressAnswer },
 
-  openReview:      { role: 'teacher', kind: 'write', route: 'POST /periods/:id/review', answer: results.reviewAnswer },
-  listComments:    { role: 'teacher', kind: 'read',  route: 'GET /periods/:id/comments', answer: results.reviewAnswer },
-  approveAll:      { role: 'teacher', kind: 'write', route: 'POST /periods/:id/approve-all', body: results.approvalInput, answer: done },
-  moderateComment: { role: 'teacher', kind: 'write', route: 'PATCH /comments/:id', body: results.commentChange, answer: done },
+  openReview:      { role: 'teacher', kind: 'write', route: 'POST /periods/:id/review', answer: comments.reviewAnswer },
+  beginReview:     { role: 'teacher', kind: 'write', route: 'POST /periods/:id/begin-review', answer: done },
+  countComments:   { role: 'teacher', kind: 'read',  route: 'GET /periods/:id/comments/counts', answer: comments.commentCounts },
+  searchComments:  { role: 'teacher', kind: 'read',  route: 'POST /periods/:id/comments/search', body: comments.commentSearch, answer: comments.commentPage },
+  listComments:    { role: 'teacher', kind: 'read',  route: 'GET /periods/:id/comments', answer: comments.reviewAnswer },
+  approveAll:      { role: 'teacher', kind: 'write', route: 'POST /periods/:id/approve-all', body: comments.approvalInput, answer: done },
+  moderateComment: { role: 'teacher', kind: 'write', route: 'PATCH /comments/:id', body: comments.commentChange, answer: done },
   getReport:       { role: 'teacher', kind: 'read',  route: 'GET /periods/:id/report', answer: results.reportAnswer },
   setMarks:        { role: 'teacher', kind: 'write', route: 'PUT /periods/:id/marks', body: marks.marksInput, answer: done },
   getSheets:       { role: 'teacher', kind: 'read',  route: 'POST /periods/:id/sheets', body: results.sheetsInput, answer: results.sheetsAnswer },

@@ -2,7 +2,7 @@ import { z } from 'zod'
 import { LIMITS } from '../limits'
 import { paragraphText } from '../text'
 import { me, named } from './classes'
-import { periodMode, periodState } from './periods'
+import { commentRule, periodMode, periodState } from './periods'
 import { rubricView } from './rubrics'
 
 export const commentText = paragraphText('A comment', LIMITS.comment)
@@ -41,6 +41,8 @@ export const myPeriodAnswer = studentPeriod.extend({
   me,
   /** The teacher has been told that they opened it. */
   opened: z.boolean(),
+  instructions: z.string().nullable(),
+  comments: commentRule,
   commentsClosed: z.boolean(),
   rubric: rubricView,
   targets: z.array(z.object({ id: z.string(), ...named, done: z.boolean() })),

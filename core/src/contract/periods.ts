@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { LIMITS, MIN_EVALUATORS } from '../limits'
-import { requiredLine } from '../text'
+import { paragraphText, requiredLine } from '../text'
 import { named } from './classes'
 import { presenterChoice, presenterList, presenterProgress } from './presenters'
 
@@ -10,12 +10,19 @@ export const periodState = z.enum(['draft', 'open', 'closed', 'released'])
 
 export const periodMode = z.enum(['class', 'teams', 'presentations'], 'Choose who rates whom.')
 
+export const commentRule = z.enum(
+  ['optional', 'required', 'off'],
+  'Comments are optional, required or off.',
+)
+
 export const periodInput = z.object({
   rubricId: z.guid('Choose a rubric.'),
   title: requiredLine('Title', LIMITS.periodTitle),
   mode: periodMode.optional(),
   /** In a period that has started, those who have been up stay, and these follow them. */
   presenters: presenterList.optional(),
+  instructions: paragraphText('Instructions', LIMITS.instructions).nullish(),
+  comments: commentRule.optional(),
   allowSelf: z.boolean().optional(),
   closesAt: z.iso
     .datetime({ offset: true, error: 'Give the close time as a full date and time.' })
@@ -36,6 +43,8 @@ export const periodAnswer = z.object({
   rubricId: z.string(),
   title: z.string(),
   mode: periodMode,
+  instructions: z.string().nullable(),
+  comments: commentRule,
   allowSelf: z.boolean(),
   peersEach: z.number().nullable(),
   state: periodState,
@@ -79,6 +88,8 @@ export const progressAnswer = z.object({
   /** The title of another open period in the class. */
   otherOpen: z.string().nullable(),
   hiddenComments: z.number(),
+  /** Flagged and still approved, so a release would send them out. */
+  flaggedComments: z.number(),
   /** Ids. A draft has these too, though it has no `students` yet. */
   absentees: z.array(z.string()),
   presenters: z.array(presenterProgress),

@@ -30,6 +30,7 @@ export const rubricInput = z
     scaleMin: scalePoint,
     scaleMax: scalePoint,
     scaleLabels: perPoint(lineText('A label', LIMITS.scaleLabel)).nullish(),
+    commentPrompt: lineText('The comment prompt', LIMITS.commentPrompt).nullish(),
     criteria: boundedList(
       criterionInput,
       LIMITS.criteria,
@@ -62,6 +63,7 @@ export const rubricView = z.object({
   scaleMin: z.number(),
   scaleMax: z.number(),
   scaleLabels: z.array(z.string()).nullable(),
+  commentPrompt: z.string().nullable(),
   criteria: z.array(
     z.object({
       id: z.string(),

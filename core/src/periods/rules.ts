@@ -70,7 +70,7 @@ const ONLY_WHILE_OPEN = { closed: 'Reopen the period first.' }
 /** Everything that can be done to a period: in which states, unless what, and to what effect. */
 const TRANSITIONS = {
   edit: { from: ['draft'], refusals: ONLY_A_DRAFT },
-  /** The title, the close time, the presenters still to come and who is absent. */
+  /** The title, the instructions, the close time, the presenters still to come and who is absent. */
   adjust: { from: ['draft', 'open'] },
   start: {
     from: ['draft'],
