@@ -1,57 +1,80 @@
-import type { CommentStatus, ReviewComment } from '@classround/core'
+import type { CommentFlag, CommentStatus, ReviewComment } from '@classround/core'
 import { sql as raw } from 'kysely'
-import type { Sql } from '../db/store'
+import { groupBy, type Sql } from '../db/store'
+import { fromBits, toBits } from '../db/tables'
 
 // Literals, so that the planner can use the partial indexes.
 const isListed = raw<boolean>`listed = 1`
 const isHidden = raw<boolean>`"commentStatus" = 'hidden'`
+const isFlagged = raw<boolean>`flags > 0`
 
-/** Lets the comments about one student be found by their ids. */
-export async function indexComments(
+/** Lets the comments about one recipient be found by their ids, and flags them. */
+export async function prepareComments(
   sql: Sql,
   periodId: string,
   targetStudentId: string,
+  check: (text: string) => CommentFlag[],
 ): Promise<void> {
-  await sql
-    .updateTable('submissions')
+  const theirs = sql.updateTable('submissions').where((eb) => eb.and({ periodId, targetStudentId }))
+  const fresh = await theirs
     .set({ listed: 1 })
-    .where((eb) => eb.and({ periodId, targetStudentId, listed: 0 }))
+    .where('listed', '=', 0)
     .where('comment', 'is not', null)
+    .returning(['id', 'comment'])
     .execute()
+  for (const [bits, rows] of groupBy(fresh, ({ comment }) => String(toBits(check(comment!))))) {
+    if (bits !== '0')
+      await theirs
+        .set({ flags: Number(bits) })
+        .where(
+          'id',
+          'in',
+          rows.map(({ id }) => id),
+        )
+        .execute()
+  }
 }
 
 /** In the order of their random ids: stable, and unrelated to arrival. */
-export const selectComments = (
+export async function selectComments(
   sql: Sql,
   periodId: string,
-  studentId: string,
-): Promise<ReviewComment[]> =>
-  sql
+  targetStudentId: string,
+): Promise<ReviewComment[]> {
+  const rows = await sql
     .selectFrom('submissions')
-    .select(['id', 'targetStudentId', 'comment as text', 'commentStatus as status'])
-    .$castTo<ReviewComment>()
-    .where('periodId', '=', periodId)
-    .where('targetStudentId', '=', studentId)
+    .select(['id', 'targetStudentId', 'comment as text', 'commentStatus as status', 'flags'])
+    .where((eb) => eb.and({ periodId, targetStudentId }))
     .where('comment', 'is not', null)
     .orderBy('id')
     .execute()
+  return rows.map((row) => ({ ...row, text: row.text!, flags: fromBits(row.flags) }))
+}
 
-export async function countHiddenComments(
+export async function countComments(
   sql: Sql,
   periodId: string,
-  about: string[],
+  targetStudentId: string,
 ): Promise<number> {
-  const rows = await sql
+  const { count } = await sql
     .selectFrom('submissions')
-    .select(({ fn }) => ['targetStudentId', fn.countAll<number>().as('count')])
+    .select(({ fn }) => fn.count<number>('comment').as('count'))
+    .where((eb) => eb.and({ periodId, targetStudentId }))
+    .executeTakeFirstOrThrow()
+  return count
+}
+
+export type Marked = Pick<ReviewComment, 'id' | 'targetStudentId' | 'status'> & { flags: number }
+
+/** The comments about these recipients that are hidden or flagged. Each kind has an index. */
+export async function selectMarked(sql: Sql, periodId: string, about: string[]): Promise<Marked[]> {
+  const all = sql
+    .selectFrom('submissions')
+    .select(['id', 'targetStudentId', 'commentStatus as status', 'flags'])
     .where('periodId', '=', periodId)
-    .where(isHidden)
-    .groupBy('targetStudentId')
-    .execute()
-  return rows.reduce(
-    (total, row) => total + (about.includes(row.targetStudentId) ? row.count : 0),
-    0,
-  )
+  const rows = await all.where(isHidden).union(all.where(isFlagged)).orderBy('id').execute()
+  const wanted = new Set(about)
+  return rows.filter(({ targetStudentId }) => wanted.has(targetStudentId))
 }
 
 export const findComment = (sql: Sql, id: string): Promise<{ periodId: string } | undefined> =>

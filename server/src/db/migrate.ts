@@ -5,6 +5,7 @@ import { receiptsAndDevices } from './migrations/002-receipts-and-devices'
 import { formsBySeat } from './migrations/003-forms-by-seat'
 import { teams } from './migrations/004-teams'
 import { talksAndAbsences } from './migrations/005-talks-and-absences'
+import { feedback } from './migrations/006-feedback'
 import type { Sql, Store } from './store'
 
 export type Migrations = Record<string, (dialect: Store['dialect']) => Migration>
@@ -15,6 +16,7 @@ export const MIGRATIONS: Migrations = {
   '003-forms-by-seat': formsBySeat,
   '004-teams': teams,
   '005-talks-and-absences': talksAndAbsences,
+  '006-feedback': feedback,
 }
 
 /** Stands in for the foreign keys that are off meanwhile: a broken one undoes the migration. */

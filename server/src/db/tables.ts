@@ -1,4 +1,12 @@
-import type { CommentStatus, Participant, PeriodMode, PeriodState } from '@classround/core'
+import { COMMENT_FLAGS } from '@classround/core'
+import type {
+  CommentFlag,
+  CommentStatus,
+  Participant,
+  Period,
+  PeriodMode,
+  PeriodState,
+} from '@classround/core'
 
 // Both databases hold the same shapes: instants are ISO text, flags are 0 or 1, lists are JSON.
 export type Flag = 0 | 1
@@ -59,6 +67,7 @@ export interface Tables {
     scaleMin: number
     scaleMax: number
     scaleLabels: string | null
+    commentPrompt: string | null
     locked: Flag
     version: number
     updatedAt: string
@@ -78,6 +87,8 @@ export interface Tables {
     rubricId: string
     title: string
     mode: PeriodMode
+    instructions: string | null
+    comments: Period['comments']
     allowSelf: Flag
     peersEach: number | null
     state: PeriodState
@@ -134,6 +145,8 @@ export interface Tables {
     commentStatus: CommentStatus
     /** Puts a comment in the index of ids. Set for a review, so that submits need not pay for it. */
     listed: Flag
+    /** One bit for each of `COMMENT_FLAGS`. Set for a review too, from the text and the roster alone. */
+    flags: number
   }
   result_snapshots: {
     periodId: string
@@ -152,3 +165,9 @@ export interface Tables {
 
 export const toJson = (list: unknown[] | null): string | null => list && JSON.stringify(list)
 export const fromJson = <T>(text: string | null): T[] | null => (text ? JSON.parse(text) : null)
+
+const bitOf = (flag: CommentFlag): number => 1 << COMMENT_FLAGS.indexOf(flag)
+export const toBits = (flags: CommentFlag[]): number =>
+  flags.reduce((bits, flag) => bits | bitOf(flag), 0)
+export const fromBits = (bits: number): CommentFlag[] =>
+  COMMENT_FLAGS.filter((flag) => bits & bitOf(flag))

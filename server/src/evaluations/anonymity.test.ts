@@ -94,6 +94,7 @@ it('stores no giver with a submission, and no time or sequence in the ledger', a
     'comment',
     'commentStatus',
     'listed',
+    'flags',
   ])
   if (dialect === 'postgres') return
   for (const table of ['giver_ledger', 'submissions']) {

@@ -9,7 +9,7 @@ import type { Tables } from '../db/tables'
  */
 export async function blendIn(
   tx: Sql,
-  submission: Omit<Tables['submissions'], 'listed'>,
+  submission: Omit<Tables['submissions'], 'listed' | 'flags'>,
 ): Promise<void> {
   const { periodId, targetStudentId, submittedAt } = submission
   const { rows: earlier } = await raw<typeof submission>`delete from submissions

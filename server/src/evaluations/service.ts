@@ -56,6 +56,10 @@ export function submit(
         'This period was reopened for scores only. Send your scores without the comment.',
       )
     }
+    if (input.comment && period.comments === 'off')
+      throw new ApiError('invalid', 'This period takes scores only. Send them without the comment.')
+    if (!input.comment && period.comments === 'required' && !period.commentsClosed)
+      throw new ApiError('invalid', 'This period needs a comment with each rating.')
     const rubric = await lockedRubric(tx, period.rubricId)
     const problem = scoresProblem(rubric, scores)
     if (problem) throw new ApiError('invalid', problem)

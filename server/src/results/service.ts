@@ -1,24 +1,27 @@
 import { ApiError, factorOf, markOf, notFound, sum } from '@classround/core'
-import type { Answer, Body, Period, Report, ReportRow, StudentSheet } from '@classround/core'
+import type {
+  Answer,
+  Body,
+  Participation,
+  Period,
+  Report,
+  ReportRow,
+  StudentSheet,
+} from '@classround/core'
 import { stillThere } from '../access'
 import { nameOfClass } from '../classes/queries'
 import type { StudentCaller, TeacherCaller } from '../context'
-import { groupBy, type Sql } from '../db/store'
+import { groupBy } from '../db/store'
 import { Listing } from '../paging'
-import { hasShowableComments, readStandings, subjectFor, type Standing } from '../participation'
+import { readStandings, subjectFor, type Standing } from '../participation'
 import { movePeriod } from '../periods/transition'
 import { readPeriod } from '../periods/queries'
 import { rubricOfPeriod } from '../rubrics/service'
 import { readNames } from '../students/queries'
 import { readMarks } from '../teams/marks'
-import { selectComments } from './commentQueries'
+import { approvedText } from './approvedText'
 import { selectHistory, selectSnapshots } from './queries'
 import { outcomeOf, takeSnapshots } from './snapshots'
-
-async function approvedText(sql: Sql, { periodId, id, ...student }: Standing): Promise<string[]> {
-  const comments = hasShowableComments(student) ? await selectComments(sql, periodId, id) : []
-  return comments.filter(({ status }) => status === 'approved').map(({ text }) => text)
-}
 
 const showScores =
   (action: 'reveal' | 'release') =>
@@ -32,6 +35,12 @@ const showScores =
 
 export const revealScores = showScores('reveal')
 export const releaseResults = showScores('release')
+
+const participationOf = (one: Standing): Participation => ({
+  ...one,
+  studentId: one.id,
+  absent: one.status === 'absent',
+})
 
 /** A team's row has its members, and their forms in place of its own. */
 function membersOf(
@@ -62,16 +71,17 @@ export async function getReport(caller: TeacherCaller, id: string): Promise<Repo
     className,
     rubric,
     marks,
+    audience: period.mode === 'presentations' ? students.map(participationOf) : null,
     rows: subjects.map((student) => {
       const snapshot = snapshots.get(student.id)?.[0]
       const outcome = outcomeOf(rubric, student.received, snapshot)
       const teamMean = snapshot?.teamMean ?? null
       const factor = factorOf(outcome.weightedTotal, teamMean)
       const row = {
-        ...student,
+        ...participationOf(student),
+        team: student.team,
         ...outcome,
         ...membersOf(student, students),
-        studentId: student.id,
         teamMean,
         factor,
       }
@@ -85,7 +95,7 @@ export async function getReport(caller: TeacherCaller, id: string): Promise<Repo
 export async function getSheets(
   caller: TeacherCaller,
   id: string,
-  { studentId }: Body<'getSheets'>,
+  { studentId, studentIds }: Body<'getSheets'>,
 ): Promise<Listing<StudentSheet>> {
   const { sql } = caller.store
   const period = await readPeriod(sql, id, caller.now())
@@ -93,7 +103,7 @@ export async function getSheets(
   const { students, subjects } = await readStandings(sql, id)
   const asked = studentId
     ? [...students, ...subjects].filter((one) => one.id === studentId).slice(0, 1)
-    : students
+    : students.filter((one) => studentIds?.includes(one.id) ?? true)
   const withResults = asked.filter((one) => subjectFor(one, subjects))
   if (studentId && withResults.length === 0) throw notFound('student')
   return Listing.of(withResults, async (student) => [
@@ -123,6 +133,7 @@ export async function myResults(
   return {
     ...outcomeOf(rubric, subject?.received ?? 0, snapshot),
     ...(!subject && { withheld: false }),
+    history: await selectHistory(sql, period, studentId),
     hasResult: !!subject,
     presentedAs: subject?.status === 'team' ? subject.team : null,
     me: await readNames(sql, studentId),

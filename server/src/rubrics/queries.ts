@@ -19,6 +19,7 @@ export async function findRubric(sql: Sql, id: string): Promise<StoredRubric | u
   return {
     ...{ id, teacherId, name, scaleMin, scaleMax, version, updatedAt },
     scaleLabels: fromJson<string>(scaleLabels),
+    commentPrompt: rows[0].commentPrompt,
     locked: !!locked,
     criteria: rows.map(({ criterionId, position, title, description, weight, levels }) => ({
       ...{ id: criterionId, position, title, description, weight },
@@ -66,7 +67,7 @@ export const isReferredTo = async (sql: Sql, rubricId: string): Promise<boolean>
 export async function saveRubric(
   sql: Sql,
   identity: Pick<Tables['rubrics'], 'id' | 'teacherId' | 'version' | 'updatedAt'>,
-  { name, scaleMin, scaleMax, scaleLabels, criteria }: RubricContent,
+  { name, scaleMin, scaleMax, scaleLabels, commentPrompt, criteria }: RubricContent,
 ): Promise<void> {
   const { id, ...row } = {
     ...identity,
@@ -74,6 +75,7 @@ export async function saveRubric(
     scaleMin,
     scaleMax,
     scaleLabels: toJson(nullIfBlank(scaleLabels)),
+    commentPrompt: commentPrompt || null,
   }
   await sql
     .insertInto('rubrics')
