@@ -22,6 +22,8 @@ export type Routes = {
   EditStudent: InClass & { studentId: string }
   ImportRoster: InClass
   PrintCodes: InClass & { studentId?: string }
+  Term: InClass
+  StudentRecord: InClass & { studentId: string }
   Teams: InClass
   TeamsProjector: InClass
   Periods: InClass

@@ -37,25 +37,30 @@ export async function listClasses({
 export const getClass = ({ store, now }: TeacherCaller, id: string): Promise<SchoolClass> =>
   readClass(store.sql, id, now())
 
+export async function addClass(
+  caller: TeacherCaller,
+  tx: Sql,
+  input: Body<'createClass'>,
+): Promise<SchoolClass> {
+  await requireRoom(caller, tx, 'classes')
+  const id = randomUUID()
+  await queries.insertClass(tx, {
+    id,
+    teacherId: caller.teacherId,
+    name: input.name,
+    termLabel: input.termLabel || null,
+    createdAt: instant(caller.now()),
+    archived: 0,
+    deletedAt: null,
+    revision: 0,
+  })
+  return readClass(tx, id, caller.now())
+}
+
 export const createClass = (
   caller: TeacherCaller,
   input: Body<'createClass'>,
-): Promise<SchoolClass> =>
-  caller.commit(async (tx) => {
-    await requireRoom(caller, tx, 'classes')
-    const id = randomUUID()
-    await queries.insertClass(tx, {
-      id,
-      teacherId: caller.teacherId,
-      name: input.name,
-      termLabel: input.termLabel || null,
-      createdAt: instant(caller.now()),
-      archived: 0,
-      deletedAt: null,
-      revision: 0,
-    })
-    return readClass(tx, id, caller.now())
-  })
+): Promise<SchoolClass> => caller.commit((tx) => addClass(caller, tx, input))
 
 export const updateClass = (
   caller: TeacherCaller,

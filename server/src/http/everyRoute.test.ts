@@ -68,6 +68,7 @@ describe('access', () => {
     ['putUp', 'presenterId', 404],
     ['takeBack', 'presenterId', 404],
     ['skipTalk', 'targetStudentId', 404],
+    ['copyPeriod', 'classIds', 404],
     ['getSheets', 'studentId', 404],
     ['submit', 'targetStudentId', 404],
     ['submit', 'scores', 400],

@@ -8,6 +8,8 @@ import type {
 } from '@classround/core'
 import * as accounts from '../accounts/service'
 import * as classes from '../classes/service'
+import * as review from '../comments/reading'
+import * as comments from '../comments/service'
 import type { StudentCaller, TeacherCaller, Visitor } from '../context'
 import * as evaluations from '../evaluations/service'
 import * as studentViews from '../evaluations/views'
@@ -16,7 +18,8 @@ import type { Listing } from '../paging'
 import * as attendance from '../periods/attendance'
 import * as periods from '../periods/service'
 import * as talks from '../talks/service'
-import * as comments from '../results/comments'
+import * as copies from '../term/copies'
+import * as records from '../term/records'
 import * as results from '../results/service'
 import * as rubrics from '../rubrics/service'
 import * as site from '../site'
@@ -63,6 +66,9 @@ export const SERVICES: Services = {
   ...studentViews,
   ...monitor,
   ...evaluations,
+  ...review,
+  ...copies,
+  ...records,
   ...comments,
   ...results,
 }

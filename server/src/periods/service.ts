@@ -1,41 +1,15 @@
-import { randomUUID } from 'node:crypto'
 import { ApiError, isPast, PAST_CLOSE_TIME } from '@classround/core'
-import type { Answer, Body, Period, PeriodSetup, PresenterChoice } from '@classround/core'
+import type { Answer, Body, Period, PeriodSetup } from '@classround/core'
 import { requireAccess } from '../access'
 import { changeClass } from '../classes/service'
-import { instant, type TeacherCaller } from '../context'
-import type { Sql } from '../db/store'
+import type { TeacherCaller } from '../context'
 import { Listing } from '../paging'
 import { alignWithRoster, readTotals } from '../participation'
-import { requireRoom } from '../quotas'
 import { markLocked } from '../rubrics/queries'
 import { holdRubric } from '../rubrics/service'
-import { choiceOf, savePresenters, selectPresenters } from '../talks/order'
+import { addDraft, inUtc, saveSetup, withPresenters } from './setup'
 import { actOnPeriod, movePeriod } from './transition'
-import { readPeriod, removePeriod, savePeriod, selectPeriods } from './queries'
-
-const inUtc = (time: string | null | undefined): string | null =>
-  time ? instant(Date.parse(time)) : null
-
-const withPresenters = async (sql: Sql, period: Period): Promise<PeriodSetup> => ({
-  ...period,
-  presenters: (await selectPresenters(sql, period)).map(choiceOf),
-})
-
-/** Leaves out the settings that belong to another kind of period. */
-async function saveSetup(
-  tx: Sql,
-  wanted: Period,
-  presenters?: PresenterChoice[],
-): Promise<PeriodSetup> {
-  const period = await savePeriod(tx, {
-    ...wanted,
-    peersEach: wanted.mode === 'class' ? wanted.peersEach : null,
-    allowSelf: wanted.allowSelf && wanted.mode !== 'presentations',
-  })
-  if (presenters) await savePresenters(tx, period, presenters)
-  return withPresenters(tx, period)
-}
+import { readPeriod, removePeriod, selectPeriods } from './queries'
 
 export async function listPeriods(
   { store: { sql }, now }: TeacherCaller,
@@ -57,43 +31,19 @@ export async function createPeriod(
   input: Body<'createPeriod'>,
 ): Promise<PeriodSetup> {
   await requireAccess(caller, 'rubric', input.rubricId)
-  return changeClass(caller, classId, async (tx) => {
-    await requireRoom(caller, tx, 'classPeriods', classId)
-    await requireRoom(caller, tx, 'periods')
-    return saveSetup(
-      tx,
-      {
-        id: randomUUID(),
-        classId,
-        rubricId: (await holdRubric(caller, tx, input.rubricId)).id,
-        title: input.title,
-        mode: input.mode ?? 'class',
-        allowSelf: input.allowSelf ?? false,
-        peersEach: input.peersEach ?? null,
-        state: 'draft',
-        closesAt: inUtc(input.closesAt),
-        createdAt: instant(caller.now()),
-        startedAt: null,
-        closedAt: null,
-        releasedAt: null,
-        reviewed: false,
-        revealed: false,
-        commentsClosed: false,
-        turn: 0,
-      },
-      input.presenters,
-    )
-  })
+  return changeClass(caller, classId, (tx) => addDraft(caller, tx, classId, input))
 }
 
-/** A draft can change in every way. An open period can change its title, close time and presenters. */
+/** A draft can change in every way. An open period can change its title, instructions, close time and presenters. */
 export async function updatePeriod(
   caller: TeacherCaller,
   id: string,
   { presenters, ...change }: Body<'updatePeriod'>,
 ): Promise<PeriodSetup> {
   if (change.rubricId) await requireAccess(caller, 'rubric', change.rubricId)
-  const setup = ['rubricId', 'mode', 'allowSelf', 'peersEach'].some((field) => field in change)
+  const setup = ['rubricId', 'mode', 'comments', 'allowSelf', 'peersEach'].some(
+    (field) => field in change,
+  )
   return actOnPeriod(caller, id, setup ? 'edit' : 'adjust', async (tx, period) => {
     const next = { ...period, ...change }
     next.closesAt = inUtc(next.closesAt)

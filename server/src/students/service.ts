@@ -1,9 +1,8 @@
-import { randomInt, randomUUID } from 'node:crypto'
+import { randomUUID } from 'node:crypto'
 import {
   ApiError,
   byName,
   CLASS_FULL,
-  drawCode,
   LIMITS,
   nameKey,
   nextNamesake,
@@ -18,6 +17,7 @@ import { flag } from '../db/tables'
 import { sweepClass } from '../deletion'
 import { alignWithRoster, markForErasure, moveToTeam } from '../participation'
 import { findOpenPeriod } from '../periods/queries'
+import { unusedCodes } from './codes'
 import * as queries from './queries'
 import { present, type StudentRow } from './queries'
 
@@ -39,15 +39,6 @@ async function changeRoster<T>(
 ): Promise<T> {
   const { classId } = await queries.readStudent(caller.store.sql, id)
   return changeClass(caller, classId, async (tx) => work(tx, await queries.readStudent(tx, id)))
-}
-
-async function unusedCodes(sql: Sql, count: number): Promise<string[]> {
-  const codes = new Set<string>()
-  while (codes.size < count) {
-    while (codes.size < count) codes.add(drawCode(randomInt))
-    for (const taken of await queries.issuedAmong(sql, [...codes])) codes.delete(taken)
-  }
-  return [...codes]
 }
 
 export async function listStudents(caller: TeacherCaller, classId: string): Promise<Student[]> {

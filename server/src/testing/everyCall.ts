@@ -9,6 +9,8 @@ const periodBody = ({ rubric }: Room): CallArgs<'createPeriod'>[1] => ({
   rubricId: rubric.id,
   title: 'T',
   mode: 'class',
+  instructions: 'I',
+  comments: 'required',
   allowSelf: true,
   peersEach: 3,
   closesAt: '2127-01-01T00:00:00Z',
@@ -18,6 +20,7 @@ const rubricBody = (): CallArgs<'createRubric'>[0] => ({
   scaleMin: 1,
   scaleMax: 2,
   scaleLabels: ['a', 'b'],
+  commentPrompt: 'P',
   criteria: [{ id: randomUUID(), title: 'T', description: 'D', weight: 2, levels: ['a', 'b'] }],
 })
 const STUDENT = { displayName: 'N', externalId: '7', team: 'T' }
@@ -103,6 +106,8 @@ const ARGUMENTS: { [N in EndpointName]: (room: Room) => CallArgs<N> | Promise<Ca
   createClass: () => [{ name: 'N', termLabel: 'T' }],
   getClass: theClass,
   updateClass: ({ classId }) => [classId, { name: 'N', termLabel: 'T', archived: true }],
+  copyClass: ({ classId }) => [classId, { name: 'N', termLabel: 'T' }],
+  getGradebook: async (room) => (await released(room), theClass(room)),
   deleteClass: theClass,
 
   listStudents: theClass,
@@ -111,6 +116,7 @@ const ARGUMENTS: { [N in EndpointName]: (room: Room) => CallArgs<N> | Promise<Ca
   updateStudent: (room) => [...aStudent(room), { ...STUDENT, codeActive: false }],
   deleteStudent: aStudent,
   getDeparture: aStudent,
+  getRecord: async (room) => (await released(room), aStudent(room)),
   setTeams: allInOneTeam,
   regenerateCode: aStudent,
 
@@ -129,6 +135,7 @@ const ARGUMENTS: { [N in EndpointName]: (room: Room) => CallArgs<N> | Promise<Ca
   getPeriod: open,
   updatePeriod: async (room) => [...(await draft(room)), { ...periodBody(room), title: 'U' }],
   deletePeriod: draft,
+  copyPeriod: ({ periodId, classId }) => [periodId, { classIds: [classId] }],
   startPeriod: draft,
   closePeriod: open,
   reopenPeriod: closed,
@@ -145,6 +152,13 @@ const ARGUMENTS: { [N in EndpointName]: (room: Room) => CallArgs<N> | Promise<Ca
   getProgress: open,
 
   openReview: closed,
+  beginReview: closed,
+  countComments: reviewed,
+  searchComments: async (room) => {
+    const about = room.seats[0]!.id
+    const from = { flagged: false, targetStudentId: about, id: await hiddenComment(room) }
+    return [room.periodId, { show: 'hidden', text: 'remark', about, from }]
+  },
   listComments: reviewed,
   approveAll: async (room) => [room.periodId, { ids: [await hiddenComment(room)] }],
   moderateComment: async (room) => [await hiddenComment(room), { status: 'approved' }],
