@@ -51,3 +51,18 @@ it('refuses a self-rating by default, and a classmate who was not assigned', asy
     'ok',
   ])
 })
+
+it.each([
+  ['required', /^400.*needs a comment/, /^ok/],
+  ['off', /^ok/, /^400.*scores only/],
+])('holds students to comments being %s', async (comments, without, withOne) => {
+  const room = await testRoom({ period: { comments } })
+  expect(await outcome(room.rate(0, 1, [3], '  '))).toMatch(without)
+  expect(await outcome(room.rate(0, 2, [3], 'Good'))).toMatch(withOne)
+  expect(await outcome(room.teacher.updatePeriod(room.periodId, { comments: 'optional' }))).toMatch(
+    /^409/,
+  )
+  for (const step of ['closePeriod', 'beginReview', 'reopenPeriod'])
+    await room.teacher[step](room.periodId)
+  expect(await outcome(room.rate(0, 3))).toBe('ok')
+})
