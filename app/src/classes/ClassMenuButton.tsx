@@ -44,6 +44,16 @@ export function ClassMenuButton({
         onPress: () => navigation.navigate('Teams', { classId: id }),
       },
       {
+        icon: 'grid-outline',
+        title: 'Term view',
+        onPress: () => navigation.navigate('Term', { classId: id }),
+      },
+      {
+        icon: 'copy-outline',
+        title: 'Copy to a new term',
+        onPress: () => navigation.navigate('ClassForm', { classId: id, copy: 'roster' }),
+      },
+      {
         icon: 'create-outline',
         title: 'Rename',
         onPress: () => navigation.navigate('ClassForm', { classId: id }),

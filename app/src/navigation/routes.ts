@@ -16,7 +16,8 @@ export type Routes = {
   Privacy: undefined
 
   Classes: undefined
-  ClassForm: Partial<InClass> | undefined
+  /** With `copy`, a new class that takes that one's students and teams. */
+  ClassForm: (Partial<InClass> & { copy?: 'roster' }) | undefined
   ClassDetail: InClass
   AddStudent: InClass
   EditStudent: InClass & { studentId: string }

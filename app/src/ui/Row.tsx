@@ -18,7 +18,14 @@ export interface RowProps {
   danger?: boolean
   /** Makes the row one option of a list, ticked when true. */
   chosen?: boolean
+  /** More than one option can be ticked. */
+  several?: boolean
 }
+
+const TICKS = {
+  one: ['ellipse-outline', 'checkmark-circle'],
+  several: ['square-outline', 'checkbox'],
+} as const
 
 export function Row({
   title,
@@ -29,6 +36,7 @@ export function Row({
   onPress,
   danger,
   chosen,
+  several,
 }: RowProps): ReactNode {
   const option = chosen !== undefined
   const content = (
@@ -45,13 +53,13 @@ export function Row({
         )}
       </Stack>
       {status}
-      {option && <Icon name={chosen ? 'checkmark-circle' : 'ellipse-outline'} size={22} />}
+      {option && <Icon name={TICKS[several ? 'several' : 'one'][chosen ? 1 : 0]} size={22} />}
       {onPress && !trailing && !option && <Icon name="chevron-forward" size={16} tone="muted" />}
     </>
   )
   const main = onPress ? (
     <Touchable
-      role={option ? 'radio' : 'button'}
+      role={option ? (several ? 'checkbox' : 'radio') : 'button'}
       aria-checked={chosen}
       onPress={onPress}
       style={styles.row}

@@ -22,7 +22,7 @@ export function Touchable({ role = 'button', style, onPress, ...rest }: Touchabl
   const disabled = use(Locked) || rest.disabled
   // react-native-web gives the space bar to buttons only.
   const spaceBar = Platform.OS === 'web' &&
-    role === 'radio' &&
+    (role === 'radio' || role === 'checkbox') &&
     !disabled && {
       onKeyDown(event: KeyboardEvent) {
         if (event.key !== ' ') return

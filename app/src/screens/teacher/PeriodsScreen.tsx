@@ -1,7 +1,9 @@
+import type { Period } from '@classround/core'
 import type { ReactNode } from 'react'
-import { useRead } from '../../api/useRead'
+import { useRead, useReadNow } from '../../api/useRead'
 import type { ScreenProps } from '../../navigation/routes'
 import { StatePill } from '../../periods/PeriodBadges'
+import { CopyPeriodSheet } from '../../term/CopyPeriodSheet'
 import { GAP } from '../../theme/measures'
 import { Button } from '../../ui/Button'
 import { CardList, idOf } from '../../ui/CardList'
@@ -10,7 +12,9 @@ import { Loaded } from '../../ui/Loaded'
 import { Message } from '../../ui/Message'
 import { Row } from '../../ui/Row'
 import { Screen } from '../../ui/Screen'
-import { Stack } from '../../ui/Stack'
+import { useSheet } from '../../ui/Sheets'
+import { Line, Stack } from '../../ui/Stack'
+import { useAttempt } from '../../ui/Toasts'
 
 export function PeriodsScreen({
   route: {
@@ -23,9 +27,32 @@ export function PeriodsScreen({
     icon: 'add',
     onPress: () => navigation.navigate('PeriodForm', { classId }),
   } as const
+  const query = useRead('listPeriods', [classId])
+  const sheet = useSheet()
+  const attempt = useAttempt()
+  const readNow = useReadNow()
+  const copy = (period: Period): void =>
+    attempt(async () =>
+      sheet.show(
+        `Copy ${period.title}`,
+        <CopyPeriodSheet period={period} classes={await readNow('listClasses')} />,
+      ),
+    )
   return (
-    <Screen title="Periods">
-      <Loaded query={useRead('listPeriods', [classId])}>
+    <Screen
+      title="Periods"
+      actions={
+        query.data?.some(({ state }) => state === 'released') && (
+          <Button
+            kind="bare"
+            icon="grid-outline"
+            label="Term view"
+            onPress={() => navigation.navigate('Term', { classId })}
+          />
+        )
+      }
+    >
+      <Loaded query={query}>
         {(periods) => (
           <CardList
             items={periods}
@@ -52,7 +79,27 @@ export function PeriodsScreen({
                 action={create}
               />
             }
-            footer={periods.length > 0 && <Button {...create} />}
+            footer={
+              periods.length > 0 && (
+                <Line>
+                  <Button grow {...create} />
+                  <Button
+                    kind="outline"
+                    icon="copy-outline"
+                    label="Copy one"
+                    onPress={() =>
+                      sheet.menu(
+                        'Copy the settings of',
+                        periods.map((period) => ({
+                          title: period.title,
+                          onPress: () => copy(period),
+                        })),
+                      )
+                    }
+                  />
+                </Line>
+              )
+            }
           />
         )}
       </Loaded>
