@@ -26,6 +26,8 @@ import { ResetPasswordScreen } from '../screens/visitor/ResetPasswordScreen'
 import { RubricEditorScreen } from '../screens/teacher/RubricEditorScreen'
 import { RubricsScreen } from '../screens/teacher/RubricsScreen'
 import { TalksScreen } from '../screens/student/TalksScreen'
+import { StudentRecordScreen } from '../screens/teacher/StudentRecordScreen'
+import { TermScreen } from '../screens/teacher/TermScreen'
 import { StudentHomeScreen } from '../screens/student/StudentHomeScreen'
 import { StudentReportScreen } from '../screens/teacher/StudentReportScreen'
 import { TeacherSignInScreen } from '../screens/visitor/TeacherSignInScreen'
@@ -62,6 +64,8 @@ export const SCREENS: Record<Audience, ScreenTable> = {
     ClassDetail: [CLASS, ClassDetailScreen],
     AddStudent: [`${CLASS}/add`, AddStudentScreen],
     EditStudent: [`${CLASS}/students/:studentId`, EditStudentScreen],
+    Term: [`${CLASS}/term`, TermScreen],
+    StudentRecord: [`${CLASS}/records/:studentId`, StudentRecordScreen],
     ImportRoster: [`${CLASS}/import`, ImportRosterScreen],
     PrintCodes: [`${CLASS}/codes`, PrintCodesScreen],
     Teams: [`${CLASS}/teams`, TeamsScreen],
