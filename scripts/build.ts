@@ -87,6 +87,6 @@ async function buildWeb(): Promise<void> {
 await unlessCurrent('dist/cli.js', ['server/src'], buildServer)
 await unlessCurrent(
   'dist/web',
-  ['app/src', 'app/assets', 'app/App.tsx', 'app/index.ts', 'app/app.json'],
+  ['app/src', 'app/assets', 'app/App.tsx', 'app/index.ts', 'app/app.json', 'app/metro.config.js'],
   buildWeb,
 )
