@@ -36,7 +36,7 @@ for (const { name, settings } of LOOKS) {
     expect((await download(page, 'Download CSV with semicolons')).content).toContain(
       'Adam Rask;1,25;;1,75;2,00;1,67',
     )
-    await tap(page, /^Adam Rask,/)
+    await tap(page, /^Adam Rask ?,/)
     await expect(text(page, 'Bridge presentations: withheld')).toBeAttached()
     await audit(page, '2 record')
     await tap(page, 'Print this record')

@@ -22,8 +22,8 @@ const keyOf = ({ studentId }: Row): string => studentId
 function useColumns(): { width: number; fit: number } {
   const window = useWindowDimensions()
   const room = Math.min(window.width, COLUMN.wide) - 4 * GAP.gutter
-  const width = (room > COLUMN.narrow ? 110 : 76) * Math.min(window.fontScale, 1.3)
-  return { width, fit: Math.max(1, Math.floor((room - Math.min(200, room * 0.3)) / width) - 1) }
+  const width = (room > COLUMN.narrow ? 110 : 64) * Math.min(window.fontScale, 1.3)
+  return { width, fit: Math.max(1, Math.floor((room - Math.min(200, room * 0.4)) / width) - 1) }
 }
 
 interface TermTableProps {
@@ -49,28 +49,23 @@ export function TermTable({ gradebook, onOpen, footer }: TermTableProps): ReactN
         ...shown.map(({ id, title }) => ({ title, value: row.totals[id] ?? null })),
         { title: average, value: averages.get(row.studentId) ?? null },
       ]
-      const spoken = cells.map(
-        ({ title, value }) => `${title} ${value === null ? 'none' : figureText(value)}`,
-      )
       return (
-        <Touchable
-          aria-label={[shownName(row), ...spoken].join(', ')}
-          onPress={() => onOpen(row.studentId)}
-          style={styles.row}
-        >
-          <Text size="small" weight="medium" tone="accent" grow>
+        <Touchable onPress={() => onOpen(row.studentId)} style={styles.row}>
+          <Text size="small" weight="medium" tone="accent" grow style={styles.name}>
             {shownName(row)}
           </Text>
-          {cells.map(({ value }, index) => (
-            <Text
-              key={index}
-              size="small"
-              weight={index === shown.length ? 'bold' : 'regular'}
-              maxFontSizeMultiplier={1.3}
-              style={[styles.figure, { width }]}
-            >
-              {` ${figureText(value)}`}
-            </Text>
+          {cells.map(({ title, value }, index) => (
+            <View key={index}>
+              <Text style={styles.unseen}>{`, ${title} `}</Text>
+              <Text
+                size="small"
+                weight={index === shown.length ? 'bold' : 'regular'}
+                maxFontSizeMultiplier={1.3}
+                style={[styles.figure, { width }]}
+              >
+                {figureText(value)}
+              </Text>
+            </View>
           ))}
         </Touchable>
       )
@@ -104,9 +99,7 @@ export function TermTable({ gradebook, onOpen, footer }: TermTableProps): ReactN
         </Line>
         <View aria-hidden style={styles.headings}>
           <Text size="caption" tone="muted" grow>
-            {periods.length > fit
-              ? `Periods ${first + 1}–${first + shown.length} of ${periods.length}`
-              : 'Student'}
+            {periods.length > fit ? `${shown.length} of ${periods.length} periods` : 'Student'}
           </Text>
           {[...shown.map(({ title }) => title), average].map((title, index) => (
             <Text
@@ -149,5 +142,8 @@ const styles = StyleSheet.create({
     paddingTop: GAP.xs,
   },
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: GAP.xs },
+  // For screen readers, which cannot look up at the heading.
+  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', opacity: 0 },
+  name: { textAlign: 'left' },
   figure: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 })

@@ -26,7 +26,9 @@ async function tick(name) {
 test('the term view leaves withheld cells empty and out of the average, also in its CSV', async () => {
   await term()
   await tap('Periods', 'Term view')
-  await screen.findByLabelText(/^Adam Rask,.* Sprint 2 none, Sprint 3 5.00, Average 3.75$/)
+  expect(await screen.findByRole('button', { name: /^Adam Rask/ })).toHaveTextContent(
+    /Sprint 2 –, Sprint 3 5.00, Average 3.75$/,
+  )
   await tap('Download CSV')
   await waitFor(() => expect(phone.shared).toHaveLength(1))
   expect(phone.shared[0].bytes.subarray(3).toString().split('\r\n').slice(0, 3)).toEqual([
