@@ -188,7 +188,7 @@ test('shares a rubric as a CSV and as a handout', async ({ classroom }) => {
   const { content } = await download(page, /^Export as CSV/)
   await tap(page, 'New rubric', "A colleague's CSV file")
   await chooseFile(page, content.replace(',2,', ',lots,'))
-  await expect(text(page, 'Line 3: Weight must be')).toBeVisible()
+  await expect(text(page, 'Line 4: Weight must be')).toBeVisible()
   await chooseFile(page, content.replace('Presentation', 'Talks'))
   await tap(page, 'Add to my rubrics')
   await expect(button(page, /^Talks 1–4 · 4 criteria/)).toBeVisible()

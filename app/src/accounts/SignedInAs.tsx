@@ -8,15 +8,15 @@ import { Line } from '../ui/Stack'
 import { Text } from '../ui/Text'
 import { useSignOut } from './useSignOut'
 
-/** On every student screen, because devices are shared. */
+/** On every student screen, because devices are shared. Quiet, so that it is not taken for the classmate being rated. */
 export function SignedInAs({ me }: { me: Me | undefined }): ReactNode {
   const { name } = useStudent()
   return (
     <Line style={useColumn()}>
-      <Icon name="person-circle-outline" />
-      <Text size="small" grow numberOfLines={2}>
+      <Icon name="person-circle-outline" size={18} tone="muted" />
+      <Text size="caption" tone="muted" grow numberOfLines={2}>
         Signed in as{' '}
-        <Text size="small" weight="bold">
+        <Text size="caption" tone="muted" weight="medium">
           {me ? shownName(me) : name}
         </Text>
       </Text>

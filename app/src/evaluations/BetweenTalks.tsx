@@ -5,6 +5,8 @@ import { Message } from '../ui/Message'
 import { Page } from '../ui/Page'
 import { Row, Rows } from '../ui/Row'
 import { useEvaluationDrafts } from './drafts'
+import { PassOnButton } from './PassOnButton'
+import { Receipt, type Sent } from './Receipt'
 import { ABSENT } from './wording'
 
 function whatNow({
@@ -35,15 +37,18 @@ function whatNow({
 
 export function BetweenTalks({
   period,
+  sent,
   onChoose,
 }: {
   period: MyPeriod
+  sent: Sent | undefined
   onChoose: (talk: Classmate) => void
 }): ReactNode {
   const drafts = useEvaluationDrafts()
   const unsent = period.state === 'open' ? period.targets.filter(({ done }) => !done) : []
   return (
-    <Page centred>
+    <Page centred footer={period.state !== 'open' && <PassOnButton />}>
+      <Receipt sent={sent} />
       <Message {...whatNow(period)} />
       {unsent.length > 0 && (
         <Card title="Earlier talks still to rate" rows>

@@ -1,6 +1,12 @@
-import { commentText, hasCode, LIMITS, type Classmate, type MyPeriod } from '@classround/core'
+import {
+  commentChecker,
+  commentText,
+  hasCode,
+  LIMITS,
+  type Classmate,
+  type MyPeriod,
+} from '@classround/core'
 import { zodResolver } from '@hookform/resolvers/zod'
-import { useNavigation } from '@react-navigation/native'
 import { useCallback, useEffect, useLayoutEffect, useState, type ReactNode } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 import { z } from 'zod'
@@ -8,25 +14,35 @@ import { useDraft } from '../api/useDraft'
 import { useOnline } from '../api/useOnline'
 import { useWriteActions } from '../api/useWrite'
 import type { Writer } from '../api/writer'
-import { RubricQuestions, scoreText } from '../rubrics/RubricQuestions'
+import { CommentCard } from '../rubrics/CommentCard'
+import { RubricQuestions } from '../rubrics/RubricQuestions'
+import { scoreText } from '../rubrics/wording'
 import { Button } from '../ui/Button'
-import { Card } from '../ui/Card'
 import { Notice } from '../ui/Notice'
 import { Page } from '../ui/Page'
 import { Line } from '../ui/Stack'
 import { Hint, Text } from '../ui/Text'
 import { FormField } from '../ui/TextField'
+import { Deadline } from './Deadline'
 import { useEvaluationDrafts, type EvaluationDraft } from './drafts'
+import { FormOpening } from './FormOpening'
+import { Receipt, type Sent } from './Receipt'
+import { FLAG_WARNINGS, type Outcome } from './wording'
 
 const BLANK: EvaluationDraft = { scores: {}, comment: '' }
-const draftSchema = z.object({ scores: z.record(z.string(), z.number()), comment: commentText })
-
-export type Outcome = 'submitted' | 'already_submitted' | 'not_assigned'
+const COMMENT_RULES = {
+  optional: commentText,
+  required: commentText.min(1, 'Write a comment. Your teacher asks for one on each form.'),
+  // It is not sent, so nothing in it is wrong.
+  off: z.string(),
+}
 
 interface EvaluationFieldsProps {
   period: MyPeriod
   target: Classmate
   name: string
+  /** The form before this one. */
+  sent: Sent | undefined
   /** Above Submit, where it is seen however far the form has been scrolled. */
   news?: ReactNode
   wayOut?: ReactNode
@@ -38,19 +54,22 @@ export function EvaluationFields({
   period,
   target,
   name,
+  sent,
   news,
   wayOut,
   onSending,
   onDone,
 }: EvaluationFieldsProps): ReactNode {
-  const { rubric, commentsClosed } = period
-  const { navigate } = useNavigation()
+  const { rubric, commentsClosed, closesAt, me } = period
+  const rule = commentsClosed ? 'off' : period.comments
   const { confirm: ask } = useWriteActions()
   const online = useOnline()
   const draft = useDraft<EvaluationDraft>(useEvaluationDrafts().keyOf(period.id, target.id))
   const { control, handleSubmit, setValue, getValues, subscribe, reset } = useForm<EvaluationDraft>(
     {
-      resolver: commentsClosed ? undefined : zodResolver(draftSchema),
+      resolver: zodResolver(
+        z.object({ scores: z.record(z.string(), z.number()), comment: COMMENT_RULES[rule] }),
+      ),
       defaultValues: draft.restored ?? BLANK,
     },
   )
@@ -94,7 +113,8 @@ export function EvaluationFields({
   }
 
   function confirm(values: EvaluationDraft): void {
-    const comment = commentsClosed ? '' : values.comment
+    const comment = rule === 'off' ? '' : values.comment
+    const flags = commentChecker([me.displayName])([target.displayName])(comment)
     let tries = 0
     ask({
       title: `Submit for ${name}?`,
@@ -109,6 +129,9 @@ export function EvaluationFields({
             </Line>
           ))}
           {!!comment && <Text size="small">“{comment}”</Text>}
+          {flags.map((flag) => (
+            <Notice key={flag} kind="warning" text={FLAG_WARNINGS[flag]} spoken />
+          ))}
           <Hint>You cannot change this afterwards.</Hint>
         </>
       ),
@@ -142,6 +165,7 @@ export function EvaluationFields({
       footer={
         <>
           {news}
+          {closesAt && <Deadline closesAt={closesAt} onlyNear />}
           {commentsClosed && commented && scoresOnly}
           {!online && (
             <Notice
@@ -154,11 +178,8 @@ export function EvaluationFields({
         </>
       }
     >
-      <Notice
-        icon="eye-off-outline"
-        text="Nobody is shown what you gave. Your teacher can tell whom you rated, and wording can give you away."
-        action={{ label: 'More', onPress: () => navigate('Privacy') }}
-      />
+      <Receipt sent={sent} />
+      <FormOpening {...{ period, target, name }} />
       {wayOut}
       <RubricQuestions
         rubric={rubric}
@@ -166,21 +187,21 @@ export function EvaluationFields({
         onScore={onScore}
         attempts={attempts?.targetId === target.id ? attempts : undefined}
       />
-      {commentsClosed && !commented ? (
+      {period.comments === 'off' ? null : commentsClosed && !commented ? (
         scoresOnly
       ) : (
-        <Card>
+        <CommentCard prompt={rubric.commentPrompt}>
           <FormField
             control={control}
             name="comment"
-            label="Comment (optional)"
+            label={rule === 'required' ? 'Comment (required)' : 'Comment (optional)'}
             limit={LIMITS.comment}
             multiline
             numberOfLines={4}
             readOnly={commentsClosed}
             hint="Your teacher reads comments first. Be specific and kind."
           />
-        </Card>
+        </CommentCard>
       )}
     </Page>
   )

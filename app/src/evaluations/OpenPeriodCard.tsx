@@ -1,13 +1,13 @@
 import type { Answer } from '@classround/core'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
-import { momentText } from '../time/wording'
 import { Button } from '../ui/Button'
 import { Card } from '../ui/Card'
 import { Meter } from '../ui/Gauges'
 import { Notice } from '../ui/Notice'
 import { Pill } from '../ui/Pill'
-import { Hint, Text } from '../ui/Text'
+import { Text } from '../ui/Text'
+import { Deadline } from './Deadline'
 import { TalkInvitation } from './TalkInvitation'
 import { ABSENT, noFormsText } from './wording'
 
@@ -27,7 +27,7 @@ export function OpenPeriodCard({ period }: { period: Answer<'myPeriods'>[number]
         <>
           <Text size="heading">{`${done} of ${total} done`}</Text>
           <Meter share={done / total} />
-          {closesAt && <Hint>Closes {momentText(closesAt)}</Hint>}
+          {closesAt && done < total && <Deadline closesAt={closesAt} />}
           <Button
             kind={done < total ? 'filled' : 'outline'}
             label={done >= total ? 'See your list' : team ? 'Rate your team' : 'Rate classmates'}

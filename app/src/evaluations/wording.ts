@@ -1,5 +1,20 @@
-import type { MyPeriod } from '@classround/core'
-import type { Outcome } from './EvaluationFields'
+import type { CommentFlag, MyPeriod } from '@classround/core'
+
+export type Outcome = 'submitted' | 'already_submitted' | 'not_assigned'
+
+export const RESULTS_FOLLOW = 'You will see your results when your teacher releases them.'
+
+export const FLAG_WARNINGS: Record<CommentFlag, string> = {
+  insult: 'Your comment may hurt. Could you go back and say it kindly?',
+  name: 'Your comment seems to have your own name in it, which would show who wrote it.',
+}
+
+/** The first letters of a name's first two words. */
+export const initialsOf = (name: string): string =>
+  (name.match(/[\p{L}\p{N}]\S*/gu) ?? [name])
+    .slice(0, 2)
+    .map(([first = '']) => first.toUpperCase())
+    .join('')
 
 export const ABSENT =
   'You are marked absent, so you have nothing to rate. Tell your teacher if you are here.'

@@ -4,10 +4,18 @@ import type { ReactNode } from 'react'
 import { Card } from '../ui/Card'
 import { Disclosure } from '../ui/Disclosure'
 import { Figures, Meter } from '../ui/Gauges'
+import { Icon, type IconName } from '../ui/Icon'
 import { Message } from '../ui/Message'
 import { Divider, Line, Stack } from '../ui/Stack'
 import { Hint, Text } from '../ui/Text'
-import { methodText, nearestLevel, selfRatingText, withheldText } from './wording'
+import {
+  extremesOf,
+  methodText,
+  nearestLevel,
+  nextLevel,
+  selfRatingText,
+  withheldText,
+} from './wording'
 
 interface OutcomeCardsProps {
   title: string
@@ -20,6 +28,24 @@ interface OutcomeCardsProps {
   noComments?: string
   children?: ReactNode
 }
+
+const Highlight = ({
+  icon,
+  label,
+  text,
+}: {
+  icon: IconName
+  label: string
+  text: string
+}): ReactNode => (
+  <Line gap="md" accessible>
+    <Icon name={icon} size={22} />
+    <Stack gap="none" grow>
+      <Hint>{label}</Hint>
+      <Text weight="bold">{text}</Text>
+    </Stack>
+  </Line>
+)
 
 /** One student's results, the same for that student and for their teacher. */
 export function OutcomeCards({
@@ -48,6 +74,12 @@ export function OutcomeCards({
   const means = rubric.criteria.map(({ id }) => figureOf(outcome, id) ?? 0)
   const weights = rubric.criteria.map(({ weight }) => weight)
   const shares = weightShares(weights)
+  const extremes = extremesOf(
+    rubric.criteria.map((criterion) => criterion.title),
+    means,
+  )
+  const wayUp = (mean: number): number =>
+    (mean - rubric.scaleMin) / (rubric.scaleMax - rubric.scaleMin)
   return (
     <>
       <Card hero title={title}>
@@ -55,16 +87,28 @@ export function OutcomeCards({
           items={[
             { value: twoPlaces(weightedTotal), label: `Weighted total, of ${rubric.scaleMax}` },
             ...(summary ? [{ value: twoPlaces(summary.mean), label: 'Class mean' }] : []),
-            { value: evaluatorCount, label: 'Classmates rated' },
+            { value: evaluatorCount, label: 'Ratings from classmates' },
           ]}
         />
         {allowSelf && <Hint centred>Includes a self-rating, if one was given.</Hint>}
+        {extremes && (
+          <>
+            <Divider />
+            <Highlight icon="star-outline" label="Strongest" text={extremes.strongest} />
+            <Highlight
+              icon="trending-up-outline"
+              label="Most room to grow"
+              text={extremes.weakest}
+            />
+          </>
+        )}
       </Card>
-      <Card title="By criterion" aside={summary && <Hint>The mark is the class mean</Hint>}>
+      <Card title="By criterion">
         {rubric.criteria.map(({ id, title: criterion, levels }, index) => {
           const mean = means[index]!
           const classMean = summary?.criteria[index]?.mean
           const level = nearestLevel(rubric, levels, mean)
+          const next = nextLevel(rubric, levels, mean)
           return (
             <Stack key={id} gap="xs" accessible>
               <Line>
@@ -75,13 +119,22 @@ export function OutcomeCards({
                 <Text size="title">{twoPlaces(mean)}</Text>
               </Line>
               <Meter
-                share={mean / rubric.scaleMax}
-                mark={classMean === undefined ? undefined : classMean / rubric.scaleMax}
+                share={wayUp(mean)}
+                mark={classMean === undefined ? undefined : wayUp(classMean)}
               />
               {!!level && <Hint>{level}</Hint>}
+              {!!next && (
+                <Text size="small" tone="accent">
+                  {next}
+                </Text>
+              )}
             </Stack>
           )
         })}
+        <Text size="caption" tone="muted">
+          Bars run from {rubric.scaleMin} to {rubric.scaleMax}.
+          {summary && ' The upright line shows the class mean.'}
+        </Text>
       </Card>
       {children}
       <Card title={comments.length ? plural(comments.length, 'comment') : 'Comments'}>

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest'
-import { trendOf } from './wording'
+import { extremesOf, nextLevel, trendOf } from './wording'
 
 const period = (weightedTotal, scaleMin, scaleMax) => ({ weightedTotal, scaleMin, scaleMax })
 const points = (...history) => trendOf(history).points.map(({ text, share }) => [text, share])
@@ -36,4 +36,20 @@ it('shows a withheld period as a gap, whose scale changes nothing', () => {
   ])
   expect(points(period(3, 1, 5), period(null, 1, 5))).toEqual([['3.00', 0.5], gap])
   expect(trendOf([period(null, 1, 5), period(null, 1, 5)]).basis).toMatch(/^Too few/)
+})
+
+it('names every criterion of a tie, and none when all are level', () => {
+  expect(extremesOf(['A', 'B', 'C'], [4, 2.5, 4])).toEqual({ strongest: 'A, C', weakest: 'B' })
+  expect(extremesOf(['A', 'B'], [3, 3])).toBeNull()
+  expect(extremesOf(['A'], [3])).toBeNull()
+})
+
+it.each([
+  [['Low', 'Fair', '', 'Top'], 0.49, 'Next level (1): Fair'],
+  [['Low', 'Fair', '', 'Top'], 0.5, 'Next level (3): Top'],
+  [['Low', 'Fair', '', 'Top'], 2.5, ''],
+  [null, 1, 'Next level (2): Often'],
+])('finds the next worded level (%#)', (levels, mean, text) => {
+  const rubric = { scaleMin: 0, scaleMax: 3, scaleLabels: ['Never', 'Rarely', 'Often', 'Always'] }
+  expect(nextLevel(rubric, levels, mean)).toBe(text)
 })

@@ -1,4 +1,12 @@
-import { MIN_EVALUATORS, percentOf, plural, scaleRange, textAt, twoPlaces } from '@classround/core'
+import {
+  MIN_EVALUATORS,
+  percentOf,
+  plural,
+  scalePoints,
+  scaleRange,
+  textAt,
+  twoPlaces,
+} from '@classround/core'
 import type { Report, RubricView, StudentSheet } from '@classround/core'
 
 export const figureText = (value: number | null | undefined): string =>
@@ -13,7 +21,7 @@ export const selfRatingText = (allowSelf: boolean): string =>
     : 'Self-ratings are not included.'
 
 export const withheldText = (evaluatorCount: number): string =>
-  `Rated by ${plural(evaluatorCount, 'classmate')}. Results need at least ${MIN_EVALUATORS}, so that nobody's rating can be singled out.`
+  `Rated by ${plural(evaluatorCount, 'classmate')}. Results need at least ${MIN_EVALUATORS}, so that nobody's rating can be singled out. This is final: the period takes no more ratings. It says nothing about the quality of the work.`
 
 export const methodText = (rubric: RubricView): string =>
   `Each criterion is scored ${scaleRange(rubric)}, and its mean is rounded half up to 2 places. The total is the weighted average of those rounded means.`
@@ -23,6 +31,25 @@ export const nearestLevel = (rubric: RubricView, levels: string[] | null, mean: 
   [textAt(rubric, rubric.scaleLabels, mean), textAt(rubric, levels, mean)]
     .filter(Boolean)
     .join(': ')
+
+/** The first described level above a mean's own, or failing any, the first labelled one. */
+export function nextLevel(rubric: RubricView, levels: string[] | null, mean: number): string {
+  const wording = levels ?? rubric.scaleLabels
+  const next = scalePoints(rubric).find(
+    (point) => point > Math.round(mean) && textAt(rubric, wording, point),
+  )
+  return next === undefined ? '' : `Next level (${next}): ${textAt(rubric, wording, next)}`
+}
+
+/** The titles with the highest and the lowest mean, ties included. Null when all are level. */
+export function extremesOf(
+  titles: string[],
+  means: number[],
+): { strongest: string; weakest: string } | null {
+  const [highest, lowest] = [Math.max(...means), Math.min(...means)]
+  const at = (mean: number): string => titles.filter((_, index) => means[index] === mean).join(', ')
+  return highest === lowest ? null : { strongest: at(highest), weakest: at(lowest) }
+}
 
 export interface Trend {
   basis: string

@@ -1,3 +1,4 @@
+import { LIMITS } from '@classround/core'
 import { useState, type ReactNode } from 'react'
 import { Button } from '../ui/Button'
 import { Card } from '../ui/Card'
@@ -83,6 +84,17 @@ export function RubricEditor({ opening }: { opening: RubricDraft }): ReactNode {
         </Card>
         <ScaleCard form={form} />
         <CriteriaCard form={form} openId={openId} setOpenId={setOpenId} />
+        <Card>
+          <FormField
+            control={form.control}
+            name="commentPrompt"
+            label="Comment prompt (optional)"
+            placeholder="e.g. One thing that worked, and one next step."
+            hint="Students see this above the comment box."
+            limit={LIMITS.commentPrompt}
+            multiline
+          />
+        </Card>
         <WorkedExample form={form} />
       </FormPage>
     </Screen>

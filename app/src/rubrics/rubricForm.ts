@@ -22,6 +22,8 @@ export interface RubricValues {
   scaleMax: string
   scaleLabels: string[]
   criteria: CriterionValues[]
+  /** Absent from a draft that version 0.1 stored. */
+  commentPrompt?: string
   /** Absent until the scale is changed. Each point then shows the slot with its own number. */
   layout?: Layout
 }
@@ -43,6 +45,7 @@ export const blankRubric = (criterionId: string): RubricValues => ({
   scaleMax: '5',
   scaleLabels: intoSlots(0),
   criteria: [blankCriterion(criterionId)],
+  commentPrompt: '',
 })
 
 export const toValues = ({
@@ -51,11 +54,13 @@ export const toValues = ({
   scaleMax,
   scaleLabels,
   criteria,
+  commentPrompt,
 }: RubricContent): RubricValues => ({
   name,
   scaleMin: String(scaleMin),
   scaleMax: String(scaleMax),
   scaleLabels: intoSlots(scaleMin, scaleLabels),
+  commentPrompt: commentPrompt ?? '',
   criteria: criteria.map(({ id, title, description, weight, levels }) => ({
     id,
     title,
@@ -75,6 +80,7 @@ export function toContent(values: RubricValues): RubricContent {
     scaleMin: readDecimal(values.scaleMin),
     scaleMax: readDecimal(values.scaleMax),
     scaleLabels: inRange(values.scaleLabels),
+    commentPrompt: values.commentPrompt || null,
     criteria: values.criteria.map((criterion): CriterionContent => ({
       ...criterion,
       weight: readDecimal(criterion.weight),
@@ -98,6 +104,6 @@ export function problemsIn(values: RubricValues): FieldProblem[] {
     return { field: field.join('.'), message }
   })
   const section = ({ field }: FieldProblem): number =>
-    ['name', 'scale', 'criteria'].findIndex((start) => field.startsWith(start))
+    ['name', 'scale', 'criteria', 'commentPrompt'].findIndex((start) => field.startsWith(start))
   return problems.sort((a, b) => section(a) - section(b))
 }

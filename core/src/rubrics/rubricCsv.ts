@@ -16,6 +16,7 @@ export interface RubricFile {
 
 const TITLE_HEADINGS = ['criterion', 'criteria', 'title']
 const NAME_HEADINGS = ['rubric', 'rubricname', 'name']
+const PROMPT_HEADINGS = ['commentprompt']
 const POINT_HEADING = /^(\d+)(?:[.,]0+)?(?:\s*[=:–-]\s*(.*))?$/s
 const LAYOUT = 'Use a header row like: Criterion, Description, Weight, 1, 2, 3, 4.'
 
@@ -25,6 +26,7 @@ export function rubricCsv(rubric: RubricContent): string {
     [String(point), textAt(rubric, rubric.scaleLabels, point)].filter(Boolean).join(' = ')
   return writeCsv([
     ['Rubric name', rubric.name],
+    ...(rubric.commentPrompt ? [['Comment prompt', rubric.commentPrompt]] : []),
     ['Criterion', 'Description', 'Weight', ...points.map(heading)],
     ...rubric.criteria.map(({ title, description, weight, levels }) => [
       title,
@@ -52,10 +54,16 @@ function pointColumns(header: CsvRecord): { column: number; point: number; label
     .sort((a, b) => a.point - b.point)
 }
 
-function nameAbove(above: CsvRecord[]): { name: string; line: number } | undefined {
+/** The text beside one of these headings, in the rows above the header. */
+function settingIn(
+  above: CsvRecord[],
+  headings: string[],
+): { text: string; line: number } | undefined {
   for (const record of above) {
-    const at = record.cells.findIndex((cell) => NAME_HEADINGS.includes(headingKey(cell)))
-    if (at >= 0) return { name: cellText(record, at + 1), line: record.line }
+    const at = record.cells.findIndex(
+      (cell, column) => headings.includes(headingKey(cell)) && cellText(record, column + 1),
+    )
+    if (at >= 0) return { text: cellText(record, at + 1), line: record.line }
   }
   return undefined
 }
@@ -82,12 +90,14 @@ export function readRubricCsv(
   const keys = header.cells.map(headingKey)
   const weightColumn = keys.findIndex((key) => key.startsWith('weight'))
   const descriptionColumn = keys.findIndex((key) => key.startsWith('description'))
-  const named = nameAbove(table.above)
+  const named = settingIn(table.above, NAME_HEADINGS)
+  const prompt = settingIn(table.above, PROMPT_HEADINGS)
   const rubric: RubricContent = {
-    name: named?.name || clipText(fileName.replace(/\.\w+$/, ''), LIMITS.rubricName),
+    name: named?.text ?? clipText(fileName.replace(/\.\w+$/, ''), LIMITS.rubricName),
     scaleMin,
     scaleMax: scaleMin + points.length - 1,
     scaleLabels: nullIfBlank(points.map(({ label }) => label)),
+    commentPrompt: prompt?.text ?? null,
     criteria: rows.map((row) => ({
       id: newId(),
       title: cellText(row, keys.findIndex(isTitle)),
@@ -99,7 +109,7 @@ export function readRubricCsv(
 
   const checked = rubricInput.safeParse(rubric)
   const errors = (checked.error?.issues ?? []).map(({ path: [field, index], message }) => {
-    const row = field === 'name' ? named : field === 'criteria' ? rows[Number(index)] : header
+    const row = { name: named, commentPrompt: prompt, criteria: rows[Number(index)] }[String(field)]
     return { line: (row ?? header).line, message }
   })
   for (const { line, cells } of [...table.above, header, ...rows]) {

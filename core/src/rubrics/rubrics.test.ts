@@ -19,7 +19,8 @@ const withoutIds = (rubric) => ({
 it('has at least five starters, all valid and fully described', () => {
   expect(STARTERS.length).toBeGreaterThanOrEqual(5)
   for (const starter of STARTERS) {
-    const { criteria } = rubricInput.parse(starterRubric(starter, randomUUID))
+    const { criteria, commentPrompt } = rubricInput.parse(starterRubric(starter, randomUUID))
+    expect(commentPrompt).toMatch(/one/i)
     expect(criteria.flatMap((c) => c.levels)).not.toContain('')
   }
 })
@@ -67,7 +68,13 @@ it('shows equal shares for equal weights, and none as 0% or wrongly as 100%', ()
 
 describe('rubric files', () => {
   it('returns the same rubric after export and import', () => {
-    const piece = fc.constantFrom(...'ab1=+-@\'",;|\t\n é李😀', 'Criterion', 'Name', 'sep=')
+    const piece = fc.constantFrom(
+      ...'ab1=+-@\'",;|\t\n é李😀',
+      'Criterion',
+      'Name',
+      'Comment prompt',
+      'sep=',
+    )
     const text = fc.string({ unit: piece, maxLength: 4 })
     const required = text.filter((value) => value.trim() !== '')
     const rubrics = fc
@@ -87,6 +94,7 @@ describe('rubric files', () => {
         return fc
           .record({
             name: required,
+            commentPrompt: text,
             scaleLabels: perPoint,
             criteria: fc.array(criterion, { minLength: 1, maxLength: 12 }),
           })
@@ -102,6 +110,7 @@ describe('rubric files', () => {
         const parsed = rubricInput.parse(input)
         const stored = {
           ...parsed,
+          commentPrompt: parsed.commentPrompt || null,
           scaleLabels: nullIfBlank(parsed.scaleLabels),
           criteria: parsed.criteria.map((c) => ({
             ...c,
@@ -138,6 +147,9 @@ describe('rubric files', () => {
       { line: 4, message: expect.stringMatching(/more cells/) },
     ])
     expect(read('Criterion,Low,2,3\nA,x,y,z').errors[0].message).toMatch(/^Column 2 /)
+    expect(read(`Name,A\nComment prompt,${'x'.repeat(201)}\nCriterion,1,2\nA`).errors).toEqual([
+      { line: 2, message: expect.stringMatching(/prompt can have at most 200/) },
+    ])
     expect(read('Criterion,1,3\nA').problem).toMatch(/each point/)
   })
 })

@@ -2,12 +2,13 @@ import { shownName, type Classmate } from '@classround/core'
 import type { ReactNode } from 'react'
 import { SignedInAs } from '../../accounts/SignedInAs'
 import { useStudent } from '../../api/SessionProvider'
+import { Deadline } from '../../evaluations/Deadline'
 import { useEvaluationDrafts } from '../../evaluations/drafts'
 import { nextPending } from '../../evaluations/nextPending'
+import { PassOnButton } from '../../evaluations/PassOnButton'
 import { useMyPeriod } from '../../evaluations/useMyPeriod'
-import { ABSENT, noFormsText } from '../../evaluations/wording'
+import { ABSENT, noFormsText, RESULTS_FOLLOW } from '../../evaluations/wording'
 import type { ScreenProps } from '../../navigation/routes'
-import { momentText } from '../../time/wording'
 import { Button } from '../../ui/Button'
 import { Card } from '../../ui/Card'
 import { CardList, idOf } from '../../ui/CardList'
@@ -17,7 +18,7 @@ import { Notice } from '../../ui/Notice'
 import { Pill } from '../../ui/Pill'
 import { Row } from '../../ui/Row'
 import { Screen } from '../../ui/Screen'
-import { Hint, Text } from '../../ui/Text'
+import { Text } from '../../ui/Text'
 
 export function EvaluateListScreen({
   route: {
@@ -45,9 +46,10 @@ export function EvaluateListScreen({
     <Screen title={query.data?.title ?? 'Classmates'}>
       <SignedInAs me={query.data?.me} />
       <Loaded query={query}>
-        {({ targets, closesAt, mode, team, absent }) => {
+        {({ targets, closesAt, mode, team, absent, instructions }) => {
           const done = targets.filter((target) => target.done).length
           const next = nextPending(targets)
+          const finished = open && !absent && !next && done > 0
           return (
             <CardList
               items={targets}
@@ -61,22 +63,22 @@ export function EvaluateListScreen({
                   {(absent || targets.length === 0) && (
                     <Notice text={absent ? ABSENT : noFormsText({ mode, team })} />
                   )}
-                  {open && !absent && !next && done > 0 && (
-                    <Notice
-                      kind="good"
-                      text="All done. You will see your results when your teacher releases them."
-                    />
-                  )}
-                  {open && next && closesAt && <Hint>Closes {momentText(closesAt)}</Hint>}
+                  {finished && <Notice kind="good" text={`All done. ${RESULTS_FOLLOW}`} />}
+                  {open && next && !!instructions && <Text>{instructions}</Text>}
+                  {open && next && closesAt && <Deadline closesAt={closesAt} />}
                 </Card>
               }
               footer={
-                open &&
-                next && (
-                  <Button
-                    label={done > 0 ? 'Continue rating' : 'Start rating'}
-                    onPress={() => rate(next)}
-                  />
+                finished ? (
+                  <PassOnButton />
+                ) : (
+                  open &&
+                  next && (
+                    <Button
+                      label={done > 0 ? 'Continue rating' : 'Start rating'}
+                      onPress={() => rate(next)}
+                    />
+                  )
                 )
               }
             />

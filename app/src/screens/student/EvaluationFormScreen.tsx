@@ -3,18 +3,18 @@ import { useState, type ReactNode } from 'react'
 import { SignedInAs } from '../../accounts/SignedInAs'
 import { useStudent } from '../../api/SessionProvider'
 import { useEvaluationDrafts } from '../../evaluations/drafts'
-import { EvaluationFields, type Outcome } from '../../evaluations/EvaluationFields'
+import { EvaluationFields } from '../../evaluations/EvaluationFields'
 import { nextPending } from '../../evaluations/nextPending'
+import { PassOnButton } from '../../evaluations/PassOnButton'
+import { Receipt, type Sent } from '../../evaluations/Receipt'
 import { useMyPeriod } from '../../evaluations/useMyPeriod'
-import { ABSENT, OUTCOME_TEXT } from '../../evaluations/wording'
+import { ABSENT, OUTCOME_TEXT, RESULTS_FOLLOW, type Outcome } from '../../evaluations/wording'
 import type { ScreenProps } from '../../navigation/routes'
 import { Loaded } from '../../ui/Loaded'
 import { Message } from '../../ui/Message'
 import { Page } from '../../ui/Page'
 import { Screen } from '../../ui/Screen'
 import { Text } from '../../ui/Text'
-import { useToast } from '../../ui/Toasts'
-import { useGoBack } from '../../ui/useGoBack'
 
 export function EvaluationFormScreen({
   route: { params },
@@ -22,32 +22,29 @@ export function EvaluationFormScreen({
 }: ScreenProps<'EvaluationForm'>): ReactNode {
   const { periodId } = params
   const { studentId } = useStudent()
-  const toast = useToast()
-  const goBack = useGoBack()
   const drafts = useEvaluationDrafts()
   const query = useMyPeriod(periodId)
   const targets = query.data?.targets ?? []
   // Held whole, because a classmate who leaves drops off the list.
-  const [chosen, choose] = useState<Classmate & { sending?: boolean }>()
+  const [chosen, choose] = useState<Classmate & { sending?: boolean; over?: boolean }>()
+  const [sent, setSent] = useState<Sent>()
   // After a reload there is no classmate in the address, so unfinished work comes first.
   const first = chosen
     ? undefined
     : (targets.find(({ id }) => id === params.targetId) ??
       targets.find((one) => drafts.has(periodId, one)) ??
       nextPending(targets))
-  if (first) choose(first)
+  // With nobody left the finish shows, until a latecomer joins the list.
+  const next = chosen?.over ? nextPending(targets, chosen.id) : first
+  if (next) choose(next)
   const listed = targets.find(({ id }) => id === chosen?.id)
-  const target = listed ?? chosen
+  const target = chosen?.over ? undefined : (listed ?? chosen)
   const nameOf = (classmate: Classmate): string =>
     shownName(classmate) + (classmate.id === studentId ? ' (you)' : '')
 
-  function moveOn(): void {
-    const next = nextPending(targets, target?.id)
-    if (next) choose(next)
-    else goBack()
-  }
+  const moveOn = (): void => choose({ ...target!, sending: false, over: true })
   function report(outcome: Outcome): void {
-    toast(OUTCOME_TEXT[outcome](nameOf(target!)))
+    setSent({ outcome, name: nameOf(target!) })
     moveOn()
   }
 
@@ -55,7 +52,7 @@ export function EvaluationFormScreen({
   const back = { label: 'Back to the list', onPress: navigation.goBack }
   return (
     <Screen
-      title={target ? nameOf(target) : 'Rate a classmate'}
+      title={target ? nameOf(target) : (query.data?.title ?? 'Rate a classmate')}
       actions={
         target && (
           <Text size="small">
@@ -71,15 +68,29 @@ export function EvaluationFormScreen({
           if (period.state === 'open' && target && (chosen?.sending || listed?.done === false)) {
             return (
               <EvaluationFields
-                {...{ period, target }}
+                {...{ period, target, sent }}
                 name={nameOf(target)}
                 onSending={() => choose({ ...target, sending: true })}
                 onDone={report}
               />
             )
           }
+          if (period.state === 'open' && !period.absent && !target && done > 0) {
+            return (
+              <Page centred footer={<PassOnButton />}>
+                <Receipt sent={sent} />
+                <Message
+                  icon="checkmark-done-outline"
+                  title="All done. Thank you!"
+                  text={RESULTS_FOLLOW}
+                  action={{ ...back, kind: 'outline' }}
+                />
+              </Page>
+            )
+          }
           return (
             <Page centred>
+              {!target && <Receipt sent={sent} />}
               {period.state !== 'open' ? (
                 <Message
                   icon="lock-closed-outline"

@@ -3,6 +3,7 @@ import { SignedInAs } from '../../accounts/SignedInAs'
 import { UNCACHED, useRead } from '../../api/useRead'
 import type { ScreenProps } from '../../navigation/routes'
 import { OutcomeCards } from '../../results/OutcomeCards'
+import { TrendCard } from '../../results/TrendCard'
 import { Loaded } from '../../ui/Loaded'
 import { Message } from '../../ui/Message'
 import { Notice } from '../../ui/Notice'
@@ -24,7 +25,9 @@ export function MyResultsScreen({ route }: ScreenProps<'MyResults'>): ReactNode 
               />
             )}
             {results.hasResult ? (
-              <OutcomeCards {...results} outcome={results} />
+              <OutcomeCards {...results} outcome={results}>
+                {results.history.length > 1 && <TrendCard history={results.history} />}
+              </OutcomeCards>
             ) : (
               <Message
                 icon="mic-off-outline"

@@ -38,12 +38,10 @@ export function StudentHomeScreen({ navigation }: ScreenProps<'StudentHome'>): R
       <SignedInAs me={query.data?.me} />
       <Loaded query={query}>
         {({ periods }) => {
-          const released = periods.filter(
-            ({ state, hasResult }) => state === 'released' && hasResult,
-          )
+          const ended = periods.filter(({ state, hasResult }) => state !== 'open' && hasResult)
           return (
             <Page>
-              {released.length === 0 && periods.every(({ state }) => state !== 'open') && (
+              {ended.length === 0 && periods.every(({ state }) => state !== 'open') && (
                 <Message
                   icon="hourglass-outline"
                   title="Nothing to do yet"
@@ -60,17 +58,26 @@ export function StudentHomeScreen({ navigation }: ScreenProps<'StudentHome'>): R
                 .map((period) => (
                   <OpenPeriodCard key={period.id} period={period} />
                 ))}
-              {released.length > 0 && (
+              {ended.length > 0 && (
                 <Card title="Your results" rows>
                   <Rows>
-                    {released.map(({ id, title }) => (
-                      <Row
-                        key={id}
-                        icon="ribbon-outline"
-                        title={title}
-                        onPress={() => navigation.navigate('MyResults', { periodId: id })}
-                      />
-                    ))}
+                    {ended.map(({ id, title, state }) =>
+                      state === 'released' ? (
+                        <Row
+                          key={id}
+                          icon="ribbon-outline"
+                          title={title}
+                          onPress={() => navigation.navigate('MyResults', { periodId: id })}
+                        />
+                      ) : (
+                        <Row
+                          key={id}
+                          icon="hourglass-outline"
+                          title={title}
+                          meta="Closed, and waiting for results"
+                        />
+                      ),
+                    )}
                   </Rows>
                 </Card>
               )}

@@ -1,19 +1,19 @@
 import { shownName, type Classmate, type MyPeriod } from '@classround/core'
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { SignedInAs } from '../../accounts/SignedInAs'
 import { useWriteActions } from '../../api/useWrite'
 import { BetweenTalks } from '../../evaluations/BetweenTalks'
 import { useEvaluationDrafts } from '../../evaluations/drafts'
 import { EvaluationFields } from '../../evaluations/EvaluationFields'
+import type { Sent } from '../../evaluations/Receipt'
 import { useMyPeriod } from '../../evaluations/useMyPeriod'
 import { useTalkForm } from '../../evaluations/useTalkForm'
-import { ABSENT, OUTCOME_TEXT } from '../../evaluations/wording'
+import { ABSENT } from '../../evaluations/wording'
 import type { ScreenProps } from '../../navigation/routes'
 import { Button } from '../../ui/Button'
 import { Loaded } from '../../ui/Loaded'
 import { Notice } from '../../ui/Notice'
 import { Screen } from '../../ui/Screen'
-import { useToast } from '../../ui/Toasts'
 
 /** What has changed in the room since this form was begun. */
 function newsFor({ onStage, targets, absent }: MyPeriod, talk: Classmate): string | undefined {
@@ -30,7 +30,7 @@ export function TalksScreen({ route }: ScreenProps<'Talks'>): ReactNode {
   const { talk, due, choose, hold, finish } = useTalkForm(periodId, query.data)
   const { keepOnly } = useEvaluationDrafts()
   const { confirm } = useWriteActions()
-  const toast = useToast()
+  const [sent, setSent] = useState<Sent>()
 
   const skip = (missed: Classmate): void =>
     confirm({
@@ -41,6 +41,7 @@ export function TalksScreen({ route }: ScreenProps<'Talks'>): ReactNode {
         hold()
         await api.skipTalk(periodId, { targetStudentId: missed.id })
         keepOnly(periodId, (id) => id !== missed.id)
+        setSent(undefined)
         finish()
       },
     })
@@ -50,7 +51,7 @@ export function TalksScreen({ route }: ScreenProps<'Talks'>): ReactNode {
       <SignedInAs me={query.data?.me} />
       <Loaded query={query}>
         {(period) => {
-          if (!talk) return <BetweenTalks period={period} onChoose={choose} />
+          if (!talk) return <BetweenTalks period={period} sent={sent} onChoose={choose} />
           const news = newsFor(period, talk)
           const action = due && { label: 'Switch', onPress: () => choose(due) }
           return (
@@ -58,6 +59,7 @@ export function TalksScreen({ route }: ScreenProps<'Talks'>): ReactNode {
               period={period}
               target={talk}
               name={shownName(talk)}
+              sent={sent}
               news={
                 news && (
                   <Notice
@@ -79,7 +81,7 @@ export function TalksScreen({ route }: ScreenProps<'Talks'>): ReactNode {
               }
               onSending={hold}
               onDone={(outcome) => {
-                toast(OUTCOME_TEXT[outcome](shownName(talk)))
+                setSent({ outcome, name: shownName(talk) })
                 finish()
               }}
             />

@@ -9,6 +9,7 @@ import { useState, type ReactNode } from 'react'
 import { Controller, useController, useWatch } from 'react-hook-form'
 import { UNCACHED, useRead } from '../../api/useRead'
 import { useSavingForm } from '../../api/useSavingForm'
+import { GuidanceFields } from '../../evaluations/GuidanceFields'
 import type { ScreenProps } from '../../navigation/routes'
 import { CloseTimeField } from '../../periods/CloseTimeField'
 import { RubricChoice } from '../../periods/RubricChoice'
@@ -57,6 +58,8 @@ function PeriodFields({
     mode: 'class' as const,
     presenters: [],
     allowSelf: false,
+    instructions: null,
+    comments: 'optional' as const,
     closesAt: null,
     peersEach: suggestsFewer(students) ? SUGGESTED_PEERS : null,
   }
@@ -147,6 +150,7 @@ function PeriodFields({
           )}
         />
       </Card>
+      <GuidanceFields control={control} />
     </FormPage>
   )
 }
