@@ -1,5 +1,6 @@
 import { deleteExpired } from './accounts/queries'
 import { RESET_LIFETIME } from './accounts/service'
+import { reviewsAhead } from './comments/preparation'
 import { describeFault, instant, MINUTE, type Context } from './context'
 import { sweep } from './deletion'
 import { closeDuePeriods } from './periods/queries'
@@ -45,6 +46,10 @@ export function scheduleHousekeeping(context: Context): () => Promise<void> {
   }
   const chores = [
     every(SWEEP_EVERY_MS, () => sweep(context, () => stopped)),
+    every(
+      SWEEP_EVERY_MS,
+      reviewsAhead(context, () => stopped),
+    ),
     every(ROUTINE_EVERY_MS, () => routine(context)),
   ]
   return async () => {

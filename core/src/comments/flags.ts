@@ -14,11 +14,13 @@ export function commentChecker(
   names: string[],
 ): (recipients: string[]) => (text: string) => CommentFlag[] {
   const insults = insultFinder()
+  const mentionsExcept = mentionFinder(names)
   return (recipients) => {
-    const mentions = mentionFinder(names, recipients)
+    const mentions = mentionsExcept(recipients)
     return (text) => {
       const folded = foldText(text)
-      const found = { insult: insults(folded), name: mentions(text, folded) }
+      const words = folded.split(/\s+/)
+      const found = { insult: insults(folded, words), name: mentions(text, words) }
       return COMMENT_FLAGS.filter((flag) => found[flag])
     }
   }

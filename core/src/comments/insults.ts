@@ -1,4 +1,5 @@
 import { englishDataset, englishRecommendedTransformers, RegExpMatcher } from 'obscenity'
+import { remembering } from './remembering'
 
 /** Unkind without being obscene, so the library has none of them. */
 // prettier-ignore
@@ -20,23 +21,12 @@ const isObscene = (text: string): boolean =>
     ...englishRecommendedTransformers,
   })).hasMatch(text)
 
-const REMEMBERED = 20_000
-
 /**
  * Makes a rough check for insults in English. The library is slow and a class repeats its words, so
  * it is asked about each word once, and about a whole text only to confirm a word in its context.
  */
-export function insultFinder(): (folded: string) => boolean {
-  const verdicts = new Map<string, boolean>()
-  function isSuspect(word: string): boolean {
-    let verdict = verdicts.get(word)
-    if (verdict === undefined) {
-      verdict = isObscene(word)
-      if (verdicts.size < REMEMBERED) verdicts.set(word, verdict)
-    }
-    return verdict
-  }
-  return (folded) =>
-    PUT_DOWN.test(folded.replaceAll('’', "'")) ||
-    (folded.split(/\s+/).some(isSuspect) && isObscene(folded))
+export function insultFinder(): (folded: string, words: string[]) => boolean {
+  const isSuspect = remembering(isObscene)
+  return (folded, words) =>
+    PUT_DOWN.test(folded.replaceAll('’', "'")) || (words.some(isSuspect) && isObscene(folded))
 }

@@ -1,4 +1,5 @@
 import { foldText } from '../text'
+import { remembering } from './remembering'
 
 /** Names that are also everyday words. They count only with a capital, in mid-sentence. */
 const EVERYDAY = new Set(
@@ -19,24 +20,33 @@ const partsOf = (name: string): string[] =>
     .split(NOT_A_LETTER)
     .filter((part) => part.length >= 2)
 
-/** Makes a check for any part of these people's names, other than the parts that `except` share. */
+const needsCapital = (part: string): boolean =>
+  EVERYDAY.has(part) || (part.length === 2 && part < '{')
+
+const capitalised = (text: string, part: string): boolean =>
+  new RegExp(
+    `[^.!?\\s]\\s*(?<!\\p{L})${part[0]!.toUpperCase()}${part.slice(1)}(?!\\p{L})`,
+    'u',
+  ).test(text)
+
+/** Makes checks for any part of these people's names, other than the parts that `except` share. */
 export function mentionFinder(
   names: string[],
-  except: string[],
-): (text: string, folded: string) => boolean {
-  const allowed = new Set(except.flatMap(partsOf))
-  const parts = new Set(names.flatMap(partsOf).filter((part) => !allowed.has(part)))
+): (except: string[]) => (text: string, words: string[]) => boolean {
+  const parts = new Set(names.flatMap(partsOf))
   const unspaced = [...parts].filter((part) => UNSPACED.test(part))
-  const needsCapital = (part: string): boolean =>
-    EVERYDAY.has(part) || (part.length === 2 && part < '{')
-  const capitalised = (text: string, part: string): boolean =>
-    new RegExp(
-      `[^.!?\\s]\\s*(?<!\\p{L})${part[0]!.toUpperCase()}${part.slice(1)}(?!\\p{L})`,
-      'u',
-    ).test(text)
-  return (text, folded) =>
-    unspaced.some((part) => folded.includes(part)) ||
-    folded
-      .split(NOT_A_LETTER)
-      .some((word) => parts.has(word) && (!needsCapital(word) || capitalised(text, word)))
+  // A class repeats its words, so each is taken apart once.
+  const partsIn = remembering((word) => [
+    ...unspaced.filter((part) => word.includes(part)),
+    ...word.split(NOT_A_LETTER).filter((part) => parts.has(part)),
+  ])
+  return (except) => {
+    const allowed = new Set(except.flatMap(partsOf))
+    return (text, words) =>
+      words.some((word) =>
+        partsIn(word).some(
+          (part) => !allowed.has(part) && (!needsCapital(part) || capitalised(text, part)),
+        ),
+      )
+  }
 }

@@ -8,6 +8,21 @@ const isListed = raw<boolean>`listed = 1`
 const isHidden = raw<boolean>`"commentStatus" = 'hidden'`
 const isFlagged = raw<boolean>`flags > 0`
 
+/** The periods that closed between these instants, by hand or by the clock, and were never reviewed. */
+export const selectAwaitingReview = (
+  sql: Sql,
+  since: string,
+  now: string,
+): Promise<{ id: string; classId: string; closedAt: string | null }[]> =>
+  sql
+    .selectFrom('periods')
+    .select(['id', 'classId', 'closedAt'])
+    .where('commentsClosed', '=', 0)
+    .where(
+      raw<boolean>`case state when 'open' then "closesAt" when 'closed' then "closedAt" end between ${since} and ${now}`,
+    )
+    .execute()
+
 /** Lets the comments about one recipient be found by their ids, and flags them. */
 export async function prepareComments(
   sql: Sql,

@@ -1,30 +1,13 @@
-import { commentChecker, isAbout, type Body } from '@classround/core'
+import type { Body } from '@classround/core'
 import { stillThere } from '../access'
 import type { TeacherCaller } from '../context'
-import { classLock, type Sql } from '../db/store'
+import { classLock } from '../db/store'
 import { inSteps } from '../pacing'
-import { clearComments, readStandings } from '../participation'
+import { clearComments } from '../participation'
 import { readPeriod } from '../periods/queries'
 import { actOnPeriod } from '../periods/transition'
+import { preparer } from './preparation'
 import * as queries from './queries'
-
-/** A step for each recipient, which prepares the comments about them. False when none is left. */
-async function preparer(sql: Sql, periodId: string): Promise<(tx: Sql) => Promise<boolean>> {
-  const { students, subjects } = await readStandings(sql, periodId)
-  const checkerFor = commentChecker(students.map(({ displayName }) => displayName))
-  return async (tx) => {
-    const subject = subjects.pop()
-    if (!subject) return false
-    const own = [subject, ...students.filter((one) => isAbout(subject, one))]
-    await queries.prepareComments(
-      tx,
-      periodId,
-      subject.id,
-      checkerFor(own.map(({ displayName }) => displayName)),
-    )
-    return true
-  }
-}
 
 export async function beginReview(caller: TeacherCaller, id: string): Promise<void> {
   const { store } = caller

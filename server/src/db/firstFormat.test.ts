@@ -113,3 +113,14 @@ it('stops counting a rater who was deleted before scores were shown', async () =
     students: before.students,
   })
 })
+
+it('flags the comments that had been reviewed', async () => {
+  const { args, answer } = calls.find(({ name }) => name === 'openReview')
+  const { id } = answer.at(-1)
+  const { teacher } = await upgraded((sql) =>
+    sql.updateTable('submissions').set({ comment: 'Useless' }).where('id', '=', id).execute(),
+  )
+  const { comments } = await teacher.searchComments(args[0], {})
+  expect(comments.map(({ flags }) => flags)).toEqual([['insult'], ...answer.slice(1).map(() => [])])
+  expect(comments[0].id).toBe(id)
+})
