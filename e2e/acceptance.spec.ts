@@ -108,8 +108,8 @@ test('acceptance check 8: a hidden comment is not released', async ({ classroom 
   await room.teacher.closePeriod(room.periodId)
   const teacher = await room.asTeacher(periodPath(room))
   await tap(teacher, 'Review comments', 'Start review')
-  await radio(teacher.getByRole('radiogroup', { name: 'Comment: Unkind words' }), 'Hidden').click()
-  await expect(text(teacher, '3 comments · 1 hidden')).toBeVisible()
+  await tap(teacher, 'Hide: Unkind words')
+  await expect(text(teacher, '3 comments · 0 flagged · 1 hidden')).toBeVisible()
   await tap(teacher, 'Approve all', 'Cancel', 'Done', 'Release')
   await expect(teacher.getByRole('dialog')).toContainText(
     '3 students are withheld and 1 comment is hidden',

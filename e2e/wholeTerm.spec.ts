@@ -68,7 +68,7 @@ test('a teacher and four students go from sign-up to released results', async ({
 
   await expect(text(teacher, 'Safe to close.')).toBeVisible()
   await tap(teacher, 'Close period', 'Close now', 'Review comments', 'Start review')
-  await expect(text(teacher, '12 comments · 0 hidden')).toBeVisible()
+  await expect(text(teacher, '12 comments · 0 flagged · 0 hidden')).toBeVisible()
   await tap(teacher, 'Done', 'Release', 'Release now')
   await expect(teacher.getByRole('img', { name: 'Step 5 of 5' })).toBeVisible()
   await tap(teacher, 'Report')

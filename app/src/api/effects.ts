@@ -1,10 +1,12 @@
-import type { CallArgs, ReadName, ReviewComment, WriteName } from '@classround/core'
+import { afterAction, type CallArgs, type ReadName, type WriteName } from '@classround/core'
 import type { Cache } from './cache'
+import type { Pages } from './usePagedRead'
 
 const CLASSES: ReadName[] = ['listClasses', 'getClass']
 const ROSTER: ReadName[] = [...CLASSES, 'listStudents', 'getProgress']
 const RUBRICS: ReadName[] = ['listRubrics']
 const PERIOD: ReadName[] = ['listPeriods', 'getProgress', 'getReport']
+const COMMENTS: ReadName[] = ['searchComments', 'countComments', 'getSheets']
 
 /** What each write makes stale. A screen that is covered fetches again anyway on coming back. */
 export const OUTDATES: Record<WriteName, ReadName[]> = {
@@ -44,8 +46,8 @@ export const OUTDATES: Record<WriteName, ReadName[]> = {
   setMarks: ['getReport'],
   openReview: PERIOD,
   beginReview: PERIOD,
-  approveAll: ['listComments'],
-  moderateComment: ['listComments'],
+  approveAll: COMMENTS,
+  moderateComment: COMMENTS,
   enterCode: [],
   studentSignOut: [],
   markOpened: [],
@@ -67,10 +69,32 @@ export const PATCHES: { [N in WriteName]?: Patch<N> } = {
         done: one.done || one.id === targetStudentId,
       })),
     })),
-  moderateComment({ queries }, [id, { status }]) {
-    void queries.cancelQueries({ queryKey: ['listComments'] })
-    queries.setQueriesData<ReviewComment[]>({ queryKey: ['listComments'] }, (all) =>
-      all?.map((comment) => (comment.id === id ? { ...comment, status } : comment)),
+  // Known, so that the comments are asked for a round trip sooner.
+  beginReview(cache, [periodId]) {
+    cache.update('getProgress', [periodId], (progress) => ({
+      ...progress,
+      period: afterAction('review', progress.period, Date.now()),
+    }))
+    void cache.refresh(PERIOD)
+  },
+  // The row changes where it is, even under a filter that it no longer fits.
+  moderateComment({ queries, refresh }, [id, { status }]) {
+    const lists = { queryKey: ['searchComments'] }
+    // An answer already on its way may be older. A list that has none yet asks again.
+    void queries
+      .cancelQueries(lists)
+      .then(() => queries.refetchQueries({ ...lists, predicate: ({ state }) => !state.data }))
+    queries.setQueriesData<Pages<'searchComments'>>(
+      lists,
+      (list) =>
+        list && {
+          ...list,
+          pages: list.pages.map((page) => ({
+            ...page,
+            comments: page.comments.map((one) => (one.id === id ? { ...one, status } : one)),
+          })),
+        },
     )
+    void refresh(['countComments'])
   },
 }

@@ -1,6 +1,7 @@
 import type { Period } from '@classround/core'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { lacksComments } from '../comments/wording'
 import { useInk } from '../theme/LookProvider'
 import { Button } from '../ui/Button'
 import { Card } from '../ui/Card'
@@ -69,7 +70,7 @@ export function StepsCard({ period, others }: { period: Period; others: Step[] }
       <View style={styles.edgeToEdge}>
         <StepLine stage={stageOf(period)} />
       </View>
-      {period.state === 'closed' && !period.commentsClosed && !period.revealed && (
+      {period.state === 'closed' && lacksComments(period) && !period.revealed && (
         <Hint>To let latecomers write comments, reopen before you review.</Hint>
       )}
       {others.length > 0 && (

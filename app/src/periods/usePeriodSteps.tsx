@@ -1,9 +1,13 @@
 import { isPast, obstacles, plural, type PeriodAction, type Progress } from '@classround/core'
 import { useNavigation } from '@react-navigation/native'
+import { useSession } from '../api/SessionProvider'
 import { useReadNow } from '../api/useRead'
 import { useWriteActions } from '../api/useWrite'
+import { bookmarksOf, EVERYTHING } from '../comments/bookmarks'
+import { droppedText } from '../comments/wording'
 import { serverNow } from '../time/serverClock'
 import type { IconName } from '../ui/Icon'
+import { Notice } from '../ui/Notice'
 import { useSheet } from '../ui/Sheets'
 import { Text } from '../ui/Text'
 import { closingOf } from './closing'
@@ -25,8 +29,17 @@ export function usePeriodSteps(progress: Progress): { next: Step; others: Step[]
   const readNow = useReadNow()
   const { navigate } = useNavigation()
   const sheet = useSheet()
+  const { area } = useSession()
+  // With comments off there is nothing to read, so Release takes the review step itself.
+  const hasComments = period.comments !== 'off'
+  const facts = hasComments ? progress : { ...progress, period: { ...period, reviewed: true } }
   const route = { classId: period.classId, periodId: id }
   const showComments = (): void => navigate('CommentReview', route)
+  function showFlagged(): void {
+    bookmarksOf(area, id).keep({ ...EVERYTHING, show: 'flagged' })
+    sheet.close()
+    showComments()
+  }
 
   function step(
     action: PeriodAction | undefined,
@@ -35,7 +48,7 @@ export function usePeriodSteps(progress: Progress): { next: Step; others: Step[]
     run: () => void,
   ): Step {
     const blocked = action
-      ? obstacles(action, progress, serverNow()).map(({ message }) => message)
+      ? obstacles(action, facts, serverNow()).map(({ message }) => message)
       : []
     return {
       label,
@@ -71,42 +84,79 @@ export function usePeriodSteps(progress: Progress): { next: Step; others: Step[]
   const review = step('review', 'Review comments', 'chatbubbles-outline', () =>
     // The screen asks before a review that would end commenting.
     !reviewed && (commentsClosed || period.revealed)
-      ? attempt((api) => api.openReview(id).then(showComments))
+      ? attempt((api) => api.beginReview(id).then(showComments))
       : showComments(),
   )
   const release = step('release', 'Release', 'send-outline', () =>
     attempt(async () => {
       const fresh = await readNow('getProgress', id)
+      const { flaggedComments: flagged, hiddenComments: hidden } = fresh
+      const each = `Each ${period.mode === 'presentations' ? 'presenter' : 'student'} will see their own scores`
+      const withheld = `${closingOf(fresh).withheld} withheld`
       confirm({
         title: 'Release the results?',
-        body: `Each ${period.mode === 'presentations' ? 'presenter' : 'student'} will see their own scores and approved comments. ${closingOf(fresh).withheld} withheld and ${plural(fresh.hiddenComments, 'comment is', 'comments are')} hidden. The period cannot be reopened afterwards.`,
+        body: (
+          <>
+            {flagged > 0 && (
+              <Notice
+                kind="warning"
+                icon="flag-outline"
+                text={`${plural(flagged, 'flagged comment is', 'flagged comments are')} about to go out.`}
+                action={{
+                  label: flagged === 1 ? 'Look at it' : 'Look at them',
+                  onPress: showFlagged,
+                }}
+              />
+            )}
+            <Text>
+              {hasComments
+                ? `${each} and approved comments. ${withheld} and ${plural(hidden, 'comment is', 'comments are')} hidden.`
+                : `${each}. ${withheld}.`}{' '}
+              The period cannot be reopened afterwards.
+            </Text>
+          </>
+        ),
         label: 'Release now',
-        run: (api) => api.releaseResults(id),
+        async run(api) {
+          if (!hasComments) await api.beginReview(id)
+          await api.releaseResults(id)
+        },
       })
     }),
   )
-  const reopen = step('reopen', 'Reopen', 'lock-open-outline', () =>
+  const reopen = step('reopen', 'Reopen', 'lock-open-outline', () => {
+    const { waiting, outOfReach, leftOut } = closingOf(progress)
+    const short = [...waiting, ...outOfReach, ...leftOut].map(({ name }) => name)
+    const haveRead = hasComments && commentsClosed
     confirm({
       title: `Reopen ${period.title}?`,
-      body: [
-        'Students can send the evaluations that they have left.',
-        commentsClosed &&
-          'It will take scores only: you have read the comments, so a new one would name its writer.',
-        isPast(closesAt, serverNow()) && 'The close time has passed, so it is cleared.',
-        'You will need to review comments before releasing.',
-      ]
-        .filter(Boolean)
-        .join(' '),
+      body: (
+        <>
+          <Text>
+            {[
+              'Students can send the evaluations that they have left.',
+              haveRead &&
+                'It will take scores only: you have read the comments, so a new one would name its writer.',
+              isPast(closesAt, serverNow()) && 'The close time has passed, so it is cleared.',
+              hasComments && 'You will need to review comments before releasing.',
+            ]
+              .filter(Boolean)
+              .join(' ')}
+          </Text>
+          {haveRead && short.length > 0 && <Notice kind="warning" text={droppedText(short)} />}
+        </>
+      ),
       label: 'Reopen now',
       run: (api) => api.reopenPeriod(id),
-    }),
-  )
+    })
+  })
   const report = step(undefined, 'Report', 'stats-chart-outline', () => navigate('Report', route))
 
+  const reviews = hasComments ? [review] : []
   if (state === 'draft') return { next: start, others: [] }
-  if (state === 'open') return { next: close, others: [review, report] }
-  if (state === 'released') return { next: report, others: [review] }
-  return reviewed
-    ? { next: release, others: [review, reopen, report] }
+  if (state === 'open') return { next: close, others: [...reviews, report] }
+  if (state === 'released') return { next: report, others: reviews }
+  return facts.period.reviewed
+    ? { next: release, others: [...reviews, reopen, report] }
     : { next: review, others: [release, reopen, report] }
 }

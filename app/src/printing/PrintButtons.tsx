@@ -1,11 +1,12 @@
 import { safeFileName } from '@classround/core'
-import type { ReactNode } from 'react'
+import { useEffect, useRef, useState, type ReactNode } from 'react'
 import { Platform } from 'react-native'
 import { useReadNow, type ReadNow } from '../api/useRead'
 import { PDF_HINT, printHtml, sharePdf } from '../device/output'
 import { usePreference } from '../storage/usePreference'
 import { Button } from '../ui/Button'
 import { Choices } from '../ui/Choices'
+import { LabelledMeter } from '../ui/Gauges'
 import { Notice } from '../ui/Notice'
 import { Hint } from '../ui/Text'
 import { useTask } from '../ui/useTask'
@@ -13,9 +14,15 @@ import { useTask } from '../ui/useTask'
 export interface PrintButtonsProps {
   nameParts: string[]
   /** Builds the print-out from what the server says now, not from what is on screen. */
-  html: (readNow: ReadNow, paper: { oneSided: boolean }) => Promise<string>
+  html: (
+    readNow: ReadNow,
+    paper: { oneSided: boolean },
+    onProgress: (done: number, total: number) => void,
+  ) => Promise<string>
   /** It goes to several students, who must not share a leaf. */
   handedOut?: boolean
+  /** What the print-out will lack. */
+  warning?: string
 }
 
 const SIDES = [
@@ -24,17 +31,33 @@ const SIDES = [
 ] as const
 
 /** A phone cannot say whether it can print, so the PDF is always offered too. */
-export function PrintButtons({ nameParts, html, handedOut }: PrintButtonsProps): ReactNode {
+export function PrintButtons({
+  nameParts,
+  html,
+  handedOut,
+  warning,
+}: PrintButtonsProps): ReactNode {
   const readNow = useReadNow()
   const [sides, setSides] = usePreference('print-sides', ['double', 'single'])
   // iOS always asks its printer for both sides.
   const choosable = handedOut && Platform.OS !== 'ios'
   const paper = { oneSided: !!choosable && sides === 'single' }
-  const { start, isPending, input, error } = useTask(async (to: 'printer' | 'pdf') =>
-    to === 'printer'
-      ? printHtml(await html(readNow, paper))
-      : sharePdf(safeFileName(nameParts, 'pdf'), await html(readNow, paper)),
-  )
+  const [progress, setProgress] = useState<{ done: number; total: number }>()
+  const showing = useRef(false)
+  useEffect(() => {
+    showing.current = true
+    return () => void (showing.current = false)
+  }, [])
+  function onProgress(done: number, total: number): void {
+    // Closing the sheet stops a long job, so that no print dialog appears a minute later.
+    if (!showing.current) throw new Error('Printing was cancelled.')
+    setProgress({ done, total })
+  }
+  const { start, isPending, input, error } = useTask(async (to: 'printer' | 'pdf') => {
+    setProgress(undefined)
+    const pages = await html(readNow, paper, onProgress)
+    return to === 'printer' ? printHtml(pages) : sharePdf(safeFileName(nameParts, 'pdf'), pages)
+  })
   const state = (to: typeof input): { busy: false | string; disabled: boolean } => ({
     busy: isPending && input === to && 'Preparing…',
     disabled: isPending && input !== to,
@@ -50,6 +73,14 @@ export function PrintButtons({ nameParts, html, handedOut }: PrintButtonsProps):
               : 'Blank pages keep each student on leaves of their own.'}
           </Hint>
         </>
+      )}
+      {warning && <Notice kind="warning" text={warning} />}
+      {isPending && progress && (
+        <LabelledMeter
+          label="Sheets ready"
+          value={`${progress.done} of ${progress.total}`}
+          share={progress.done / progress.total}
+        />
       )}
       {error && <Notice kind="danger" text={error.message} />}
       <Button

@@ -1,12 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native'
-import {
-  choose,
-  classroom,
-  launchAsStudent,
-  launchAsTeacher,
-  sees,
-  tap,
-} from '../../testing/driver'
+import { classroom, launchAsStudent, launchAsTeacher, sees, tap } from '../../testing/driver'
 import { phone } from '../../testing/phone'
 
 /** Adam has three raters, one of whom commented. Bram has two. */
@@ -24,7 +17,7 @@ async function closedPeriod() {
 test('acceptance checks 8 and 9: hidden comments and withheld results stay unseen', async () => {
   const room = await closedPeriod()
   await tap('Review comments', 'Start review')
-  await choose('Hidden')
+  await tap('Hide: Unkind words')
   await sees('1 hidden')
   await tap('Done')
   await screen.findByLabelText('Step 4 of 5: Reviewed')

@@ -7,6 +7,7 @@ import {
   workedTotal,
 } from '@classround/core'
 import type { Report, ReportRow, StudentSheet } from '@classround/core'
+import { lacksComments } from '../comments/wording'
 import { figureRow, listItem, paragraph, printHandouts, titled, together } from '../printing/pages'
 import type { Block, PageOptions } from '../printing/pages'
 import { methodText, nearestLevel, selfRatingText, trendOf, withheldText } from './wording'
@@ -46,7 +47,12 @@ function results(
       figureRow(title, twoPlaces(means[index]!), null, nearestLevel(rubric, levels, means[index]!)),
     ),
     ...overTime(history),
-    ...titled('Comments', comments.flatMap(listItem)),
+    ...titled(
+      'Comments',
+      comments.length === 0 && lacksComments(period)
+        ? paragraph('body', 'This sheet has no comments: it was printed before they were reviewed.')
+        : comments.flatMap(listItem),
+    ),
     ...titled('How this is calculated', [
       together(
         ...paragraph('note', `${methodText(rubric)} ${selfRatingText(period.allowSelf)}`),

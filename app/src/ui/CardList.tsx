@@ -1,5 +1,5 @@
 import { memo, useCallback, type ReactNode } from 'react'
-import { FlatList, StyleSheet, View, type ListRenderItem } from 'react-native'
+import { FlatList, StyleSheet, View, type FlatListProps, type ListRenderItem } from 'react-native'
 import { Surface, useLook } from '../theme/LookProvider'
 import { CORNER, GAP } from '../theme/measures'
 import { Footer, SCROLLING } from './Page'
@@ -33,7 +33,10 @@ const Slice = memo(function Slice<T>({ item, first, last, renderRow }: SliceProp
   )
 }) as <T>(props: SliceProps<T>) => ReactNode
 
-interface CardListProps<T> {
+interface CardListProps<T> extends Pick<
+  FlatListProps<T>,
+  'onEndReached' | 'onViewableItemsChanged'
+> {
   items: readonly T[]
   keyOf: (item: T) => string
   /** Keep it stable, and a row renders again only when its item changes. */
@@ -41,7 +44,7 @@ interface CardListProps<T> {
   /** Where one card ends and the next begins. */
   startsCard?: (item: T) => boolean
   above?: ReactNode
-
+  below?: ReactNode
   empty?: ReactNode
   footer?: ReactNode
 }
@@ -53,8 +56,10 @@ export function CardList<T>({
   renderRow,
   startsCard,
   above,
+  below,
   empty,
   footer,
+  ...rest
 }: CardListProps<T>): ReactNode {
   const renderItem = useCallback<ListRenderItem<T>>(
     ({ item, index }) => {
@@ -74,6 +79,7 @@ export function CardList<T>({
     <>
       <FlatList
         {...SCROLLING}
+        {...rest}
         data={items}
         keyExtractor={keyOf}
         renderItem={renderItem}
@@ -86,6 +92,7 @@ export function CardList<T>({
             </Stack>
           ) : null
         }
+        ListFooterComponent={<View>{below}</View>}
         ListEmptyComponent={<View>{empty}</View>}
         contentContainerStyle={[useColumn(), styles.content]}
       />

@@ -1,9 +1,9 @@
 import { stateObstacle, type Progress } from '@classround/core'
 import type { ReactNode } from 'react'
-import { UNCACHED, useRead } from '../../api/useRead'
+import { useRead } from '../../api/useRead'
 import { useWrite } from '../../api/useWrite'
+import { Review } from '../../comments/Review'
 import type { ScreenProps } from '../../navigation/routes'
-import { CommentList } from '../../results/CommentList'
 import { Loaded } from '../../ui/Loaded'
 import { Message } from '../../ui/Message'
 import { Page } from '../../ui/Page'
@@ -12,7 +12,7 @@ import { SubmitButton } from '../../ui/SubmitButton'
 
 /** Starting a review ends commenting for good, so loading the screen never does it. */
 function NotStarted({ period }: Progress): ReactNode {
-  const write = useWrite((api) => api.openReview(period.id))
+  const write = useWrite((api) => api.beginReview(period.id))
   const obstacle = stateObstacle('review', period.state)
   const warning =
     "Once you have read the comments, a reopened period takes scores only: a new comment would be a latecomer's. To let latecomers comment, reopen first."
@@ -44,16 +44,14 @@ function NotStarted({ period }: Progress): ReactNode {
   )
 }
 
-const Started = ({ period, students, presenters }: Progress): ReactNode => (
-  <Loaded query={useRead('listComments', [period.id], UNCACHED)}>
-    {(comments) => (
-      <CommentList
-        periodId={period.id}
-        comments={comments}
-        recipients={period.mode === 'presentations' ? presenters : students}
-      />
-    )}
-  </Loaded>
+const CommentsOff = (): ReactNode => (
+  <Page centred>
+    <Message
+      icon="chatbubbles-outline"
+      title="Comments are off"
+      text="This period takes scores only, so there is nothing to review."
+    />
+  </Page>
 )
 
 export function CommentReviewScreen({ route }: ScreenProps<'CommentReview'>): ReactNode {
@@ -61,7 +59,13 @@ export function CommentReviewScreen({ route }: ScreenProps<'CommentReview'>): Re
     <Screen title="Comment review">
       <Loaded query={useRead('getProgress', [route.params.periodId])} ownStaleLine>
         {(progress) =>
-          progress.period.reviewed ? <Started {...progress} /> : <NotStarted {...progress} />
+          progress.period.comments === 'off' ? (
+            <CommentsOff />
+          ) : progress.period.reviewed ? (
+            <Review periodId={progress.period.id} />
+          ) : (
+            <NotStarted {...progress} />
+          )
         }
       </Loaded>
     </Screen>

@@ -1,9 +1,11 @@
 import type { Report } from '@classround/core'
 import type { ReactNode } from 'react'
 import { useRead } from '../../api/useRead'
+import { printWarning } from '../../comments/wording'
 import type { ScreenProps } from '../../navigation/routes'
 import { PrintButtons, type PrintButtonsProps } from '../../printing/PrintButtons'
 import { classReportSheet } from '../../results/classReportSheet'
+import { readSheets } from '../../results/readSheets'
 import { studentSheets } from '../../results/studentSheets'
 import { ClassReport } from '../../results/ClassReport'
 import { reportNameParts } from '../../results/CsvFooter'
@@ -28,8 +30,11 @@ function PrintMenuButton({ report }: { report: Report }): ReactNode {
       }),
       offer('All student sheets', 'Each student on pages of their own', {
         handedOut: true,
-        html: async (readNow, paper) =>
-          studentSheets(await readNow('getReport', id), await readNow('getSheets', id, {}), paper),
+        warning: printWarning(report.period),
+        async html(readNow, paper, onProgress) {
+          const fresh = await readNow('getReport', id)
+          return studentSheets(fresh, await readSheets(readNow, fresh, onProgress), paper)
+        },
       }),
     ])
   return <IconButton icon="print-outline" label="Print or share as PDF" onPress={open} />

@@ -1,6 +1,7 @@
 import { plural, shownName, summariseClass, type Report, type ReportRow } from '@classround/core'
 import type { ReactNode } from 'react'
 import { UNCACHED, useRead } from '../../api/useRead'
+import { lacksComments, printWarning } from '../../comments/wording'
 import type { ScreenProps } from '../../navigation/routes'
 import { PrintButtons } from '../../printing/PrintButtons'
 import { studentSheets } from '../../results/studentSheets'
@@ -29,6 +30,7 @@ function StudentPage({ report, row }: { report: Report; row: ReportRow }): React
             `Sheet for ${shownName(row)}`,
             <PrintButtons
               nameParts={[shownName(row), period.title]}
+              warning={printWarning(period)}
               html={async (readNow) =>
                 studentSheets(
                   await readNow('getReport', period.id),
@@ -53,9 +55,11 @@ function StudentPage({ report, row }: { report: Report; row: ReportRow }): React
               summary={summariseClass(report)}
               comments={sheets[0]?.comments ?? []}
               noComments={
-                period.commentsClosed
-                  ? 'No approved comments.'
-                  : 'Comments appear here once you have reviewed them.'
+                lacksComments(period)
+                  ? 'Comments appear here once you have reviewed them.'
+                  : period.comments === 'off'
+                    ? 'Comments were off for this period.'
+                    : 'No approved comments.'
               }
             >
               <TrendCard history={sheets[0]?.history ?? []} />

@@ -9,9 +9,11 @@ export interface Unsaved {
   failure?: string
 }
 
-interface Moderation {
+export interface Moderation {
   unsaved: Record<string, Unsaved | undefined>
   moderate: (id: string, status: CommentStatus) => void
+  failed: number
+  retryFailed: () => void
 }
 
 /** A comment shows as hidden only once the server has hidden it, and leaving waits for that. */
@@ -44,5 +46,9 @@ export function useModeration(): Moderation {
       cancelLabel: 'Stay',
     },
   })
-  return { unsaved, moderate }
+  function retryFailed(): void {
+    for (const [id, change] of Object.entries(unsaved))
+      if (change?.failure) moderate(id, change.status)
+  }
+  return { unsaved, moderate, failed, retryFailed }
 }
