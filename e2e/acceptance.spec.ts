@@ -142,7 +142,7 @@ test('acceptance check 10: means of 4 and 2 with weights 1 and 3 total 2.50', as
   const page = await room.asTeacher(periodPath(room))
   await tap(page, 'Report')
   await expect(
-    button(page, 'Adam Rask, Total 2.50, Raters 3, Listening 4.00, Effort 2.00'),
+    button(page, /^Adam Rask, Total 2.50, Raters 3, Listening 4.00, Effort 2.00/),
   ).toBeVisible()
 })
 

@@ -1,6 +1,6 @@
 import { groupedCode, shownName, type Student } from '@classround/core'
 import { PAPER } from '../theme/looks'
-import { markup, printDocument } from '../printing/html'
+import { isolated, markup, printDocument } from '../printing/html'
 
 // Inline blocks never split across pages, in any print engine and on any paper.
 const STYLE = `
@@ -19,7 +19,7 @@ export const codeCards = (className: string, students: Student[], joinAddress: s
         <p class="muted">${className}</p>
         <p class="name">${shownName(student)}</p>
         <p class="code">${groupedCode(student.accessCode)}</p>
-        <p>Enter it at <b>${joinAddress}</b></p>
+        <p>Enter it at <b>${isolated(joinAddress)}</b></p>
         <p class="muted">Keep this code to yourself.</p>
       </div>`,
     ),

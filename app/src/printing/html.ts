@@ -17,6 +17,9 @@ function render(part: Part): string {
 export const markup = (strings: TemplateStringsArray, ...parts: Part[]): Html =>
   new Html(strings.map((text, index) => text + render(parts[index])).join(''))
 
+/** Users' text among other words or figures, whose order it must not change. */
+export const isolated = (text: string): Html => markup`<bdi>${text}</bdi>`
+
 const BASE_STYLE = `
   @page { margin: 12mm }
   * { box-sizing: border-box }
@@ -24,8 +27,9 @@ const BASE_STYLE = `
   h1 { margin: 0; font-size: 18pt; line-height: 1.25; color: ${PAPER.accent} }
   h2 { margin: 14pt 0 4pt; font-size: 12pt; color: ${PAPER.accent}; break-after: avoid }
   p { margin: 3pt 0 }
+  h1, h2, p, li, th, td { unicode-bidi: plaintext }
   table { width: 100%; margin-top: 8pt; border-collapse: collapse }
-  th, td { padding: 3pt 4pt; border-bottom: 0.5pt solid ${PAPER.outline}; text-align: left; vertical-align: top }
+  th, td { padding: 3pt 4pt; border-bottom: 0.5pt solid ${PAPER.outline}; text-align: start; vertical-align: top }
   tr, li { break-inside: avoid }
   .figure { text-align: right; font-variant-numeric: tabular-nums }
   .muted { color: ${PAPER.muted} }

@@ -50,3 +50,7 @@ export function wrapLines(text: string, ems: number): string[] {
   }
   return lines
 }
+
+/** Whether a line `ems` wide has room for each word. Chinese and Japanese may break anywhere. */
+export const keepsWordsWhole = (text: string, ems: number): boolean =>
+  text.split(/[\s\u3000-\u9fff]+/).every((word) => wrapLines(word, ems).length === 1)

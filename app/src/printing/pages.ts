@@ -45,16 +45,15 @@ const STYLE = `
         name,
         { size, line, above = 0, below = 0, left = 0, right = 0, bold, colour = PAPER.text },
       ]) =>
-        `.${name} { margin: 0; padding: ${above}pt ${right}pt ${below}pt ${left}pt; font-size: ${size}pt; line-height: ${line}pt; font-weight: ${bold ? 700 : 400}; color: ${colour} }`,
+        `.${name} { margin: 0; padding: ${above}pt 0 ${below}pt; padding-inline: ${left}pt ${right}pt; font-size: ${size}pt; line-height: ${line}pt; font-weight: ${bold ? 700 : 400}; color: ${colour} }`,
     )
     .join('\n')}
   html { -webkit-text-size-adjust: none }
   section { white-space: pre-line }
   section + section { page-break-before: always }
   section p { position: relative }
-  .value { position: absolute; right: 0; white-space: nowrap }
-  .item { unicode-bidi: plaintext; text-align: left }
-  .bullet { position: absolute; left: 0 }
+  .value { position: absolute; inset-inline-end: 0; white-space: nowrap }
+  .bullet { position: absolute; inset-inline-start: 0 }
   .track { margin-top: ${BAR.above}pt; height: ${BAR.height}pt; border-bottom: 0.5pt solid ${PAPER.outline} }
   .track div { border-top: ${BAR.height}pt solid ${PAPER.accent} }
 `
@@ -70,16 +69,22 @@ export const together = (...blocks: Block[]): Block => ({
   height: sum(blocks.map(({ height }) => height)),
 })
 
+/** Text whose first letter is of Hebrew, Arabic or another script written from the right. */
+const RIGHT_TO_LEFT =
+  /^\P{L}*(?=\p{L})[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufeff\u{10800}-\u{10fff}\u{1e800}-\u{1efff}]/u
+
 /** Text in a style. `aside` stands in the style's margin, beside the first line. */
 export function paragraph(name: StyleName, text: string, aside?: Html): Block[] {
   const { size, line, above = 0, below = 0, left = 0, right = 0, bold }: TextStyle = STYLES[name]
   const ems = (PAGE.width - left - right) / (size * (bold ? BOLD_WIDENING : 1))
   const lines = text ? wrapLines(text.replace(/\n\s*\n/g, '\n\n'), ems) : []
   const tag = { name: 'h1', heading: 'h2' }[name as string] ?? 'p'
+  // Not `auto`, which would go by the aside's letters, and anew on each page of a long text.
+  const direction = RIGHT_TO_LEFT.test(text) && markup` dir="rtl"`
   return Array.from({ length: Math.ceil(lines.length / UNBROKEN_LINES) }, (_, index) => {
     const part = lines.slice(index * UNBROKEN_LINES, (index + 1) * UNBROKEN_LINES)
     return {
-      html: markup`<${tag} class="${name}">${index === 0 && aside}${part.join('')}</${tag}>`,
+      html: markup`<${tag} class="${name}"${direction}>${index === 0 && aside}${part.join('')}</${tag}>`,
       height: above + part.length * line + below,
     }
   })

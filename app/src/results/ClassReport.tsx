@@ -1,37 +1,41 @@
-import {
-  figureOf,
-  inBin,
-  summariseClass,
-  TOTAL,
-  type Report,
-  type ReportRow,
-} from '@classround/core'
+import { summariseClass, type Report, type ReportRow } from '@classround/core'
 import { useNavigation } from '@react-navigation/native'
 import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react'
 import { Animated, View, type ScrollView } from 'react-native'
 import { studentText } from '../classes/studentText'
-import { Choices } from '../ui/Choices'
+import { GAP } from '../theme/measures'
+import { Card } from '../ui/Card'
 import { NoMatch } from '../ui/Message'
-import { Notice } from '../ui/Notice'
 import { Page } from '../ui/Page'
-import { Columns, Stack } from '../ui/Stack'
+import type { PageScroll } from '../ui/pageScroll'
+import { Columns, Line, Stack } from '../ui/Stack'
 import { Hint } from '../ui/Text'
 import { SearchField } from '../ui/TextField'
 import { useSearch } from '../ui/useSearch'
 import { CsvFooter } from './CsvFooter'
-import { DistributionCard, measureName, type Band } from './DistributionCard'
-import { binRange } from './Histogram'
+import { Distribution } from './DistributionCard'
+import { FilterButton } from './FilterButton'
 import { NoScoresNotice } from './NoScoresNotice'
-import { CriteriaMeansCard, HeadlineCard } from './SummaryCards'
+import { EVERYONE, filterRows, isAboutGiving, type RowFilter } from './rowFilter'
+import { Headline } from './SummaryCards'
 import { TableBody } from './TableBody'
 import { TableHeader } from './TableHeader'
-import { BY_NAME, figureColumns, sortRows, underTeams, type Sort } from './tableModel'
-import { passes, TeamChoice, type TeamFilter } from './TeamChoice'
+import {
+  BY_NAME,
+  figureColumns,
+  GIVING_COLUMNS,
+  sortRows,
+  underTeams,
+  type Sort,
+} from './tableModel'
 import { summariseTeams } from './teamModel'
-import { TeamsCard } from './TeamsCard'
+import { TeamsLine } from './TeamsCard'
 import { useTableLayout } from './useTableLayout'
 
-const TABLE_HEADER_INDEX = [1]
+const TABLE_HEADER_INDEX = [2]
+const IN_NAME_ORDER: Sort = { column: BY_NAME, descending: false }
+/** The search field, the headings and the first few students. */
+const HEAD_OF_LIST = 300
 
 const searchText = (row: ReportRow): string =>
   [row, ...(row.members ?? [])].map(studentText).join(' ')
@@ -40,104 +44,106 @@ export function ClassReport({ report }: { report: Report }): ReactNode {
   const { navigate } = useNavigation()
   const { classId, id: periodId } = report.period
   const summary = useMemo(() => summariseClass(report), [report])
-  const columns = useMemo(() => figureColumns(report), [report])
   const teams = useMemo(() => summariseTeams(report), [report])
-  const layout = useTableLayout(columns)
 
-  const [sort, setSort] = useState<Sort>({ column: BY_NAME, descending: false })
-  const [{ band, withheldOnly }, setFilter] = useState<{ band: Band; withheldOnly?: boolean }>({
-    band: { measure: TOTAL },
-  })
-  const { measure, bin } = band
-  const { found, field } = useSearch(report.rows, searchText)
-  const [teamFilter, setTeamFilter] = useState<TeamFilter>('all')
-  const leftOut = new Set(teams.filter((team) => !passes(teamFilter, team)).map(({ name }) => name))
-  const rows = sortRows(
-    found.filter(
-      (row) =>
-        !leftOut.has(row.team) &&
-        (withheldOnly ? row.withheld : !bin || inBin(bin, figureOf(row, measure))),
-    ),
-    sort,
-  )
+  const [filter, setFilter] = useState(EVERYONE)
+  const giving = isAboutGiving(filter)
+  const columns = useMemo(() => (giving ? GIVING_COLUMNS : figureColumns(report)), [report, giving])
+  const layout = useTableLayout(columns)
+  const [chosenSort, setSort] = useState(IN_NAME_ORDER)
+  const sort =
+    chosenSort.column === BY_NAME || columns.some(({ key }) => key === chosenSort.column)
+      ? chosenSort
+      : IN_NAME_ORDER
+  const filtered = useMemo(() => filterRows(report, teams, filter), [report, teams, filter])
+  const { found, field } = useSearch(filtered, searchText)
+  const rows = sortRows(found, sort)
   // Sorting by a figure ranks the whole class.
   const grouped = teams.length > 0 && sort.column === BY_NAME
-  function showTeam(name: string | null): void {
-    setTeamFilter({ name })
-    setFilter({ band: { measure } })
-    field.onChange('')
-  }
 
-  const tableTop = useRef<View>(null)
+  const page = useRef<PageScroll>(null)
+  const overviewHeight = useRef(0)
+  const showHeadOfList = useCallback(
+    () => page.current?.reveal(overviewHeight.current + GAP.md, HEAD_OF_LIST),
+    [],
+  )
+  const clearSearch = field.onChange
+  const show = useCallback(
+    (chosen: RowFilter) => {
+      setFilter(chosen)
+      clearSearch('')
+      showHeadOfList()
+    },
+    [clearSearch, showHeadOfList],
+  )
+  // Kept, so that sorting and typing redraw only the table.
+  const overview = useMemo(
+    () => (
+      <Card
+        style={{ paddingVertical: GAP.sm }}
+        onLayout={({ nativeEvent }) => (overviewHeight.current = nativeEvent.layout.height)}
+      >
+        <Columns>
+          <Stack gap="xs" style={{ flexGrow: 1, justifyContent: 'space-evenly' }}>
+            <Headline report={report} summary={summary} />
+            {teams.length > 0 && <TeamsLine {...{ report, teams }} onChoose={show} />}
+          </Stack>
+          {summary ? (
+            <Distribution report={report} filter={filter} onChange={show} />
+          ) : (
+            <NoScoresNotice report={report} />
+          )}
+        </Columns>
+      </Card>
+    ),
+    [report, summary, teams, filter, show],
+  )
+
   const [scrollX] = useState(() => new Animated.Value(0))
   const scroller = useRef<ScrollView>(null)
   const open = useCallback(
     ({ studentId }: ReportRow) => navigate('StudentReport', { classId, periodId, studentId }),
     [navigate, classId, periodId],
   )
-  const groups = [
-    { value: false, label: `All · ${report.rows.length}` },
-    { value: true, label: `Withheld · ${report.rows.filter((row) => row.withheld).length}` },
-  ]
 
   return (
-    <Page stickyHeaderIndices={TABLE_HEADER_INDEX} footer={<CsvFooter report={report} />}>
-      <Stack gap="md">
-        {teams.length > 0 && (
-          <TeamsCard {...{ report, teams }} onChoose={showTeam} table={tableTop} />
-        )}
-        <Columns>
-          <>
-            <HeadlineCard report={report} summary={summary} />
-            {summary && <CriteriaMeansCard summary={summary} scaleMax={report.rubric.scaleMax} />}
-          </>
-          {summary ? (
-            <DistributionCard
-              report={report}
-              band={band}
-              onChange={(chosen) => setFilter({ band: chosen })}
-            />
-          ) : (
-            <NoScoresNotice report={report} />
-          )}
-        </Columns>
-        {bin && (
-          <Notice
-            kind="good"
-            icon="funnel-outline"
-            text={`${measureName(report, measure)} ${binRange(bin)}`}
-            action={{ label: 'Show all', onPress: () => setFilter({ band: { measure } }) }}
+    <Page
+      ref={page}
+      stickyHeaderIndices={TABLE_HEADER_INDEX}
+      footer={<CsvFooter report={report} />}
+    >
+      {overview}
+      <Line>
+        <Stack grow>
+          <SearchField
+            label="Find a student"
+            value={field.value}
+            onChange={(text) => {
+              field.onChange(text)
+              showHeadOfList()
+            }}
           />
-        )}
-        <Columns>
-          <SearchField label="Find a student" {...field} />
-          <Choices
-            label="Show"
-            options={groups}
-            value={bin ? undefined : !!withheldOnly}
-            onChange={(only) => setFilter({ band: { measure }, withheldOnly: only })}
-          />
-        </Columns>
-        {teams.length > 0 && (
-          <Stack ref={tableTop} collapsable={false}>
-            <TeamChoice teams={teams} value={teamFilter} onChange={setTeamFilter} />
-          </Stack>
-        )}
-        {layout.scrolls && <Hint centred>Slide the table sideways for every criterion.</Hint>}
-      </Stack>
+        </Stack>
+        <FilterButton {...{ report, teams }} value={filter} onChange={show} />
+      </Line>
       <View>
         <TableHeader
           {...{ columns, layout, sort, scrollX }}
-          onSort={setSort}
-          onFocusColumn={(x) => scroller.current?.scrollTo({ x, animated: false })}
+          onSort={(chosen) => {
+            setSort(chosen)
+            showHeadOfList()
+          }}
+          onSlide={(x) => scroller.current?.scrollTo({ x, animated: false })}
         />
       </View>
       <TableBody
         {...{ columns, layout, grouped, scrollX, scroller }}
         rows={grouped ? underTeams(rows, teams) : rows}
-        onOpen={open}
+        // Someone in an audience has no page of results.
+        onOpen={giving && report.audience ? undefined : open}
       />
-      {rows.length === 0 && report.rows.length > 0 && <NoMatch />}
+      {rows.length === 0 &&
+        (field.value ? <NoMatch /> : <Hint centred>Nobody is in this list.</Hint>)}
     </Page>
   )
 }

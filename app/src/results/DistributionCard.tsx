@@ -3,70 +3,73 @@ import {
   distribution,
   figuresOf,
   TOTAL,
-  type Bin,
   type Measure,
   type Report,
 } from '@classround/core'
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+import { GAP } from '../theme/measures'
 import { Button } from '../ui/Button'
-import { Card } from '../ui/Card'
 import { useSheet } from '../ui/Sheets'
-import { Text } from '../ui/Text'
+import { Line, Stack } from '../ui/Stack'
+import { Heading, Text } from '../ui/Text'
 import { Histogram } from './Histogram'
+import { EVERYONE, type RowFilter } from './rowFilter'
 
-export interface Band {
-  measure: Measure
-  bin?: Bin
+export const brief = (text: string, length: number): string =>
+  clipText(text, length) === text ? text : `${clipText(text, length - 1)}…`
+
+interface DistributionProps {
+  report: Report
+  filter: RowFilter
+  onChange: (filter: RowFilter) => void
 }
 
-export const measureName = ({ rubric }: Report, measure: Measure): string =>
-  rubric.criteria.find(({ id }) => id === measure)?.title ?? 'Weighted total'
-
-export function DistributionCard({
-  report,
-  band,
+export function Distribution({
+  report: { rubric, rows },
+  filter,
   onChange,
-}: {
-  report: Report
-  band: Band
-  onChange: (band: Band) => void
-}): ReactNode {
+}: DistributionProps): ReactNode {
   const sheet = useSheet()
-  const name = measureName(report, band.measure)
-  const brief = (length: number): string =>
-    clipText(name, length) === name ? name : `${clipText(name, length - 1)}…`
+  const [measure, setMeasure] = useState(TOTAL)
+  const nameOf = (one: Measure): string =>
+    rubric.criteria.find(({ id }) => id === one)?.title ?? 'Weighted total'
   const choose = (): void =>
     sheet.menu(
       'Show the distribution of',
-      [TOTAL, ...report.rubric.criteria.map(({ id }) => id)].map((measure) => ({
-        title: measureName(report, measure),
-        chosen: measure === band.measure,
-        onPress: () => onChange({ measure }),
+      [TOTAL, ...rubric.criteria.map(({ id }) => id)].map((one) => ({
+        title: nameOf(one),
+        chosen: one === measure,
+        onPress() {
+          setMeasure(one)
+          if (filter.kind === 'bar') onChange(EVERYONE)
+        },
       })),
     )
   return (
-    <Card
-      title="Score distribution"
-      aside={
+    <Stack gap="none">
+      <Line gap="none" style={styles.title}>
+        <Stack gap="none" grow>
+          <Heading>Score distribution</Heading>
+          <Text size="caption" tone="muted">
+            Tap a bar to see who
+          </Text>
+        </Stack>
         <Button
-          kind="chip"
+          kind="bare"
           icon="chevron-down"
-          label={brief(14)}
-          spoken={`Chart of ${name}. Change`}
+          label={brief(nameOf(measure), 14)}
+          spoken={`Chart of ${nameOf(measure)}. Change`}
           onPress={choose}
         />
-      }
-      style={{ flexGrow: 1 }}
-    >
+      </Line>
       <Histogram
-        bins={distribution(report.rubric, figuresOf(report.rows, band.measure))}
-        axisLabel={brief(32)}
-        selected={band.bin}
-        onSelect={(bin) => onChange({ ...band, bin })}
+        bins={distribution(rubric, figuresOf(rows, measure))}
+        selected={filter.kind === 'bar' ? filter.bin : undefined}
+        onSelect={(bin) => onChange(bin ? { kind: 'bar', measure, bin } : EVERYONE)}
       />
-      <Text size="caption" tone="muted" centred>
-        Tap a bar to see who is in it.
-      </Text>
-    </Card>
+    </Stack>
   )
 }
+
+const styles = StyleSheet.create({ title: { marginTop: -GAP.xs, marginRight: -GAP.sm } })

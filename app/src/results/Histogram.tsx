@@ -7,22 +7,21 @@ import { faceOf } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
 import { useRoomy } from '../ui/useRoomy'
 
-const PAD = { left: 22, right: 10, top: 18, bottom: 38 }
+const PAD = { left: 8, right: 8, top: 17, bottom: 18 }
 
 export const binRange = ({ from, to }: Bin): string => `${twoPlaces(from)}–${twoPlaces(to)}`
 
 interface HistogramProps {
   bins: Bin[]
-  axisLabel: string
   selected: Bin | undefined
   onSelect: (bin: Bin | undefined) => void
 }
 
 /** The buttons laid over the bars are also the chart's text equivalent. */
-export function Histogram({ bins, axisLabel, selected, onSelect }: HistogramProps): ReactNode {
+export function Histogram({ bins, selected, onSelect }: HistogramProps): ReactNode {
   const ink = useInk()
   const [width, setWidth] = useState(280)
-  const height = useRoomy() ? 280 : 176
+  const height = useRoomy() ? 104 : 80
   const baseline = height - PAD.bottom
   const step = (width - PAD.left - PAD.right) / bins.length
   const tallest = Math.max(1, ...bins.map(({ count }) => count))
@@ -72,18 +71,12 @@ export function Histogram({ bins, axisLabel, selected, onSelect }: HistogramProp
           />
           {edges.map(
             (edge, index) =>
-              (Number.isInteger(edge) || step > 48) && (
-                <SvgText key={edge} {...label} x={PAD.left + index * step} y={baseline + 16}>
+              (Number.isInteger(edge) || step > 56) && (
+                <SvgText key={edge} {...label} x={PAD.left + index * step} y={baseline + 15}>
                   {edge}
                 </SvgText>
               ),
           )}
-          <SvgText {...label} x={(PAD.left + width - PAD.right) / 2} y={height - 3}>
-            {axisLabel}
-          </SvgText>
-          <SvgText {...label} transform={`translate(10 ${(PAD.top + baseline) / 2}) rotate(-90)`}>
-            Students
-          </SvgText>
         </Svg>
       </View>
       {bins.map((bin) => (

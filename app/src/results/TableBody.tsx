@@ -1,8 +1,9 @@
-import { shownName, TOTAL, type ReportRow } from '@classround/core'
+import { TOTAL, type ReportRow } from '@classround/core'
 import { memo, useEffect, useMemo, useRef, useState, type ReactNode, type Ref } from 'react'
 import {
   Animated,
   Platform,
+  Pressable,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -37,7 +38,7 @@ interface RowProps {
   layout: TableLayout
   /** Under a team's heading, a row need not name its team. */
   grouped: boolean
-  onOpen: (row: ReportRow) => void
+  onOpen?: (row: ReportRow) => void
 }
 
 const cell = { size: 'small', maxFontSizeMultiplier: TABLE_TEXT_CAP } as const
@@ -50,21 +51,20 @@ const NameCell = memo(function NameCell({
   onOpen,
 }: RowProps): ReactNode {
   const note = noteOf(row, grouped)
-  return (
-    <Touchable
-      aria-label={spokenRow(row, columns, note)}
-      onPress={() => onOpen(row)}
-      style={[styles.name, { height: layout.rowHeight, borderColor: useInk().divider }]}
-    >
-      <Text
-        {...cell}
-        weight="medium"
-        tone="accent"
-        numberOfLines={note ? 1 : 2}
-        ellipsizeMode="middle"
-      >
-        {shownName(row)}
-      </Text>
+  const frame = {
+    'aria-label': spokenRow(row, columns, note),
+    style: [styles.name, { height: layout.rowHeight, borderColor: useInk().divider }],
+  }
+  const name = { ...cell, weight: 'medium', tone: onOpen ? 'accent' : 'text' } as const
+  const content = (
+    <>
+      <View style={styles.nameLine}>
+        <Text {...name} numberOfLines={note ? 1 : 2} style={styles.clipped}>
+          {row.displayName}
+        </Text>
+        {/* Apart from the name, so that cutting a long one short never takes its number. */}
+        {row.namesake > 1 && <Text {...name}>{`\u00a0(${row.namesake})`}</Text>}
+      </View>
       {!!note && (
         <Text
           {...cell}
@@ -76,13 +76,39 @@ const NameCell = memo(function NameCell({
           {note}
         </Text>
       )}
+    </>
+  )
+  return onOpen ? (
+    <Touchable {...frame} onPress={() => onOpen(row)}>
+      {content}
     </Touchable>
+  ) : (
+    <View {...frame} accessible role="group">
+      {content}
+    </View>
   )
 })
 
-const FigureCells = memo(function FigureCells({ row, columns, layout }: RowProps): ReactNode {
+const FigureCells = memo(function FigureCells({
+  row,
+  columns,
+  layout,
+  onOpen,
+}: RowProps): ReactNode {
+  const { divider, tint } = useInk()
+  // The name is the row's one stop for a keyboard or a screen reader.
   return (
-    <View style={[styles.figures, { height: layout.rowHeight, borderColor: useInk().divider }]}>
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      disabled={!onOpen}
+      onPress={() => onOpen?.(row)}
+      style={({ pressed }) => [
+        styles.figures,
+        { height: layout.rowHeight, borderColor: divider },
+        pressed && { backgroundColor: tint },
+      ]}
+    >
       {columns.map(({ key, remark }, index) => {
         const note = remark?.(row)
         return (
@@ -105,7 +131,7 @@ const FigureCells = memo(function FigureCells({ row, columns, layout }: RowProps
           </Text>
         )
       })}
-    </View>
+    </Pressable>
   )
 })
 
@@ -156,10 +182,9 @@ export function TableBody({ rows, scrollX, scroller, ...shared }: TableBodyProps
   )
   const count = Math.ceil(useWindowDimensions().height / rowHeight) + 2 * MARGIN
   const first = Math.max(0, Math.min(topRow - MARGIN, rows.length - count))
+  const last = Math.max(topRow, 0) + count - MARGIN
   // Keyed by position, so that a new sort rewrites the cells instead of rebuilding them.
-  const shown = rows
-    .slice(first, first + count)
-    .map((row, index) => ({ row, position: first + index }))
+  const shown = rows.slice(first, last).map((row, index) => ({ row, position: first + index }))
   const span = { height: rows.length * rowHeight, paddingTop: first * rowHeight }
   const onScroll = useMemo(
     () =>
@@ -182,6 +207,8 @@ export function TableBody({ rows, scrollX, scroller, ...shared }: TableBodyProps
       <Animated.ScrollView
         ref={scroller}
         horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
         role="group"
         aria-label="Figures"
         tabIndex={0}
@@ -216,7 +243,9 @@ const styles = StyleSheet.create({
   },
   names: { zIndex: 1 },
   team: { justifyContent: 'center', paddingHorizontal: GAP.gutter, pointerEvents: 'none' },
-  name: { borderTopWidth: 1, paddingLeft: GAP.gutter },
+  nameLine: { flexDirection: 'row', alignItems: 'flex-end' },
+  clipped: { flexShrink: 1 },
+  name: { justifyContent: 'center', borderTopWidth: 1, paddingLeft: GAP.gutter },
   figures: { flexDirection: 'row', alignItems: 'center', borderTopWidth: 1 },
   figure: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 })

@@ -1,13 +1,14 @@
 import { sum } from '@classround/core'
-import type { ReactNode } from 'react'
+import { useEffect, useRef, type ReactNode } from 'react'
 import { Animated, Platform, StyleSheet, View } from 'react-native'
 import { CORNER, GAP } from '../theme/measures'
 import { Card } from '../ui/Card'
 import { Icon } from '../ui/Icon'
 import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
+import { SlideBar } from './SlideBar'
 import { BY_NAME, type FigureColumn, type Sort } from './tableModel'
-import { TABLE_TEXT_CAP, type TableLayout } from './useTableLayout'
+import { HEADING_LINES, TABLE_TEXT_CAP, type TableLayout } from './useTableLayout'
 
 interface TableHeaderProps {
   columns: FigureColumn[]
@@ -16,17 +17,27 @@ interface TableHeaderProps {
   onSort: (sort: Sort) => void
   /** How far the figures below have scrolled. */
   scrollX: Animated.Value
-  onFocusColumn: (x: number) => void
+  onSlide: (x: number) => void
 }
 
 export function TableHeader({
   columns,
-  layout: { nameWidth, widths, fullWidth },
+  layout,
   sort,
   onSort,
   scrollX,
-  onFocusColumn,
+  onSlide,
 }: TableHeaderProps): ReactNode {
+  const { nameWidth, widths, fullWidth, room } = layout
+  const slid = useRef(0)
+  useEffect(() => {
+    const listener = scrollX.addListener(({ value }) => (slid.current = value))
+    return () => scrollX.removeListener(listener)
+  }, [scrollX])
+  // A click focuses too, and must not move the heading from under the pointer.
+  const isSeen = (x: number, width: number): boolean =>
+    x >= slid.current && x + width <= slid.current + room - nameWidth
+
   function heading({ key, title }: FigureColumn, width: number, x?: number): ReactNode {
     const active = sort.column === key
     return (
@@ -34,14 +45,14 @@ export function TableHeader({
         key={key}
         aria-label={`Sort by ${title}${active ? `, now ${sort.descending ? 'descending' : 'ascending'}` : ''}`}
         onPress={() => onSort({ column: key, descending: active && !sort.descending })}
-        onFocus={() => x !== undefined && onFocusColumn(x)}
+        onFocus={() => x !== undefined && !isSeen(x, width) && onSlide(x)}
         style={[styles.heading, { width }, key === BY_NAME && styles.name]}
       >
         <Text
           size="caption"
           weight={active ? 'bold' : 'medium'}
           tone={active ? 'accent' : 'muted'}
-          numberOfLines={2}
+          numberOfLines={HEADING_LINES}
           maxFontSizeMultiplier={TABLE_TEXT_CAP}
           style={styles.title}
         >
@@ -68,12 +79,13 @@ export function TableHeader({
           </Animated.View>
         </View>
       </View>
+      {layout.scrolls && <SlideBar {...{ layout, scrollX, onSlide }} />}
     </Card>
   )
 }
 
 const styles = StyleSheet.create({
-  header: { padding: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  header: { padding: 0, gap: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   row: { flexDirection: 'row', alignItems: 'center' },
   // A browser scrolls a hidden overflow to show a focused child, which would misalign the columns.
   window: {
@@ -88,6 +100,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: 2,
     paddingLeft: GAP.xs,
+    paddingTop: GAP.xs,
   },
   name: { justifyContent: 'flex-start', paddingLeft: GAP.gutter },
   title: { flexShrink: 1, textAlign: 'right' },

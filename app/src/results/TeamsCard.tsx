@@ -1,18 +1,15 @@
 import { plural, type Report } from '@classround/core'
 import { useNavigation } from '@react-navigation/native'
-import { useState, type ReactNode, type RefObject } from 'react'
-import type { View } from 'react-native'
+import type { ReactNode } from 'react'
 import { Button } from '../ui/Button'
-import { Card } from '../ui/Card'
-import { Notice } from '../ui/Notice'
-import { usePageScroll } from '../ui/pageScroll'
-import { Row, Rows } from '../ui/Row'
-import { Stack } from '../ui/Stack'
-import { Hint } from '../ui/Text'
+import { Icon } from '../ui/Icon'
+import { useSheet } from '../ui/Sheets'
+import { Line, Stack } from '../ui/Stack'
+import { Text } from '../ui/Text'
+import { Touchable } from '../ui/Touchable'
+import type { RowFilter } from './rowFilter'
 import type { TeamSummary } from './teamModel'
-import { FACTOR_RULE, MARKS_FOLLOW, UNUSUAL } from './teamWording'
-
-const LISTED_AT_FIRST = 3
+import { FACTOR_RULE, MARKS_FOLLOW, NO_TEAM, UNUSUAL } from './teamWording'
 
 export function MarksButton({ report: { period, marks } }: { report: Report }): ReactNode {
   const { navigate } = useNavigation()
@@ -32,55 +29,47 @@ function marksText({ marks, period }: Report, teams: number): string {
   return period.revealed ? entered : `${entered} ${MARKS_FOLLOW}`
 }
 
-interface TeamsCardProps {
+interface TeamsLineProps {
   report: Report
   teams: TeamSummary[]
-  onChoose: (team: string | null) => void
-  /** Where a chosen team is shown. */
-  table: RefObject<View | null>
+  onChoose: (filter: RowFilter) => void
 }
 
-/** The way to the marks, and the teams that need a conversation. */
-export function TeamsCard({ report, teams, onChoose, table }: TeamsCardProps): ReactNode {
-  const page = usePageScroll()
-  const [all, setAll] = useState(false)
+/** The way to the marks, and to the teams that need a conversation. */
+export function TeamsLine({ report, teams, onChoose }: TeamsLineProps): ReactNode {
+  const sheet = useSheet()
   const troubled = teams.filter(({ concern }) => concern)
-  const listed = all ? troubled : troubled.slice(0, LISTED_AT_FIRST)
+  const count = teams.filter(({ name }) => name !== null).length
+  const verdict =
+    troubled.length > 0
+      ? `${plural(troubled.length, 'team needs', 'teams need')} a conversation`
+      : report.period.revealed
+        ? `No factor is ${UNUSUAL}`
+        : plural(count, 'team')
+  const tone = troubled.length > 0 ? 'warning' : 'muted'
+  const list = (): void =>
+    sheet.menu(
+      'Teams',
+      (troubled.length > 0 ? troubled : teams).map(({ name, concern, facts }) => ({
+        title: name ?? NO_TEAM,
+        meta: concern ?? facts,
+        onPress: () => onChoose({ kind: 'team', name }),
+      })),
+      `${marksText(report, count)} ${FACTOR_RULE} A team needs a conversation if it has a factor ${UNUSUAL}, or no factors.`,
+    )
   return (
-    <Card title="Teams" aside={<MarksButton report={report} />}>
-      <Hint>{marksText(report, teams.filter(({ name }) => name !== null).length)}</Hint>
-      {troubled.length > 0 ? (
-        <Stack gap="none">
-          <Notice
-            kind="warning"
-            icon="chatbubbles-outline"
-            text={`${plural(troubled.length, 'team needs', 'teams need')} a conversation: a factor ${UNUSUAL}, or no factors.`}
-          />
-          <Rows>
-            {listed.map(({ name, concern }) => (
-              <Row
-                key={name}
-                title={name!}
-                meta={concern!}
-                onPress={() => {
-                  onChoose(name)
-                  page?.bringIntoView(table.current)
-                }}
-              />
-            ))}
-          </Rows>
-          {listed.length < troubled.length && (
-            <Button
-              kind="bare"
-              label={`Show ${troubled.length - listed.length} more`}
-              onPress={() => setAll(true)}
-            />
-          )}
-        </Stack>
-      ) : (
-        report.period.revealed && <Notice kind="good" text={`No factor is ${UNUSUAL}.`} />
-      )}
-      {report.period.revealed && <Hint>{FACTOR_RULE}</Hint>}
-    </Card>
+    <Line>
+      <Stack grow>
+        <Touchable onPress={list}>
+          <Line gap="xs">
+            <Text size="small" weight="medium" tone={tone} style={{ flexShrink: 1 }}>
+              {verdict}
+            </Text>
+            <Icon name="chevron-forward" size={14} tone={tone} />
+          </Line>
+        </Touchable>
+      </Stack>
+      <MarksButton report={report} />
+    </Line>
   )
 }

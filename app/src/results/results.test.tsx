@@ -37,7 +37,9 @@ test('acceptance checks 8 and 9: hidden comments and withheld results stay unsee
 test('acceptance checks 10 and 11: the total is 2.50, and the CSV reaches the share sheet', async () => {
   await closedPeriod()
   await tap('Report', 'Show scores now', 'Show scores')
-  await screen.findByLabelText('Adam Rask, Total 2.50, Raters 3, Listening 4.00, Effort 2.00')
+  await screen.findByLabelText(
+    'Adam Rask, Total 2.50, Raters 3, Listening 4.00, Effort 2.00, Given 1 of 3',
+  )
   for (const module of ['file-system', 'sharing']) {
     phone.broken = new Set([module])
     await tap('Download CSV')

@@ -8,6 +8,7 @@ export const BY_NAME = 'name'
 export const RATERS = 'raters'
 export const FACTOR = 'factor'
 export const MARK = 'mark'
+export const GIVEN = 'given'
 
 export interface Sort {
   column: string
@@ -24,8 +25,8 @@ export interface Remark {
 export interface FigureColumn {
   key: string
   title: string
-  /** Its title is one short word. */
-  narrow?: boolean
+  /** What its cells need. A criterion has none, and is as wide as its title needs. */
+  width?: number
   remark?: (row: ReportRow) => Remark | null
 }
 
@@ -39,29 +40,45 @@ function markRemark(report: Report, row: ReportRow): Remark | null {
   return source === 'adjusted' ? null : { text: `${source} mark`, spoken: SOURCE_LABELS[source] }
 }
 
+const NARROW = 62
+
+export const GIVING_COLUMNS: FigureColumn[] = [
+  {
+    key: GIVEN,
+    title: 'Given',
+    width: 84,
+    remark: ({ absent }) => (absent ? { text: 'absent' } : null),
+  },
+]
+
 /** The columns after the name. Before scores are shown there are only counts. */
 export function figureColumns(report: Report): FigureColumn[] {
-  const raters = { key: RATERS, title: 'Raters', narrow: true }
-  if (!report.period.revealed) return [raters]
+  const raters = { key: RATERS, title: 'Raters', width: NARROW }
+  if (!report.period.revealed) return [raters, ...GIVING_COLUMNS]
   const teamColumns: FigureColumn[] = [
-    { key: FACTOR, title: 'Factor', narrow: true, remark: factorRemark },
-    { key: MARK, title: 'Mark', narrow: true, remark: (row) => markRemark(report, row) },
+    { key: FACTOR, title: 'Factor', width: NARROW, remark: factorRemark },
+    { key: MARK, title: 'Mark', width: NARROW, remark: (row) => markRemark(report, row) },
   ]
   return [
-    { key: TOTAL, title: 'Total', narrow: true },
+    { key: TOTAL, title: 'Total', width: NARROW },
     ...(byTeams(report) ? teamColumns : []),
     raters,
     ...report.rubric.criteria.map(({ id, title }) => ({ key: id, title })),
+    ...GIVING_COLUMNS,
   ]
 }
 
 function valueIn(row: ReportRow, column: string): number | null {
   if (column === FACTOR || column === MARK) return row[column]
+  // Someone who was assigned nothing has nothing left to give.
+  if (column === GIVEN) return row.assigned > 0 ? row.given / row.assigned : 1
   return column === RATERS ? row.evaluatorCount : figureOf(row, column)
 }
 
-export const cellText = (row: ReportRow, column: string): string =>
-  column === RATERS ? String(row.evaluatorCount) : figureText(valueIn(row, column))
+export function cellText(row: ReportRow, column: string): string {
+  if (column === GIVEN) return `${row.given} of ${row.assigned}`
+  return column === RATERS ? String(row.evaluatorCount) : figureText(valueIn(row, column))
+}
 
 /** Rows arrive in name order, which also breaks ties. Those with no figure always come last. */
 export function sortRows(rows: ReportRow[], { column, descending }: Sort): ReportRow[] {

@@ -1,8 +1,8 @@
-import { useLayoutEffect, type ReactNode } from 'react'
+import { useImperativeHandle, useLayoutEffect, type ReactNode, type Ref } from 'react'
 import { Platform, ScrollView, StyleSheet, type ScrollViewProps } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { GAP } from '../theme/measures'
-import { PageScrollContext, useScrollWiring } from './pageScroll'
+import { PageScrollContext, useScrollWiring, type PageScroll } from './pageScroll'
 import { useColumn } from './Screen'
 import { Stack } from './Stack'
 
@@ -28,12 +28,14 @@ interface PageProps extends Pick<ScrollViewProps, 'stickyHeaderIndices'> {
   centred?: boolean
   /** What the page is about. A change returns it to the top. */
   subject?: string
+  ref?: Ref<PageScroll>
   children: ReactNode
 }
 
 /** Scrolling content: cards one below another. */
-export function Page({ footer, centred, subject, children, ...rest }: PageProps): ReactNode {
+export function Page({ footer, centred, subject, ref, children, ...rest }: PageProps): ReactNode {
   const { control, scroller, onScroll } = useScrollWiring()
+  useImperativeHandle(ref, () => control, [control])
   useLayoutEffect(() => {
     if (control.offset() > 0) control.scrollBy(-Infinity)
   }, [control, subject])

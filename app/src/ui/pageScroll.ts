@@ -11,6 +11,8 @@ export interface PageScroll {
   /** The window position of the visible part. */
   measure(receive: (top: number, bottom: number) => void): void
   bringIntoView(target: Measurable | null): void
+  /** Scrolls the least that shows this stretch of the content, or as much of its start as fits. */
+  reveal(start: number, length: number): void
   subscribe(listener: () => void): () => void
 }
 
@@ -42,6 +44,11 @@ export function useScrollWiring(): ScrollWiring {
             if (y < top + MARGIN || y + height > bottom - MARGIN) control.scrollBy(y - top - MARGIN)
           }),
         ),
+      reveal: (start, length) =>
+        control.measure((top, bottom) => {
+          const least = start + length - (bottom - top)
+          control.scrollBy(Math.min(start, Math.max(least, offset.current)) - offset.current)
+        }),
       subscribe(listener) {
         listeners.add(listener)
         return () => listeners.delete(listener)
