@@ -152,7 +152,12 @@ for (const { name, settings } of LOOKS) {
       await expect(text(page, 'Score distribution')).toBeInViewport()
       await audit(page, 'opened')
       expect(await brokenWords(page)).toEqual([])
-      await expect(button(page, /Younger \(2\),/).getByText(/^\s\(2\)$/)).toBeInViewport(whole)
+      const namesake = button(page, /Younger \(2\),/)
+      const [cell, number] = [
+        await namesake.boundingBox(),
+        await namesake.getByText('(2)').boundingBox(),
+      ]
+      expect(number.x + number.width).toBeLessThanOrEqual(cell.x + cell.width + 0.5)
 
       await tap(page, '1.00–1.49: 1 student')
       await expect(button(page, /^Student 20,/)).toBeInViewport(whole)

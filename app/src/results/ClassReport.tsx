@@ -13,11 +13,11 @@ import { Hint } from '../ui/Text'
 import { SearchField } from '../ui/TextField'
 import { useSearch } from '../ui/useSearch'
 import { CsvFooter } from './CsvFooter'
-import { Distribution } from './DistributionCard'
+import { Distribution } from './Distribution'
 import { FilterButton } from './FilterButton'
 import { NoScoresNotice } from './NoScoresNotice'
 import { EVERYONE, filterRows, isAboutGiving, type RowFilter } from './rowFilter'
-import { Headline } from './SummaryCards'
+import { Headline } from './Headline'
 import { TableBody } from './TableBody'
 import { TableHeader } from './TableHeader'
 import {
@@ -29,7 +29,7 @@ import {
   type Sort,
 } from './tableModel'
 import { summariseTeams } from './teamModel'
-import { TeamsLine } from './TeamsCard'
+import { TeamsLine } from './TeamsLine'
 import { useTableLayout } from './useTableLayout'
 
 const TABLE_HEADER_INDEX = [2]
@@ -84,7 +84,7 @@ export function ClassReport({ report }: { report: Report }): ReactNode {
         onLayout={({ nativeEvent }) => (overviewHeight.current = nativeEvent.layout.height)}
       >
         <Columns>
-          <Stack gap="xs" style={{ flexGrow: 1, justifyContent: 'space-evenly' }}>
+          <Stack gap="xs" style={{ flexGrow: 1 }}>
             <Headline report={report} summary={summary} />
             {teams.length > 0 && <TeamsLine {...{ report, teams }} onChoose={show} />}
           </Stack>

@@ -6,7 +6,7 @@ import { Notice } from '../ui/Notice'
 import { Stack } from '../ui/Stack'
 import { Hint, Text } from '../ui/Text'
 import { concernOf, workedMark } from './teamModel'
-import { MarksButton } from './TeamsCard'
+import { MarksButton } from './TeamsLine'
 import { NO_TEAM, SOURCE_LABELS, UNUSUAL } from './teamWording'
 import { figureText } from './wording'
 

@@ -244,7 +244,7 @@ const styles = StyleSheet.create({
   names: { zIndex: 1 },
   team: { justifyContent: 'center', paddingHorizontal: GAP.gutter, pointerEvents: 'none' },
   nameLine: { flexDirection: 'row', alignItems: 'flex-end' },
-  clipped: { flexShrink: 1 },
+  clipped: { flexShrink: 1, minWidth: 0 },
   name: { justifyContent: 'center', borderTopWidth: 1, paddingLeft: GAP.gutter },
   figures: { flexDirection: 'row', alignItems: 'center', borderTopWidth: 1 },
   figure: { textAlign: 'right', fontVariant: ['tabular-nums'] },

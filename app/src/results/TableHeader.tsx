@@ -99,7 +99,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: 2,
-    paddingLeft: GAP.xs,
+    paddingLeft: 6,
     paddingTop: GAP.xs,
   },
   name: { justifyContent: 'flex-start', paddingLeft: GAP.gutter },

@@ -11,7 +11,7 @@ export const TABLE_TEXT_CAP = 1.5
 
 export const HEADING_LINES = 3
 /** `around` is the padding and the arrow. The estimate of text is generous, so an em is small. */
-const HEADING = { em: 11, around: 22, least: 66, mostForLines: 150, most: 320 }
+const HEADING = { em: 11, around: 24, least: 66, mostForLines: 150, most: 320 }
 
 /** The narrowest column in which no word of a title breaks, and a long title has room. */
 function headingWidth(title: string): number {

@@ -2,7 +2,7 @@ import { scalePoints, scaleRange, textAt, weightShares, type RubricView } from '
 import { markup, printDocument, type Html } from '../printing/html'
 import { keepsWordsWhole } from '../printing/lines'
 
-/** In points: the narrowest page's width, a cell's padding, and the size of bold text at its widest. */
+/** In points: the narrowest page's width, a cell's padding, and an em, with room for bold. */
 const [PAGE, PADDING, EM] = [488, 8, 9.5]
 const CRITERION_SHARE = 0.24
 /** Past this many points, a grid's columns would be too narrow to read. */

@@ -90,4 +90,6 @@ export function Headline({
   )
 }
 
-const styles = StyleSheet.create({ headline: { paddingTop: GAP.xs } })
+const styles = StyleSheet.create({
+  headline: { flexGrow: 1, justifyContent: 'center', paddingTop: GAP.xs },
+})
