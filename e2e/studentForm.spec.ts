@@ -70,6 +70,20 @@ for (const { name, settings } of LOOKS) {
     await audit(page, '6 results')
   })
 
+  test(`a teacher words the form: ${name}`, async ({ classroom }) => {
+    const room = await classroom({ draft: true })
+    const page = await room.asTeacher(`/teacher/classes/${room.classId}/periods`, settings)
+    await tap(page, 'New period')
+    await radio(page, 'Required').click()
+    await field(page, 'Instructions (optional)').fill('Think about the last two weeks only.')
+    await audit(page, 'period')
+    const editor = await room.asTeacher('/teacher/rubrics/editor?starter=young', settings)
+    await field(editor, 'Comment prompt (optional)').fill('What did you like best?')
+    await audit(editor, 'rubric')
+    await tap(editor, 'Preview')
+    await expect(editor.getByRole('heading', { name: 'What did you like best?' })).toBeVisible()
+  })
+
   test(`words and emoji fit on the buttons: ${name}`, async ({ classroom }) => {
     const rubrics = {
       young: starter('young'),

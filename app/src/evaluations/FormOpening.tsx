@@ -14,6 +14,9 @@ import { Line, Stack } from '../ui/Stack'
 import { Hint, Text } from '../ui/Text'
 import { initialsOf } from './wording'
 
+/** A longer name takes the badge's room, so that it does not break inside a word. */
+const LONG_NAME = 24
+
 interface FormOpeningProps {
   period: MyPeriod
   target: Classmate
@@ -49,11 +52,13 @@ export function FormOpening({ period, target, name }: FormOpeningProps): ReactNo
       <Card hero style={styles.card}>
         <Animated.View style={arrival}>
           <Line gap="md">
-            <View aria-hidden style={[styles.badge, { backgroundColor: accent }]}>
-              <Text size="heading" tone="onAccent" allowFontScaling={false}>
-                {initialsOf(target.displayName)}
-              </Text>
-            </View>
+            {name.length <= LONG_NAME && (
+              <View aria-hidden style={[styles.badge, { backgroundColor: accent }]}>
+                <Text size="heading" tone="onAccent" allowFontScaling={false}>
+                  {initialsOf(target.displayName)}
+                </Text>
+              </View>
+            )}
             <Stack gap="none" grow accessible>
               <Hint>{lead}</Hint>
               <Text size="figure">{name}</Text>
