@@ -1,6 +1,5 @@
-import type { Answer } from '@classround/core'
 import { useNavigation } from '@react-navigation/native'
-import type { ReactNode } from 'react'
+import type { ComponentProps, ReactNode } from 'react'
 import { Button } from '../ui/Button'
 import { Card } from '../ui/Card'
 import { Meter } from '../ui/Gauges'
@@ -11,7 +10,10 @@ import { Deadline } from './Deadline'
 import { TalkInvitation } from './TalkInvitation'
 import { ABSENT, noFormsText } from './wording'
 
-export function OpenPeriodCard({ period }: { period: Answer<'myPeriods'>[number] }): ReactNode {
+export function OpenPeriodCard({
+  period,
+  current,
+}: ComponentProps<typeof TalkInvitation>): ReactNode {
   const { id, title, team, done, total, closesAt } = period
   const { navigate } = useNavigation()
   return (
@@ -20,7 +22,7 @@ export function OpenPeriodCard({ period }: { period: Answer<'myPeriods'>[number]
       {period.absent ? (
         <Notice text={ABSENT} />
       ) : period.mode === 'presentations' ? (
-        <TalkInvitation period={period} />
+        <TalkInvitation period={period} current={current} />
       ) : total === 0 ? (
         <Notice text={noFormsText(period)} />
       ) : (

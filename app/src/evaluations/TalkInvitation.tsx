@@ -5,12 +5,18 @@ import { Button } from '../ui/Button'
 import { Text } from '../ui/Text'
 import { useShownTalks } from './useShownTalks'
 
+interface TalkInvitationProps {
+  period: Answer<'myPeriods'>[number]
+  /** The server has just said so. An answer kept on the device may name a talk that is long over. */
+  current: boolean
+}
+
 /** On the home screen. A student who waits there is taken to each new talk's form, once. */
-export function TalkInvitation({ period }: { period: Answer<'myPeriods'>[number] }): ReactNode {
+export function TalkInvitation({ period, current }: TalkInvitationProps): ReactNode {
   const { id: periodId, onStage } = period
   const { navigate } = useNavigation()
   const shown = useShownTalks(periodId)
-  const due = useIsFocused() && onStage?.part === 'rate' && onStage.id
+  const due = useIsFocused() && current && onStage?.part === 'rate' && onStage.id
   useEffect(() => {
     if (due && !shown.has(due)) navigate('Talks', { periodId })
   }, [due, shown, navigate, periodId])

@@ -18,6 +18,7 @@ import { useSheet } from '../../ui/Sheets'
 export function StudentHomeScreen({ navigation }: ScreenProps<'StudentHome'>): ReactNode {
   const sheet = useSheet()
   const query = useRead('myHome', [], WATCHED)
+  const current = query.isSuccess && !query.isFetching
   const { className } = useStudent()
   const { keepOnly } = useEvaluationDrafts()
   useEffect(() => {
@@ -56,7 +57,7 @@ export function StudentHomeScreen({ navigation }: ScreenProps<'StudentHome'>): R
               {periods
                 .filter(({ state }) => state === 'open')
                 .map((period) => (
-                  <OpenPeriodCard key={period.id} period={period} />
+                  <OpenPeriodCard key={period.id} period={period} current={current} />
                 ))}
               {ended.length > 0 && (
                 <Card title="Your results" rows>
