@@ -26,6 +26,7 @@ interface TextStyle {
 
 const STYLES = {
   name: { size: 16, line: 21, bold: true, colour: PAPER.accent },
+  section: { size: 14, line: 19, above: 22, bold: true },
   caption: { size: 9, line: 12, above: 2, below: 6, colour: PAPER.muted },
   heading: { size: 12, line: 16, above: 12, bold: true, colour: PAPER.accent },
   body: { size: 10, line: 13.5, above: 3 },
@@ -78,7 +79,7 @@ export function paragraph(name: StyleName, text: string, aside?: Html): Block[] 
   const { size, line, above = 0, below = 0, left = 0, right = 0, bold }: TextStyle = STYLES[name]
   const ems = (PAGE.width - left - right) / (size * (bold ? BOLD_WIDENING : 1))
   const lines = text ? wrapLines(text.replace(/\n\s*\n/g, '\n\n'), ems) : []
-  const tag = { name: 'h1', heading: 'h2' }[name as string] ?? 'p'
+  const tag = { name: 'h1', section: 'h2', heading: 'h2' }[name as string] ?? 'p'
   // Not `auto`, which would go by the aside's letters, and anew on each page of a long text.
   const direction = RIGHT_TO_LEFT.test(text) && markup` dir="rtl"`
   return Array.from({ length: Math.ceil(lines.length / UNBROKEN_LINES) }, (_, index) => {

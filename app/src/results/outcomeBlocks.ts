@@ -14,10 +14,13 @@ export function trendBlocks(history: StudentSheet['history']): Block[] {
 
 /** It is given no other student's row: with a class mean, a classmate's scores could be worked out. */
 export function outcomeBlocks(
-  { rubric, allowSelf }: { rubric: RubricView; allowSelf: boolean },
+  {
+    rubric,
+    allowSelf,
+    noComments = '',
+  }: { rubric: RubricView; allowSelf: boolean; noComments?: string },
   row: Outcome,
-  comments: string[],
-  history: StudentSheet['history'] = [],
+  { comments, history = [] }: { comments: string[]; history?: StudentSheet['history'] },
 ): Block[] {
   if (row.weightedTotal === null) {
     return [
@@ -39,7 +42,10 @@ export function outcomeBlocks(
       figureRow(title, twoPlaces(means[index]!), null, nearestLevel(rubric, levels, means[index]!)),
     ),
     ...trendBlocks(history),
-    ...titled('Comments', comments.flatMap(listItem)),
+    ...titled(
+      'Comments',
+      comments.length > 0 ? comments.flatMap(listItem) : paragraph('body', noComments),
+    ),
     ...titled('How this is calculated', [
       together(
         ...paragraph('note', `${methodText(rubric)} ${selfRatingText(allowSelf)}`),
