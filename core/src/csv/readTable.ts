@@ -1,10 +1,12 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js'
 import { LIMITS } from '../limits'
 import { foldText } from '../text'
+import { decodeText } from './encodings'
 import { parseCsv, type CsvRecord } from './parse'
 
 export interface Problem {
   problem: string
+  /** What the teacher can answer, to have the file read after all. */
+  ask?: string
 }
 
 export interface Table {
@@ -16,7 +18,8 @@ export interface Table {
 }
 
 export const FILE_TOO_LARGE = 'This file is larger than 2 MB. Keep only the rows you need.'
-const NOT_TEXT = 'This is not a CSV file. Open it in your spreadsheet and save it as "CSV UTF-8".'
+const NOT_TEXT =
+  'This is not a CSV file. Open it in your spreadsheet, copy the cells and use Paste, or save it as CSV.'
 const SEPARATORS = [',', ';', '\t', '|']
 const HEADER_SEARCH_ROWS = 30
 const HEADER_SEARCH_CHARS = 32_000
@@ -35,10 +38,14 @@ export type HeaderScore = (keys: string[]) => number
  * Reads a spreadsheet export. Titles and data can hold a heading's words too, so the header is the
  * first row with the best score, under the separator that gives the best one.
  */
-export function readTable(bytes: Uint8Array, headerScore: HeaderScore): Table | Problem {
+export function readTable(
+  bytes: Uint8Array,
+  headerScore: HeaderScore,
+  encoding?: string,
+): Table | Problem {
   if (bytes.length > LIMITS.fileBytes) return { problem: FILE_TOO_LARGE }
   // Excel's separator hint is blanked, not removed, to keep the line numbers.
-  const text = legacyHookDecode(bytes, 'utf-8').replace(/^"?sep=.[",;]*(?=[\r\n])/i, '')
+  const text = decodeText(bytes, encoding).replace(/^"?sep=.[",;]*(?=[\r\n])/i, '')
   if (/[\0-\x08]|^%PDF|^\{\\rtf/.test(text)) return { problem: NOT_TEXT }
 
   const trials = SEPARATORS.map((separator) => {

@@ -1,0 +1,1 @@
+export const loadEncodings = (): Promise<unknown> => import('@exodus/bytes/encoding.js')
