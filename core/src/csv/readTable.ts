@@ -42,13 +42,14 @@ export function readTable(
   bytes: Uint8Array,
   headerScore: HeaderScore,
   encoding?: string,
+  separators = SEPARATORS,
 ): Table | Problem {
   if (bytes.length > LIMITS.fileBytes) return { problem: FILE_TOO_LARGE }
   // Excel's separator hint is blanked, not removed, to keep the line numbers.
   const text = decodeText(bytes, encoding).replace(/^"?sep=.[",;]*(?=[\r\n])/i, '')
   if (/[\0-\x08]|^%PDF|^\{\\rtf/.test(text)) return { problem: NOT_TEXT }
 
-  const trials = SEPARATORS.map((separator) => {
+  const trials = separators.map((separator) => {
     const { records } = parseCsv(text.slice(0, HEADER_SEARCH_CHARS), separator, HEADER_SEARCH_ROWS)
     const scores = records.map(({ cells }) => headerScore(cells.map(headingKey)))
     const score = Math.max(0, ...scores)

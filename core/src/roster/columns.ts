@@ -1,61 +1,199 @@
-/** Headings as `headingKey` writes them. Within a list, an earlier one is preferred. */
-const FULL_NAME = (
-  'studentname studentsname studentfullname pupilname learnername fullname displayname ' +
-  'lastname,firstname last,first firstname/lastname firstname/surname name nom nombre nome naam ' +
-  'navn namn 姓名 氏名 student pupil learner participant studentnames names students pupils'
-).split(' ')
-const FIRST_NAME = (
-  'firstname studentfirstname givenname givennames forename legalfirstname first prenom ' +
-  'vorname voornaam'
-).split(' ')
-const LAST_NAME = (
-  'lastname studentlastname surname familyname legallastname last nomdefamille nachname ' +
-  'achternaam apellido apellidos'
-).split(' ')
-const STUDENT_ID = (
-  'studentid idnumber id studentidnumber studentnumber studentno pupilid externalid sisuserid ' +
-  'sisid userid'
-).split(' ')
-const TEAM = 'team teamname teams projectteam projectgroup group groupname groups'.split(' ')
+import { foldText } from '../text'
+import {
+  hasEmail,
+  hasLetter,
+  idIn,
+  looksLikeFullName,
+  looksLikeLogin,
+  looksLikeName,
+  most,
+  mostlyDistinct,
+  tidy,
+  withoutEmails,
+  withoutListMark,
+} from './cells'
+import { headingOf, WHOLE_NAME, type HeadingKind } from './headings'
+import { isNote } from './notStudents'
+import type { RosterTable } from './rosterTable'
 
-/** Column indexes, -1 where the file has none. */
+/** Column indexes, from 0. */
 export interface RosterColumns {
-  full: number
-  first: number
-  last: number
-  id: number
-  team: number
+  /** The name's parts, joined in this order with a space. */
+  name: number[]
+  id: number | null
+  team: number | null
 }
 
-export function findColumns(keys: string[]): RosterColumns {
-  const find = (headings: string[]): number => {
-    const heading = headings.find((candidate) => keys.includes(candidate))
-    return heading ? keys.indexOf(heading) : -1
+interface Column {
+  index: number
+  heading: string
+  kind?: HeadingKind
+  rank: number
+  /** The sample's cells, row by row. */
+  cells: string[]
+  /** Those that are filled. */
+  values: string[]
+}
+
+/** With a `doubt`, the parts are only a suggestion. */
+interface NameReading {
+  parts: (Column | undefined)[]
+  doubt?: string
+}
+
+const NO_NAME_COLUMN = 'The column with the names cannot be told from the others.'
+const quoted = ({ heading }: Column): string => `“${heading.slice(0, 40)}”`
+
+const ofKind = (columns: Column[], ...kinds: HeadingKind[]): Column[] =>
+  kinds.flatMap((kind) =>
+    columns
+      .filter((column) => column.kind === kind && column.values.length > 0)
+      .sort((a, b) => a.rank - b.rank),
+  )
+
+const nameOf = (value: string): string => withoutEmails(withoutListMark(value))
+const holdsFullNames = ({ values }: Column): boolean =>
+  most(values, (value) => looksLikeFullName(nameOf(value)))
+const holdsNoNames = ({ values }: Column): boolean =>
+  most(values, (value) => !hasLetter(nameOf(value)) || looksLikeLogin(value))
+
+/** Columns whose heading says nothing, but whose cells could be names or halves of them. */
+const unclaimedNames = (columns: Column[]): Column[] =>
+  columns.filter(
+    ({ kind, cells, values }) =>
+      !kind && most(cells, (cell) => looksLikeName(nameOf(cell))) && mostlyDistinct(values),
+  )
+
+function likeliestName(columns: Column[]): Column[] {
+  const candidates = unclaimedNames(columns)
+  const full = candidates.find(holdsFullNames)
+  return full ? [full] : candidates.slice(0, 2)
+}
+
+/** Whether, row by row, one column has the other's words and more. */
+function includes(whole: Column, part: Column): boolean {
+  const pairs = whole.cells
+    .map((cell, row) => [foldText(cell), foldText(part.cells[row]!)] as const)
+    .filter(([all, half]) => all && half)
+  const words = (text: string): string => ` ${text.replace(/[,()]/g, ' ')} `
+  return most(
+    pairs,
+    ([all, half]) =>
+      all.length > half.length &&
+      (/[a-z]/.test(half) ? words(all).includes(words(half)) : all.includes(half)),
+  )
+}
+
+function fromWhole(whole: Column, columns: Column[]): NameReading {
+  const likeliest = likeliestName(columns)
+  if (holdsNoNames(whole)) {
+    const doubt = `The column ${quoted(whole)} holds numbers, logins or emails, not names.`
+    return { parts: likeliest, doubt }
   }
-  const [first, last] = [find(FIRST_NAME), find(LAST_NAME)]
+  const [rival] = likeliest
+  if (!rival || holdsFullNames(whole)) return { parts: [whole] }
   return {
-    full: first >= 0 && last >= 0 ? -1 : find(FULL_NAME),
-    first,
-    last,
-    id: find(STUDENT_ID),
-    team: find(TEAM),
+    parts: holdsFullNames(rival) ? [rival] : [whole, rival],
+    doubt: `The column ${quoted(whole)} has single words, and another column looks like names too.`,
   }
 }
 
-/** More known headings win; between equals, the preferred name heading does. */
-export function rosterHeaderScore(keys: string[]): number {
-  const { full, first, last, id } = findColumns(keys)
-  const known = [full, first, last].filter((index) => index >= 0).length
-  if (known === 0) return 0
-  return 100 * (known + (id >= 0 ? 1 : 0)) - FULL_NAME.indexOf(keys[full] ?? '')
+function fromHeadings(columns: Column[]): NameReading {
+  const wholes = ofKind(columns, ...WHOLE_NAME)
+  const whole = wholes.find((column) => !holdsNoNames(column)) ?? wholes[0]
+  const givens = ofKind(columns, 'first')
+  const [first] = givens
+  const [last] = ofKind(columns, 'last', 'leadingLast')
+  const [particle] = ofKind(columns, 'particle')
+  const [secondLast] = ofKind(columns, 'secondLast')
+  const inOrder = (given?: Column, family?: Column): NameReading['parts'] =>
+    family?.kind === 'leadingLast' ? [family, given] : [given, particle, family, secondLast]
+
+  if (first && last) {
+    const parts = inOrder(first, last)
+    if (!whole || whole.kind === 'calledBy' || holdsNoNames(whole)) return { parts }
+    if (includes(whole, last) && givens.some((given) => includes(whole, given))) return { parts }
+    return {
+      parts: holdsFullNames(whole) ? [whole] : parts,
+      doubt: `The names under ${quoted(whole)} differ from those under ${quoted(first)} and ${quoted(last)}.`,
+    }
+  }
+  const half = first ?? last
+  if (!half) {
+    return whole
+      ? fromWhole(whole, columns)
+      : { parts: likeliestName(columns), doubt: NO_NAME_COLUMN }
+  }
+  if (whole && includes(whole, half)) return { parts: [whole] }
+  const other = whole && !holdsNoNames(whole) ? whole : unclaimedNames(columns)[0]
+  const parts = inOrder(first ?? other, last ?? other)
+  if (!other) return { parts, doubt: `Only half of the name was found, under ${quoted(half)}.` }
+  const isWhole = holdsFullNames(other) && other.kind !== 'calledBy'
+  if (other.kind === 'name' && !isWhole) return { parts }
+  return {
+    parts: isWhole && other.kind !== 'name' ? [other] : parts,
+    doubt: `${quoted(half)} holds half of the name, and ${quoted(other)} may or may not be the rest.`,
+  }
 }
 
-/** The name in a row. Beside a lone first or last name column, "Name" holds the other half. */
-export function nameIn(cells: string[], columns: RosterColumns): string {
-  const cell = (index: number): string => (index < 0 ? '' : (cells[index]?.trim() ?? ''))
-  const [first, full, last] = [cell(columns.first), cell(columns.full), cell(columns.last)]
-  const half = first || last
-  const complete =
-    !half || (full.length > half.length && ` ${full.replace(',', ' ')} `.includes(` ${half} `))
-  return (complete ? full : `${first} ${full} ${last}`).replace(/[\s\u200b]+/g, ' ').trim()
+/** Reasons to ask that hold however the name was found. */
+function doubtAbout(parts: Column[], columns: Column[], table: RosterTable): string | undefined {
+  const twin = parts.find((part) =>
+    columns.some(
+      (other) =>
+        other.kind === part.kind &&
+        other.rank === part.rank &&
+        other.values.length > 0 &&
+        other.cells.join() !== part.cells.join() &&
+        foldText(other.heading) === foldText(part.heading),
+    ),
+  )
+  if (twin) return `Two columns are headed ${quoted(twin)}.`
+  const [relationship] = ofKind(columns, 'relationship')
+  if (relationship && !parts.every(({ heading }) => /student|pupil|child/i.test(heading))) {
+    return `With a column ${quoted(relationship)}, these names may be those of parents.`
+  }
+  const nameless = parts.find(holdsNoNames)
+  if (nameless) return `The column ${quoted(nameless)} does not seem to hold names.`
+  const namesAbove = table.above.filter(({ cells }) =>
+    parts.every(({ index }) => looksLikeName(tidy(cells[index])) && !isNote(tidy(cells[index]))),
+  )
+  return namesAbove.length > 3
+    ? `Line ${table.header?.line} looks like the header, but there are names above it too.`
+    : undefined
+}
+
+/** Row numbers, bullets and emails leave no doubt about the column beside them. */
+const isTrimming = ({ values }: Column): boolean =>
+  values.every((value, row) => value === String(row + 1) || !withoutListMark(value)) ||
+  values.every((value) => hasEmail(value) && !withoutEmails(value))
+
+function withoutHeadings(columns: Column[]): NameReading {
+  const [only, ...others] = columns.filter((column) => !isTrimming(column))
+  if (!only || others.length > 0) return { parts: likeliestName(columns), doubt: NO_NAME_COLUMN }
+  return holdsNoNames(only)
+    ? { parts: [], doubt: 'This list holds numbers, logins or emails, not names.' }
+    : { parts: [only] }
+}
+
+const holdsIds = ({ values }: Column): boolean =>
+  values.some((value) => idIn(value)) && (values.length < 3 || mostlyDistinct(values))
+
+/** The columns as they look to us. With a `doubt`, the teacher has to confirm them. */
+export function findColumns(table: RosterTable): { columns: RosterColumns; doubt?: string } {
+  const columns = table.headings.map((heading, index): Column => {
+    const cells = table.sample.map((row) => row[index]!)
+    return { index, heading, rank: 0, ...headingOf(heading), cells, values: cells.filter(Boolean) }
+  })
+  const lone = columns.length === 1 && !columns[0]!.kind
+  const reading = table.header && !lone ? fromHeadings(columns) : withoutHeadings(columns)
+  const parts = reading.parts.filter((part) => part !== undefined)
+  return {
+    columns: {
+      name: parts.map(({ index }) => index),
+      id: ofKind(columns, 'id').find(holdsIds)?.index ?? null,
+      team: ofKind(columns, 'team')[0]?.index ?? null,
+    },
+    doubt: reading.doubt ?? doubtAbout(parts, columns, table),
+  }
 }
