@@ -15,7 +15,13 @@ export const byName = (a: Named, b: Named): number =>
 export const shownName = ({ displayName, namesake }: Named): string =>
   namesake > 1 ? `${displayName} (${namesake})` : displayName
 
-export const nameKey = (displayName: string): string => displayName.normalize().toLowerCase()
+const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\u2800]/gu
+
+export const isVisible = (name: string): boolean => /[^\s\p{M}]/u.test(name.replace(INVISIBLE, ''))
+
+/** The same for names that look the same, whatever their case, spacing and invisible characters. */
+export const nameKey = (displayName: string): string =>
+  displayName.replace(INVISIBLE, '').normalize().toLowerCase().replace(/\s+/g, ' ').trim()
 
 export function nextNamesake(displayName: string, classmates: Named[]): number {
   const key = nameKey(displayName)

@@ -1,4 +1,4 @@
-import { groupedCode, shownName, type Student } from '@classround/core'
+import { groupedCode, nameKey, shownName, type Student } from '@classround/core'
 import { PAPER } from '../theme/looks'
 import { isolated, markup, printDocument } from '../printing/html'
 
@@ -11,13 +11,26 @@ const STYLE = `
   .code { margin: 5pt 0; font: 700 22pt ui-monospace, Menlo, monospace; letter-spacing: 1pt; color: ${PAPER.accent} }
 `
 
-export const codeCards = (className: string, students: Student[], joinAddress: string): string =>
+const hasNamesake = (student: Student, roster: Student[]): boolean =>
+  roster.some(
+    ({ id, displayName }) =>
+      id !== student.id && nameKey(displayName) === nameKey(student.displayName),
+  )
+
+/** A namesake's card has their ID too, so that it reaches the right one. */
+export const codeCards = (
+  className: string,
+  students: Student[],
+  roster: Student[],
+  joinAddress: string,
+): string =>
   printDocument(
     `${className} access codes`,
     students.map(
       (student) => markup`<div class="card">
         <p class="muted">${className}</p>
         <p class="name">${shownName(student)}</p>
+        ${student.externalId && hasNamesake(student, roster) && markup`<p>ID ${student.externalId}</p>`}
         <p class="code">${groupedCode(student.accessCode)}</p>
         <p>Enter it at <b>${isolated(joinAddress)}</b></p>
         <p class="muted">Keep this code to yourself.</p>

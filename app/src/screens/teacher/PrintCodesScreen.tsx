@@ -25,7 +25,7 @@ export function PrintCodesScreen({
       readNow('site'),
     ])
     if (withCards(roster).length === 0) throw new Error('There is no active code to print.')
-    return codeCards(name, withCards(roster), joinAddress(site))
+    return codeCards(name, withCards(roster), roster, joinAddress(site))
   }
   return (
     <Screen title="Print codes">
