@@ -21,6 +21,7 @@ export const OUTDATES: Record<WriteName, ReadName[]> = {
   copyClass: ['listClasses'],
   deleteClass: ['listClasses'],
   addStudents: ['listClasses'],
+  importRoster: ['listClasses'],
   updateStudent: ROSTER,
   deleteStudent: ROSTER,
   setTeams: ROSTER,

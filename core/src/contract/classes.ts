@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { LIMITS } from '../limits'
+import { isVisible } from '../names'
 import { boundedList, lineText, requiredLine } from '../text'
 
 export const OLD_ENCODING =
@@ -17,10 +18,10 @@ export const teamName = lineText('Team name', LIMITS.teamName)
   .nullable()
 
 export const studentInput = z.object({
-  displayName: requiredLine('Name', LIMITS.studentName).refine(
-    (name) => !name.includes('\ufffd'),
-    OLD_ENCODING,
-  ),
+  displayName: requiredLine('Name', LIMITS.studentName)
+    .overwrite((name) => name.replace(/ {2,}/g, ' '))
+    .refine(isVisible, 'This name has nothing that can be seen.')
+    .refine((name) => !name.includes('\ufffd'), OLD_ENCODING),
   externalId: lineText('Student ID', LIMITS.externalId)
     .refine((id) => !id.includes('@'), 'Student ID cannot be an email address.')
     .nullish(),
@@ -41,10 +42,18 @@ export const addStudentsInput = z.object({
   ),
 })
 
+const TOO_MANY = `List at most ${LIMITS.classSize} students.`
+
+/** All of it is done, or none. Nobody is deleted, and every code that is not disabled keeps working. */
+export const rosterImport = addStudentsInput.extend({
+  changes: boundedList(studentInput.extend({ studentId: z.guid() }), LIMITS.classSize, TOO_MANY),
+  disable: boundedList(z.guid(), LIMITS.classSize, TOO_MANY),
+})
+
 export const membership = z.object({ studentId: z.guid(), team: teamName })
 export const teamsInput = z.object({
   /** Students who are not listed stay where they are. */
-  members: boundedList(membership, LIMITS.classSize, `List at most ${LIMITS.classSize} students.`),
+  members: boundedList(membership, LIMITS.classSize, TOO_MANY),
 })
 
 export const named = { displayName: z.string(), namesake: z.number() }
@@ -87,6 +96,8 @@ export const addStudentsAnswer = z.object({
   skipped: z.number(),
   reasons: z.array(z.object({ index: z.number(), code: skipCode, reason: z.string() })),
 })
+
+export const importAnswer = addStudentsAnswer.extend({ changed: z.number(), disabled: z.number() })
 
 export type SchoolClass = z.output<typeof classAnswer>
 export type SkipCode = z.output<typeof skipCode>

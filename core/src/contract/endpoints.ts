@@ -49,6 +49,7 @@ export const ENDPOINTS = {
 
   listStudents:    { role: 'teacher', kind: 'read',  route: 'GET /classes/:id/students', answer: z.array(classes.studentAnswer) },
   addStudents:     { role: 'teacher', kind: 'write', route: 'POST /classes/:id/students', body: classes.addStudentsInput, answer: classes.addStudentsAnswer },
+  importRoster:    { role: 'teacher', kind: 'write', route: 'POST /classes/:id/import', body: classes.rosterImport, answer: classes.importAnswer },
   getStudent:      { role: 'teacher', kind: 'read',  route: 'GET /students/:id', answer: classes.studentAnswer },
   updateStudent:   { role: 'teacher', kind: 'write', route: 'PATCH /students/:id', body: classes.studentChange, answer: classes.studentAnswer },
   deleteStudent:   { role: 'teacher', kind: 'write', route: 'DELETE /students/:id', answer: done },

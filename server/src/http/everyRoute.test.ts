@@ -69,6 +69,8 @@ describe('access', () => {
     ['takeBack', 'presenterId', 404],
     ['skipTalk', 'targetStudentId', 404],
     ['copyPeriod', 'classIds', 404],
+    ['importRoster', 'changes', 404],
+    ['importRoster', 'disable', 404],
     ['getSheets', 'studentId', 404],
     ['submit', 'targetStudentId', 404],
     ['submit', 'scores', 400],

@@ -112,6 +112,14 @@ const ARGUMENTS: { [N in EndpointName]: (room: Room) => CallArgs<N> | Promise<Ca
 
   listStudents: theClass,
   addStudents: ({ classId }) => [classId, { students: [STUDENT] }],
+  importRoster: ({ classId, seats }) => [
+    classId,
+    {
+      students: [STUDENT],
+      changes: [{ ...STUDENT, externalId: '8', studentId: seats[0]!.id }],
+      disable: [seats[1]!.id],
+    },
+  ],
   getStudent: aStudent,
   updateStudent: (room) => [...aStudent(room), { ...STUDENT, codeActive: false }],
   deleteStudent: aStudent,
