@@ -1,160 +1,75 @@
-import { LIMITS, planImport, plural, readRoster, clipText } from '@classround/core'
-import type { PlannedRow, RosterRow, Student } from '@classround/core'
-import { useNavigation } from '@react-navigation/native'
-import { useState, type ReactNode } from 'react'
+import { LIMITS, readRoster, type RosterChoices } from '@classround/core'
+import { useMemo, useState, type ReactNode } from 'react'
 import { useRead } from '../../api/useRead'
-import { useWrite } from '../../api/useWrite'
-import { newId } from '../../device/newId'
+import { ColumnChoice } from '../../importing/ColumnChoice'
+import { RosterPreview } from '../../importing/RosterPreview'
+import { SourcePage } from '../../importing/SourcePage'
+import { SpellingPage } from '../../importing/SpellingPage'
+import { useSource } from '../../importing/useSource'
 import type { ScreenProps } from '../../navigation/routes'
-import { Button } from '../../ui/Button'
-import { Card } from '../../ui/Card'
-import { CardList } from '../../ui/CardList'
-import { Figures } from '../../ui/Gauges'
 import { Loaded } from '../../ui/Loaded'
-import { Message } from '../../ui/Message'
-import { Notice } from '../../ui/Notice'
-import { Page } from '../../ui/Page'
-import { Pill } from '../../ui/Pill'
-import { Row } from '../../ui/Row'
 import { Screen } from '../../ui/Screen'
-import { SubmitButton } from '../../ui/SubmitButton'
-import { useLeaveGuard } from '../../ui/useLeaveGuard'
-import { useFileReader } from '../../importing/useFileReader'
 
-const DUPLICATE = {
-  class: 'This name is already in the class.',
-  file: 'This name is in the file more than once.',
+/** What she has chosen about one file or paste. */
+interface Chosen extends Omit<RosterChoices, 'encoding'> {
+  sourceId?: number
+  choosing?: boolean
 }
 
-const lineOf = (row: PlannedRow): string => String(row.line)
-
-const renderRow = ({
-  line,
-  displayName,
-  externalId,
-  team,
-  skipped,
-  duplicate,
-}: PlannedRow): ReactNode => (
-  <Row
-    title={clipText(displayName, LIMITS.studentName + 20) || '(blank)'}
-    meta={[
-      `Line ${line}`,
-      skipped ?? (externalId && `ID ${externalId}`),
-      !skipped && team && `Team: ${team}`,
-      duplicate && DUPLICATE[duplicate],
-    ]
-      .filter(Boolean)
-      .join(' · ')}
-    status={
-      skipped ? (
-        <Pill kind="danger" label="Skipped" />
-      ) : (
-        duplicate && <Pill kind="warning" label="Duplicate" />
-      )
-    }
-  />
-)
-
-interface PreviewProps {
-  classId: string
-  students: Student[]
-  file: { name: string; rows: RosterRow[]; readingId: string }
-  onPickAgain: () => void
-}
-
-function Preview({ classId, students, file, onPickAgain }: PreviewProps): ReactNode {
-  const navigation = useNavigation()
-  // Fixed when the file is read, so that a retry sends exactly the same request.
-  const [rows] = useState(() => planImport(file.rows, students))
-  const valid = rows.filter((row) => !row.skipped)
-  const write = useWrite((api) =>
-    api.addStudents(classId, {
-      students: valid.map(({ displayName, externalId, team }) => ({
-        displayName,
-        externalId,
-        team,
-      })),
-    }),
+export function ImportRosterScreen({ route }: ScreenProps<'ImportRoster'>): ReactNode {
+  const { classId } = route.params
+  const roster = useRead('listStudents', [classId])
+  const sourcing = useSource()
+  const { source } = sourcing
+  const [latest, setLatest] = useState<Chosen>({})
+  const { columns, headed, choosing }: Chosen = latest.sourceId === source?.id ? latest : {}
+  const choose = (change: Chosen): void =>
+    setLatest({ sourceId: source?.id, columns, headed, choosing, ...change })
+  const reading = useMemo(
+    () => source && readRoster(source.bytes, { encoding: source.encoding, columns, headed }),
+    [source, columns, headed],
   )
-  useLeaveGuard({ write })
-  if (write.result) {
-    const { added, reasons } = write.result
+
+  if (reading && 'fields' in reading && (choosing || !('rows' in reading))) {
     return (
-      <CardList
-        items={reasons.map(({ index, reason }) => ({ ...valid[index]!, skipped: reason }))}
-        keyOf={lineOf}
-        renderRow={renderRow}
-        above={
-          <Message
-            icon="checkmark-circle-outline"
-            title={`${added.length} added, ${rows.length - added.length} skipped`}
-            text="Each student has a code. Print them from the class page."
-          />
-        }
-        footer={<Button label="Done" onPress={navigation.goBack} />}
-      />
+      <Screen
+        title="Choose columns"
+        onBack={'rows' in reading ? () => choose({ choosing: false }) : sourcing.clear}
+      >
+        <ColumnChoice
+          layout={reading}
+          question={'problem' in reading ? reading.problem : undefined}
+          onHeaded={(value) => choose({ headed: value, choosing: true })}
+          onDone={(picked) => choose({ columns: picked, choosing: false })}
+        />
+      </Screen>
     )
   }
   return (
-    <CardList
-      items={rows}
-      keyOf={lineOf}
-      renderRow={renderRow}
-      above={
-        <Card
-          title={file.name}
-          aside={<Button kind="bare" label="Change file" onPress={onPickAgain} />}
-        >
-          <Figures
-            items={[
-              { value: valid.length, label: 'To add' },
-              { value: rows.length - valid.length, label: 'To skip' },
-              { value: valid.filter((row) => row.duplicate).length, label: 'Duplicates' },
-            ]}
-          />
-        </Card>
-      }
-      footer={
-        <SubmitButton
-          write={write}
-          label={`Add ${plural(valid.length, 'student')}`}
-          busyLabel="Adding…"
-          disabled={valid.length === 0}
-          onPress={write.start}
-        />
-      }
-    />
-  )
-}
-
-export function ImportRosterScreen({
-  route: {
-    params: { classId },
-  },
-}: ScreenProps<'ImportRoster'>): ReactNode {
-  const { file, problem, busy, pick } = useFileReader<Omit<PreviewProps['file'], 'name'>>(
-    ({ bytes }) => ({ ...readRoster(bytes), readingId: newId() }),
-  )
-  return (
     <Screen title="Import CSV">
-      <Loaded query={useRead('listStudents', [classId])}>
-        {(students) =>
-          file ? (
-            <Preview key={file.readingId} {...{ classId, students, file }} onPickAgain={pick} />
-          ) : (
-            <Page centred>
-              <Message
-                icon="document-text-outline"
-                title="Choose your class list"
-                text={`One column of names, or an export from Canvas, Moodle or Google Classroom, with up to ${LIMITS.classSize} students. Only names, IDs and teams leave this device.`}
-                action={{ label: 'Choose file', busy, onPress: pick }}
-              />
-              {problem && <Notice kind="danger" text={problem} />}
-            </Page>
-          )
-        }
-      </Loaded>
+      {reading && 'rows' in reading ? (
+        <Loaded query={roster}>
+          {(students) => (
+            <RosterPreview
+              key={source!.id}
+              {...{ classId, students, reading }}
+              title={source!.name || 'Pasted list'}
+              onColumns={() => choose({ choosing: true })}
+              onStartAgain={sourcing.clear}
+            />
+          )}
+        </Loaded>
+      ) : reading?.ask === 'encoding' ? (
+        <SpellingPage sourcing={sourcing} />
+      ) : (
+        <SourcePage
+          sourcing={sourcing}
+          title="Choose your class list"
+          text={`A list of names, or an export from your school's system, with up to ${LIMITS.classSize} students. Only names, IDs and teams leave this device.`}
+          pasteLabel="Names, or cells from a spreadsheet"
+          problem={reading?.problem}
+        />
+      )}
     </Screen>
   )
 }
