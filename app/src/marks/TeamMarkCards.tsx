@@ -3,7 +3,8 @@ import { useEffect, useState, type ReactNode } from 'react'
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { usePageScroll } from '../ui/pageScroll'
 import type { Wiring } from './MarkField'
-import { MEMBER_HEIGHT, TeamMarkCard } from './TeamMarkCard'
+import { MEMBER_HEIGHT } from './MemberMark'
+import { TeamMarkCard } from './TeamMarkCard'
 
 /** Estimates, until a card has been drawn. */
 const SETTINGS_HEIGHT = 180

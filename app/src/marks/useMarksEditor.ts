@@ -28,7 +28,7 @@ export function useMarksEditor({ period, marks: saved }: Report): MarksEditor {
   useEffect(
     () =>
       typing.subscribe(() =>
-        Object.keys(typing.texts()).length > 0 ? draft.keep(typing.texts()) : draft.discard(),
+        Object.keys(typing.texts()).length > 0 ? draft.keepSoon(typing.texts()) : draft.discard(),
       ),
     [typing, draft],
   )
@@ -62,6 +62,9 @@ export function useMarksEditor({ period, marks: saved }: Report): MarksEditor {
     restored: changed && !!draft.restored,
     type,
     write,
-    save: () => write.start(leave),
+    save() {
+      if (changed) draft.keep(typing.texts())
+      write.start(leave)
+    },
   }
 }
