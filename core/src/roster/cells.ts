@@ -6,6 +6,7 @@ const EMAIL = /\S@[^\s@]+\.\S/
 const WORD = /[<([]?[^\s<>()[\],;]+[>)\]]?/g
 const LIST_MARK =
   /^(\(?\d{1,3}[.)、]\s*(?=\D|$)|\d{1,3} [-–] |[-*+–—]( \[.?\])?(\s|$)|[•·▪◦●○■‣☐\uf0b7]\s*)/
+const FORMULA_ERROR = /^#(N\/A|[A-Z/0]+[!?])$/
 const UNSPACED_SCRIPT = /[\u0e00-\u0e7f\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/
 
 export const tidy = (cell = ''): string =>
@@ -47,14 +48,17 @@ export const most = <T>(items: T[], test: (item: T) => boolean): boolean =>
 export const mostlyDistinct = (values: string[]): boolean =>
   new Set(values).size * 2 > values.length
 
+/** A failed lookup, such as #N/A, is an empty cell. */
+const valueIn = (cell?: string): string => tidy(cell).replace(FORMULA_ERROR, '')
+
 /** Without what keeps its leading zeros in a spreadsheet: #0041, '0041 or ="0041". */
 export function idIn(cell?: string): string | undefined {
-  const id = tidy(cell).replace(/^[#']|^="(.*)"$/, '$1')
+  const id = valueIn(cell).replace(/^[#']|^="(.*)"$/, '$1')
   return id && !id.includes('@') ? id : undefined
 }
 
 /** A cell that cannot be a team's name, such as a long list of groups, costs no student their place. */
 export function teamIn(cell?: string): string | undefined {
-  const team = tidy(cell)
+  const team = valueIn(cell)
   return (team && !hasEmail(team) && teamName.safeParse(team).data) || undefined
 }

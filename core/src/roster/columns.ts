@@ -1,3 +1,4 @@
+import { filledCount } from '../csv/readTable'
 import { foldText } from '../text'
 import {
   hasEmail,
@@ -13,7 +14,7 @@ import {
   withoutListMark,
 } from './cells'
 import { headingOf, WHOLE_NAME, type HeadingKind } from './headings'
-import { isNote } from './notStudents'
+import { isNote, isStaffTitle } from './notStudents'
 import type { RosterTable } from './rosterTable'
 
 /** Column indexes, from 0. */
@@ -136,13 +137,24 @@ function fromHeadings(columns: Column[]): NameReading {
   }
 }
 
+function hasNamesAbove(parts: Column[], { above, header }: RosterTable): boolean {
+  if (!header || above.some(isStaffTitle)) return false
+  const isName = (cell?: string): boolean => looksLikeName(tidy(cell)) && !isNote(tidy(cell))
+  const rows = above.filter(
+    (row) =>
+      filledCount(row) * 2 > filledCount(header) &&
+      parts.every(({ index }) => isName(row.cells[index])),
+  )
+  // A school and a teacher may stand above a header, but then mostly with a gap.
+  return rows.length > (above.every(filledCount) ? 1 : 2)
+}
+
 /** Reasons to ask that hold however the name was found. */
 function doubtAbout(parts: Column[], columns: Column[], table: RosterTable): string | undefined {
   const twin = parts.find((part) =>
     columns.some(
       (other) =>
-        other.kind === part.kind &&
-        other.rank === part.rank &&
+        other.heading !== '' &&
         other.values.length > 0 &&
         other.cells.join() !== part.cells.join() &&
         foldText(other.heading) === foldText(part.heading),
@@ -155,10 +167,7 @@ function doubtAbout(parts: Column[], columns: Column[], table: RosterTable): str
   }
   const nameless = parts.find(holdsNoNames)
   if (nameless) return `The column ${quoted(nameless)} does not seem to hold names.`
-  const namesAbove = table.above.filter(({ cells }) =>
-    parts.every(({ index }) => looksLikeName(tidy(cells[index])) && !isNote(tidy(cells[index]))),
-  )
-  return namesAbove.length > 3
+  return hasNamesAbove(parts, table)
     ? `Line ${table.header?.line} looks like the header, but there are names above it too.`
     : undefined
 }

@@ -20,7 +20,7 @@ const TOTAL = new RegExp(
 const FOOTER =
   /^[- ]*(page|seite|pagina|blad|side|sida) \d|^(report )?(printed|generated|exported|created|downloaded|gedruckt|erstellt|imprime|edite|afgedrukt)( (on|at|by|from|am|le|op)\b|:| \d| today)|^end of (report|list)|^(©|copyright |confidential\b)/
 const TITLE =
-  /^(#+ |```)|:( |$)|^(class|period|room|year|form|grade|section|block|group|team|table|term|semester|spring|fall|autumn|klasse|classe|klas|gruppe|groupe|groep) (\d|[a-z]$)|\b(class list|student list|roster|klassenliste)\b|\b20\d\d ?[-/–] ?\d\d/
+  /^(#+ |#[a-z/0]+[!?]$|#n\/a$|```)|:( |$)|^(class|period|room|year|form|grade|section|block|group|team|table|term|semester|spring|fall|autumn|klasse|classe|klas|gruppe|groupe|groep) (\d|[a-z]$)|\b(class list|student list|roster|report|export|klassenliste)\b|\b20\d\d ?[-/–] ?\d\d/
 const GRADEBOOK =
   /^(points possible|student,? test|test student|date|points|max(imum)? points)$|_previewuser/
 const STAFF_WORD = anyOf(`(co-?)?teachers?, instructors?, professors?, lecturers?, tutors?, tas?,
@@ -53,6 +53,9 @@ export const isNote = (text: string): boolean => !!noteReason(foldText(text))
 export const loneCell = (record: CsvRecord): string | undefined =>
   filledCount(record) === 1 ? tidy(record.cells.find((cell) => cell.trim())) : undefined
 
+export const isStaffTitle = (record: CsvRecord): boolean =>
+  STAFF_TITLE.test(foldText(loneCell(record) ?? ''))
+
 const filledCells = ({ cells }: CsvRecord): string[] => cells.filter((cell) => cell.trim())
 
 function roleReader({ headings, sample }: RosterTable): (cells: string[]) => string | undefined {
@@ -84,17 +87,25 @@ function sectionReader(table: RosterTable, name: number[]): (index: number) => s
   const headerKeys = header && keysOf(header)
   const titles = above.filter(filledCount).map((record) => foldText(loneCell(record) ?? ''))
   const wide = most(sample, (row) => row.filter(Boolean).length > 1)
-  const isHeader = (record: CsvRecord): boolean => {
+  const firstHeading = header && filledCells(header)[0]
+  const afterGap = (index: number): boolean => index > 0 && filledCount(body[index - 1]!) === 0
+  const isHeader = (index: number): boolean => {
+    const record = body[index]!
     const cells = filledCells(record).slice(0, 20)
-    const known = cells.filter(headingOf)
-    if (header && cells[0] === filledCells(header)[0] && keysOf(record) === headerKeys) return true
-    // "Student" beside "Group" may be a role and a team, so one of them must stand where names do.
-    const placed = [0, ...name].some((index) => headingOf(record.cells[index] ?? ''))
-    return placed && known.some(headsNames) && (known.length > 1 || headsNames(cells[0]!))
+    if (cells[0] === firstHeading && keysOf(record) === headerKeys) return true
+    if (!cells.some(headsNames)) return false
+    // "Student" is a role too, and "Child" a surname: a word or two do not make a header.
+    const known = cells.filter(headingOf).length
+    const overNames = name.every((at) => headingOf(record.cells[at] ?? ''))
+    if (overNames) return known > 1 || !header || afterGap(index)
+    return (
+      known > 1 &&
+      (afterGap(index) || known === cells.length || !!loneCell(body[index - 1] ?? record))
+    )
   }
   const beforeHeader = (index: number): boolean => {
-    const next = body.slice(index + 1, index + 4).find(filledCount)
-    return !!next && isHeader(next)
+    const next = body.slice(index + 1, index + 4).findIndex(filledCount)
+    return next >= 0 && isHeader(index + 1 + next)
   }
   let section = STAFF_TITLE.test(titles.at(-1) ?? '') ? UNDER_STAFF : undefined
   let begun = !!header
@@ -109,8 +120,9 @@ function sectionReader(table: RosterTable, name: number[]): (index: number) => s
       announced = true
       return A_TITLE
     }
-    if (isHeader(record)) {
-      const repeated = !header || keysOf(record) === headerKeys
+    if (isHeader(index)) {
+      if (!header) return 'This looks like a header, not a name.'
+      const repeated = keysOf(record) === headerKeys
       if (!repeated && !announced) section ??= LATER_SECTION
       return repeated ? 'This repeats the header.' : 'This is the header of another table.'
     }
@@ -120,8 +132,7 @@ function sectionReader(table: RosterTable, name: number[]): (index: number) => s
     if (title && titles.includes(title)) return A_TITLE
     if (title && header && beforeHeader(index)) {
       const note = noteReason(title)
-      const afterGap = index > 0 && filledCount(body[index - 1]!) === 0
-      if (note ? note === A_TITLE : afterGap) section = LATER_SECTION
+      if (note ? note === A_TITLE : afterGap(index)) section = LATER_SECTION
     }
     begun = true
     return section

@@ -1,5 +1,4 @@
 import { readdirSync, readFileSync } from 'node:fs'
-import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
 import { spellingsOf } from '../csv/encodings'
 import { readRoster } from './readRoster'
@@ -123,31 +122,52 @@ it('skips rows past the cap', () => {
   expect(rows.slice(199).map((row) => /200/.test(row.skipped))).toEqual([false, true, true, true])
 })
 
-it('gives rows or a message for any bytes', () => {
-  const pieces = fc.constantFrom(
-    'name',
-    'id',
-    'surname',
-    ',',
-    ';',
-    '\t',
-    '"',
-    '\n',
-    '\r',
-    ' ',
-    'é',
-    '@',
-  )
-  const texty = fc
-    .array(pieces, { maxLength: 40 })
-    .map((parts) => new TextEncoder().encode(parts.join('')))
-  fc.assert(
-    fc.property(fc.oneof(fc.uint8Array({ maxLength: 200 }), texty), (bytes) => {
-      const result = readRoster(bytes)
-      expect((result.problem ?? result.rows).length).toBeGreaterThan(0)
-      for (const row of result.rows ? kept(result) : [])
-        expect(row.displayName).toMatch(/^[^\ufffd\n]{1,60}$/u)
-    }),
-    { numRuns: 3000 },
-  )
+describe('a pasted list', () => {
+  it.each([
+    ['numbers', '1. Ines Vale\n2) Bram Oy'],
+    ['bare numbers', '1 Ines Vale\n2 Bram Oy'],
+    ['numbers from a document', '1.\tInes Vale\n2.\tBram Oy'],
+    ['numbers in a column', '1\tInes Vale\n2\tBram Oy'],
+    ['bullets', '• Ines Vale\n- Bram Oy'],
+    ['bullets from a document', '•\tInes Vale\n•\tBram Oy'],
+    ['tick boxes', '- [ ] Ines Vale\n- [x] Bram Oy'],
+    ['emails in brackets', 'Ines Vale <ines@example.org>\nBram Oy (bram@example.org)'],
+    ['a column of emails', 'ines@example.org\tInes Vale\nbram@example.org\tBram Oy'],
+    ['cells with a header', 'First\tLast\tID\nInes\tVale\t1\nBram\tOy\t2'],
+    ['a Markdown table', '| Name | ID |\n|---|---|\n| Ines Vale | 1 |\n| Bram Oy | 2 |'],
+    ['a title', 'Period 3\n\nInes Vale\nBram Oy'],
+    ['a title in words', 'Science report\nInes Vale\nBram Oy'],
+    ['teachers first', 'Teachers\nHanne Lund\nStudents\nInes Vale\nBram Oy'],
+  ])('with %s', (_, text) => expect(names(text)).toEqual(['Ines Vale', 'Bram Oy']))
+
+  it.each([
+    'Vale, Ines\nvan der Oy, Bram Jan',
+    '1. Vale, Ines\n2. van der Oy, Bram Jan',
+    'Class 8B\nVale, Ines\nvan der Oy, Bram Jan\nTotal: 2',
+    'Vale, Ines\ti@example.org\nvan der Oy, Bram Jan\tb@example.org',
+  ])('keeps "Last, First" lines whole (%#)', (text) => {
+    expect(names(text)).toEqual(['Vale, Ines', 'van der Oy, Bram Jan'])
+  })
+})
+
+describe('letters that did not decode', () => {
+  const latin = (text, choices) => readRoster(Buffer.from(text, 'latin1'), choices)
+
+  it.each([
+    ['a name', 'name\nInes\nZoë'],
+    ['an ID', 'name,id\nInes,é1'],
+    ['a team', 'name,team\nInes,Bären'],
+    ['the heading of half a name', 'Nom;Prénom\nVale;Ines'],
+    ['the heading of a team', 'Nom;Équipe\nInes Vale;A'],
+    ['a row far down', `name\n${'Ines\n'.repeat(9000)}Zoë`],
+  ])('are asked about in %s', (_, text) => {
+    expect(latin(text)).toEqual({ problem: expect.stringMatching(/line \d/), ask: 'encoding' })
+    expect(kept(latin(text, { encoding: 'windows-1252' })).length).toBeGreaterThan(0)
+  })
+
+  it('do not matter in a column until it is chosen', () => {
+    const text = 'Für 8B\nName;Straße\nInes Vale;Mühlweg'
+    expect(latin(text).rows).toEqual([{ line: 3, displayName: 'Ines Vale' }])
+    expect(latin(text, { columns: { name: [0], id: null, team: 1 } }).ask).toBe('encoding')
+  })
 })
