@@ -37,6 +37,12 @@ export function SpellingPage({
           action={{ label: 'Retry', onPress: start }}
         />
       )}
+      {result?.length === 0 && (
+        <Notice
+          kind="danger"
+          text="Some letters were lost before this file was saved. Export it again."
+        />
+      )}
       <Card title="Which spelling looks right?" rows>
         <Rows>
           {result?.map(({ encoding, label, samples }) => (

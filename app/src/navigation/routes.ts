@@ -39,7 +39,7 @@ export type Routes = {
   StudentReport: InPeriod & { studentId: string }
   Rubrics: undefined
   /** An existing rubric, a starter, or with neither a blank one. */
-  RubricEditor: { rubricId?: string; starter?: string } | undefined
+  RubricEditor: { rubricId?: string; starter?: string; imported?: string } | undefined
   ImportRubric: undefined
   Settings: undefined
 

@@ -61,6 +61,12 @@ export function CriteriaCard({ form, openId, setOpenId }: CriteriaCardProps): Re
     <Card title="Criteria" aside={<Pill label={`${ids.length} of ${LIMITS.criteria}`} />}>
       <WeightBar form={form} />
       {ids.length === 0 && <Notice kind="warning" text="Add at least one criterion." />}
+      {ids.length > LIMITS.criteria && (
+        <Notice
+          kind="danger"
+          text={`A rubric can have at most ${LIMITS.criteria} criteria. Delete ${ids.length - LIMITS.criteria}.`}
+        />
+      )}
       <ReorderList
         ids={ids}
         onMove={move}

@@ -67,7 +67,16 @@ export function RubricEditor({ opening }: { opening: RubricDraft }): ReactNode {
         label={outlived ? 'Save as a new rubric' : 'Save rubric'}
         onPress={save}
       >
-        {restored && <Notice icon="time-outline" text="Your unsaved changes are back." />}
+        {restored && (
+          <Notice
+            icon="time-outline"
+            text={
+              start.source.imported
+                ? 'Imported, and not saved yet. Check it, fix anything that is marked, and save.'
+                : 'Your unsaved changes are back.'
+            }
+          />
+        )}
         {outlived && (
           <Notice
             kind="warning"

@@ -6,6 +6,8 @@ import type { RubricValues } from './rubricForm'
 export interface EditorSource {
   rubricId?: string
   starter?: string
+  /** An id for one import, which exists only as its draft. */
+  imported?: string
 }
 
 export interface RubricDraft {
@@ -17,8 +19,8 @@ export interface RubricDraft {
 
 const STEM = `${DRAFTS}rubric.`
 
-export const rubricDraftKey = ({ rubricId, starter }: EditorSource): string =>
-  STEM + (rubricId ?? starter ?? 'blank')
+export const rubricDraftKey = ({ rubricId, starter, imported }: EditorSource): string =>
+  STEM + (rubricId ?? starter ?? imported ?? 'blank')
 
 export const unsavedRubrics = (area: StoreArea): RubricDraft[] =>
   area.keys(STEM).flatMap((key) => area.read<RubricDraft>(key) ?? [])

@@ -1,4 +1,4 @@
-import { LIMITS, nullIfBlank, readDecimal, rubricInput } from '@classround/core'
+import { LIMITS, nullIfBlank, readDecimal, rubricIssues } from '@classround/core'
 import type { CriterionContent, RubricContent } from '@classround/core'
 import { layoutOf, typedScale, type Layout } from './scaleLayout'
 
@@ -65,7 +65,7 @@ export const toValues = ({
     id,
     title,
     description: description ?? '',
-    weight: String(weight),
+    weight: Number.isNaN(weight) ? '' : String(weight),
     levels: intoSlots(scaleMin, levels),
   })),
 })
@@ -97,8 +97,7 @@ export interface FieldProblem {
 /** What the server's schema says is wrong, by field name, from the top of the form down. */
 export function problemsIn(values: RubricValues): FieldProblem[] {
   const { slots } = layoutOf(values).shown
-  const issues = rubricInput.safeParse(toContent(values)).error?.issues ?? []
-  const problems = issues.map(({ path, message }) => {
+  const problems = rubricIssues(toContent(values)).map(({ path, message }) => {
     const perPoint = path.at(-2) === 'levels' || path.at(-2) === 'scaleLabels'
     const field = perPoint ? [...path.slice(0, -1), slots[Number(path.at(-1))]] : path
     return { field: field.join('.'), message }

@@ -51,7 +51,7 @@ export function useRubricActions(): RubricActions {
         },
         {
           icon: 'document-text-outline',
-          title: "A colleague's CSV file",
+          title: 'A file or a pasted table',
           onPress: () => navigate('ImportRubric'),
         },
       ]),

@@ -21,10 +21,14 @@ const PAUSE_MS = 150
 const resolver: Resolver<RubricValues> = (values, _context, options) => {
   const problems = problemsIn(values)
   if (problems.length === 0) return { values, errors: {} }
-  // Reversed, so that a field with several problems shows its first.
+  // Reversed, so that a field with several problems shows its first. The list's own problem goes
+  // under `root`, where it does not replace those of its criteria.
   const byField = problems
     .reverse()
-    .map(({ field, message }) => [field, { type: 'schema', message }])
+    .map(({ field, message }) => [
+      field === 'criteria' ? 'criteria.root' : field,
+      { type: 'schema', message },
+    ])
   return { values: {}, errors: toNestErrors(Object.fromEntries(byField), options) }
 }
 
@@ -78,6 +82,12 @@ export function useRubricEditor({
       unsubscribe()
     }
   }, [subscribe, getValues, draft, source, version])
+
+  // An import is checked at once, as after a refused save: its faults are marked until they are fixed.
+  const imported = !!source.imported && !!draft.restored
+  useEffect(() => {
+    if (imported) void handleSubmit(() => {})()
+  }, [imported, handleSubmit])
 
   const stored = useRead('getRubric', [source.rubricId ?? ''], { skip: !source.rubricId })
   const outlived = hasCode(stored.error, 'not_found')

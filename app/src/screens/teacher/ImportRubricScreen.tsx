@@ -1,67 +1,77 @@
-import { readRubricCsv, type RubricContent, type RubricFile } from '@classround/core'
-import type { ReactNode } from 'react'
-import { useWrite } from '../../api/useWrite'
+import { readRubricCsv } from '@classround/core'
+import { useMemo, useState, type ReactNode } from 'react'
+import { useDraft } from '../../api/useDraft'
 import { newId } from '../../device/newId'
-import { RubricPreview } from '../../rubrics/RubricPreview'
-import { rubricShape } from '../../rubrics/wording'
+import { SourcePage } from '../../importing/SourcePage'
+import { SpellingPage } from '../../importing/SpellingPage'
+import { useSource } from '../../importing/useSource'
+import type { ScreenProps } from '../../navigation/routes'
+import { rubricDraftKey, type RubricDraft } from '../../rubrics/drafts'
+import { ImportPreview, ImportQuestion } from '../../rubrics/ImportPreview'
+import { toValues } from '../../rubrics/rubricForm'
 import { Button } from '../../ui/Button'
 import { Card } from '../../ui/Card'
-import { Message } from '../../ui/Message'
 import { Notice } from '../../ui/Notice'
 import { Page } from '../../ui/Page'
 import { Screen } from '../../ui/Screen'
-import { SubmitButton } from '../../ui/SubmitButton'
-import { Hint, Text } from '../../ui/Text'
-import { useGoBack } from '../../ui/useGoBack'
-import { useFileReader } from '../../importing/useFileReader'
 
-export function ImportRubricScreen(): ReactNode {
-  const goBack = useGoBack()
-  const { file, problem, busy, pick } = useFileReader<RubricFile>(({ bytes, name }) =>
-    readRubricCsv(bytes, name, newId),
+export function ImportRubricScreen({ navigation }: ScreenProps<'ImportRubric'>): ReactNode {
+  const sourcing = useSource()
+  const { source } = sourcing
+  const [chosen, setChosen] = useState<{ about: number; answers: Record<string, string> }>()
+  const answers = chosen?.about === source?.id ? chosen?.answers : undefined
+  const reading = useMemo(
+    () =>
+      source &&
+      readRubricCsv(source.bytes, source.name, newId, { encoding: source.encoding, answers }),
+    [source, answers],
   )
-  const write = useWrite((api, rubric: RubricContent) => api.createRubric(rubric).then(goBack))
-  const valid = file?.errors.length === 0
+  const file = reading && 'rubric' in reading ? reading : undefined
+  const refusal = reading && 'problem' in reading ? reading : undefined
+
+  // A draft of its own, so that no other unsaved rubric is overwritten.
+  const [target] = useState(() => ({ imported: newId() }))
+  const draft = useDraft<RubricDraft>(rubricDraftKey(target))
+  function openEditor(): void {
+    draft.keep({ source: target, values: toValues(file!.rubric) })
+    navigation.replace('RubricEditor', target)
+  }
+
+  const questions = reading?.questions ?? []
   return (
     <Screen title="Import a rubric">
-      {file ? (
-        <Page
-          footer={
-            valid ? (
-              <SubmitButton
-                write={write}
-                label="Add to my rubrics"
-                onPress={() => write.start(file.rubric)}
-              />
-            ) : (
-              <Button label="Choose the corrected file" busy={busy} onPress={pick} />
-            )
-          }
-        >
-          <Card title={file.name} aside={<Button kind="bare" label="Change file" onPress={pick} />}>
-            <Text size="title" numberOfLines={3}>
-              {file.rubric.name}
-            </Text>
-            <Hint>
-              {rubricShape(file.rubric)}
-              {valid && ` · weights ${file.rubric.criteria.map(({ weight }) => weight).join(', ')}`}
-            </Hint>
-          </Card>
-          {file.errors.map(({ line, message }, index) => (
-            <Notice key={index} kind="danger" text={`Line ${line}: ${message}`} />
+      {refusal?.ask === 'encoding' ? (
+        <SpellingPage sourcing={sourcing} />
+      ) : source && (file || questions.length > 0) ? (
+        <Page footer={<Button label="Open in the editor" disabled={!file} onPress={openEditor} />}>
+          <Card
+            title={source.name || 'Pasted table'}
+            aside={<Button kind="bare" label="Start again" onPress={sourcing.clear} />}
+          />
+          {questions.map((question) => (
+            <ImportQuestion
+              key={question.id}
+              question={question}
+              onAnswer={(value) => {
+                // Later answers were about what this one led to, so they are asked again.
+                const earlier = questions.slice(0, questions.indexOf(question))
+                const kept = Object.fromEntries(earlier.map(({ id, answer }) => [id, answer!]))
+                if (value === question.answer) return
+                setChosen({ about: source.id, answers: { ...kept, [question.id]: value } })
+              }}
+            />
           ))}
-          {valid && <RubricPreview rubric={file.rubric} />}
+          {refusal && !refusal.ask && <Notice kind="danger" text={refusal.problem} />}
+          {file && <ImportPreview file={file} />}
         </Page>
       ) : (
-        <Page centred>
-          <Message
-            icon="document-text-outline"
-            title="Choose a rubric file"
-            text="A CSV exported from this app, or a spreadsheet with the columns Criterion, Description, Weight and one for each point of the scale."
-            action={{ label: 'Choose file', busy, onPress: pick }}
-          />
-          {problem && <Notice kind="danger" text={problem} />}
-        </Page>
+        <SourcePage
+          sourcing={sourcing}
+          title="Choose a rubric file"
+          text="A CSV from Canvas, Google Classroom or this app, or your own grid with a row for each criterion and a column for each level."
+          pasteLabel="A table from a document or spreadsheet"
+          problem={refusal?.problem}
+        />
       )}
     </Screen>
   )
