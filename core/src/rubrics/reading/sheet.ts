@@ -20,6 +20,14 @@ function evenness(records: CsvRecord[]): number {
 
 /** Descriptions can hold more commas than a row has cells, so the evenest table wins. */
 function evenestSeparator(text: string, separator: string): string {
+  // Pasted cells: nobody types a tab on every line.
+  if (
+    text
+      .trim()
+      .split(/[\r\n]+/, 30)
+      .every((line) => line.includes('\t'))
+  )
+    return '\t'
   const scored = ['\t', ';', separator].map((candidate) => ({
     candidate,
     even: evenness(parseCsv(text.slice(0, 32_000), candidate, 30).records),
