@@ -73,12 +73,14 @@ test('an import flags duplicates, sends no other column, and a retry adds nobody
   const room = await classroom({ draft: true })
   const page = await room.asTeacher(`/teacher/classes/${room.classId}/import`)
   await chooseFile(page, '8B,Ines,Ms Lund\n8B,Bram,Ms Lund')
-  await expect(text(page, 'Add a first row with "name"')).toBeVisible()
+  await expect(text(page, 'cannot be told from the others')).toBeVisible()
+  await tap(page, 'Back')
   await chooseFile(page, 'name;email\nAdam Rask;adam@example.org\nNoor;noor@example.org')
+  await tap(page, /^This is someone else/)
   await expect(text(page, 'already in the class')).toBeVisible()
-  await loseAnswer(page, '**/students')
+  await loseAnswer(page, '**/classes/*/import')
   const [request] = await Promise.all([
-    page.waitForRequest('**/students'),
+    page.waitForRequest('**/classes/*/import'),
     tap(page, 'Add 2 students'),
   ])
   expect(request.postData()).not.toContain('@')

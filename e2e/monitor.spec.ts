@@ -87,6 +87,12 @@ test('closing names who is short; a reopen after review takes scores only and ke
   const student = await room.asStudent(0, `/student/periods/${room.periodId}/rate`)
   await score(student)
   await field(student, 'Comment (optional)').fill('Late remark')
+  // The student's device hears nothing until it submits, so that no poll gives the news first.
+  let deaf = true
+  await student.route('**/me/periods/**', (route) => {
+    deaf &&= !route.request().url().endsWith('/submissions')
+    return deaf ? route.abort() : route.continue()
+  })
   const page = await room.asTeacher(periodPath(room))
   await tap(page, 'Close period')
   await expect(page.getByRole('dialog')).toContainText(
