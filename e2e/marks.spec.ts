@@ -51,6 +51,10 @@ test('marks are typed with Enter between teams, outlive a reload and are downloa
   await expect(text(page, 'A mark can be at most 100.')).toBeInViewport()
   await expect(field(page, 'Mark for Yaks')).toBeFocused()
   await field(page, 'Mark for Yaks').clear()
+  // The draft is stored at the next pause.
+  await expect
+    .poll(() => page.evaluate(() => Object.values(localStorage).join()))
+    .not.toContain('"700"')
   await page.reload()
   await expect(text(page, '70.00 × (0.5 + 0.5 × 0.57) = 54.95')).toBeVisible()
   await tap(page, 'Save marks')
