@@ -18,6 +18,7 @@ describe('asks, and suggests the right columns', () => {
     ['First Name,Last Name,Relationship\nSam,Lee,Self', /parents/, 'Sam Lee'],
     ['Surname,Class\nLee,8B', /Only half/, 'Lee'],
     ['First name,Last name\nSam,', /Only half/, 'Sam'],
+    ['Preferred Forename,Surname\nSam,Lee\n,Vale', /often empty/, 'Sam Lee', 'Vale'],
     ['Surname,Kutsumanimi\nLee,Sam', /half of the name/, 'Sam Lee'],
     ['Name,Cyfenw\nSam,Lee', /single words/, 'Sam Lee'],
     ['Student,Disgybl\n1001,Sam Lee', /numbers, logins/, 'Sam Lee'],
@@ -27,10 +28,10 @@ describe('asks, and suggests the right columns', () => {
     ['41\tSam Lee', /cannot be told/, 'Sam Lee'],
     ['Sam,Lee', /cannot be told/, 'Sam Lee'],
     ['Sam Lee, Otters', /cannot be told/, 'Sam Lee'],
-  ])('%j', (text, cause, name) => {
+  ])('%j', (text, cause, ...students) => {
     const { ask, problem, columns, headed } = read(text)
     expect({ ask, problem }).toEqual({ ask: 'columns', problem: expect.stringMatching(cause) })
-    expect(names(read(text, { columns, headed }))).toEqual([name])
+    expect(names(read(text, { columns, headed }))).toEqual(students)
   })
 
   it('when "Student" is a role and not a heading', () => {

@@ -149,6 +149,16 @@ function hasNamesAbove(parts: Column[], { above, header }: RosterTable): boolean
   return rows.length > (above.every(filledCount) ? 1 : 2)
 }
 
+/** Whether half of a name is missing from as many rows as have it. */
+function isPatchy(part: Column, parts: Column[]): boolean {
+  if (part.kind === 'particle' || part.kind === 'secondLast') return false
+  const isName = (cell: string): boolean => looksLikeName(cell) && !isNote(cell)
+  const gaps = part.cells.filter(
+    (cell, row) => !cell && parts.some(({ cells }) => isName(cells[row]!)),
+  )
+  return gaps.length >= Math.max(1, part.values.length)
+}
+
 /** Reasons to ask that hold however the name was found. */
 function doubtAbout(parts: Column[], columns: Column[], table: RosterTable): string | undefined {
   const twin = parts.find((part) =>
@@ -167,6 +177,8 @@ function doubtAbout(parts: Column[], columns: Column[], table: RosterTable): str
   }
   const nameless = parts.find(holdsNoNames)
   if (nameless) return `The column ${quoted(nameless)} does not seem to hold names.`
+  const patchy = parts.find((part) => isPatchy(part, parts))
+  if (patchy) return `The column ${quoted(patchy)} is often empty, which leaves half of the name.`
   return hasNamesAbove(parts, table)
     ? `Line ${table.header?.line} looks like the header, but there are names above it too.`
     : undefined
