@@ -41,8 +41,9 @@ export function readLevelHeading(cell = ''): { points?: number; label: string } 
   // The export's own form, whose label is taken as it stands.
   const own = /^(\d+) = (.*)$/s.exec(cell)
   if (own) return { points: Number(own[1]), label: own[2]! }
-  if (cell.length > LONGEST || !/\d/.test(cell)) return { label: cell }
-  const heading = cell.replace(/\s+/g, ' ')
+  if (cell.length > LONGEST || !/\p{Nd}/u.test(cell)) return { label: cell }
+  // East Asian keyboards type full-width digits and brackets.
+  const heading = cell.normalize('NFKC').replace(/\s+/g, ' ')
   const found = FORMS.map((form) => form.exec(heading)).find(Boolean)?.groups
   if (!found) return { label: cell }
   return {

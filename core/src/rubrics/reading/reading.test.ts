@@ -52,6 +52,7 @@ describe.each(files)('%s', (name) => {
 it.each([
   ['Excellent (4)', 4, 'Excellent'],
   ['4 (Excellent)', 4, 'Excellent'],
+  ['よくできた（４）', 4, 'よくできた'],
   ['2 Fully', 2, 'Fully'],
   ['3.0', 3, ''],
   ['Level 3: Secure', 3, 'Secure'],
