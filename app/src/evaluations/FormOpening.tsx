@@ -1,14 +1,14 @@
 import type { Classmate, MyPeriod } from '@classround/core'
 import { useNavigation } from '@react-navigation/native'
-import { useLayoutEffect, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 import { useStudent } from '../api/SessionProvider'
 import { useRead } from '../api/useRead'
 import { useLook } from '../theme/LookProvider'
-import { CORNER, GAP, MOTION_MS } from '../theme/measures'
+import { CORNER, GAP } from '../theme/measures'
 import { Card } from '../ui/Card'
 import { Disclosure } from '../ui/Disclosure'
+import { Motion } from '../ui/Motion'
 import { Notice } from '../ui/Notice'
 import { Line, Stack } from '../ui/Stack'
 import { Hint, Text } from '../ui/Text'
@@ -33,14 +33,6 @@ export function FormOpening({ period, target, name }: FormOpeningProps): ReactNo
   const home = useRead('myHome', [], { skip: true }).data
   const firstEver = firstHere && !home?.periods.some(({ done }) => done > 0)
 
-  // Each name slides in. Reanimated leaves it still when the device asks for reduced motion.
-  const shift = useSharedValue(0)
-  useLayoutEffect(() => {
-    shift.set(GAP.xl)
-    shift.set(withTiming(0, { duration: MOTION_MS.fill }))
-  }, [shift, target.id])
-  const arrival = useAnimatedStyle(() => ({ transform: [{ translateX: shift.get() }] }))
-
   const lead =
     target.id === studentId
       ? 'Now rate yourself'
@@ -49,8 +41,8 @@ export function FormOpening({ period, target, name }: FormOpeningProps): ReactNo
         : 'You are rating'
   return (
     <>
-      <Card hero style={styles.card}>
-        <Animated.View style={arrival}>
+      <Card key={target.id} hero style={styles.card}>
+        <Motion kind="arrive">
           <Line gap="md">
             {name.length <= LONG_NAME && (
               <View aria-hidden style={[styles.badge, { backgroundColor: accent }]}>
@@ -64,9 +56,9 @@ export function FormOpening({ period, target, name }: FormOpeningProps): ReactNo
               <Text size="figure">{name}</Text>
             </Stack>
           </Line>
-        </Animated.View>
+        </Motion>
         {!!period.instructions && (
-          <Disclosure key={target.id} title="Your teacher's instructions" startOpen={firstHere}>
+          <Disclosure title="Your teacher's instructions" startOpen={firstHere}>
             <Text>{period.instructions}</Text>
           </Disclosure>
         )}

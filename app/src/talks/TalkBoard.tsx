@@ -1,7 +1,7 @@
 import { shownName, type Progress } from '@classround/core'
 import type { ReactNode } from 'react'
 import { StyleSheet, type TextStyle } from 'react-native'
-import { Ring } from '../ui/Gauges'
+import { Ring } from '../ui/Ring'
 import { Line, Stack } from '../ui/Stack'
 import { Text } from '../ui/Text'
 import { lineupOf, talkNumberText } from './lineup'

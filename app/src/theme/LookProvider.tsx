@@ -1,7 +1,6 @@
 import { setBackgroundColorAsync } from 'expo-system-ui'
-import { createContext, use, useEffect, useMemo, type ReactNode } from 'react'
-import { useColorScheme } from 'react-native'
-import { useReducedMotion } from 'react-native-reanimated'
+import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react'
+import { AccessibilityInfo, useColorScheme } from 'react-native'
 import { usePreference } from '../storage/usePreference'
 import { LOOKS, type Ink, type Look, type SurfaceName } from './looks'
 
@@ -28,6 +27,16 @@ export const Surface = createContext<SurfaceName>('ground')
 export const useAppearance = (): Appearance => use(AppearanceContext)
 export const useLook = (): Look => useAppearance().look
 export const useInk = (): Ink => useLook().inks[use(Surface)]
+
+function useReducedMotion(): boolean {
+  const [reduced, setReduced] = useState(false)
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setReduced)
+    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setReduced)
+    return () => subscription.remove()
+  }, [])
+  return reduced
+}
 
 export function LookProvider({ children }: { children: ReactNode }): ReactNode {
   const [choice, choose] = usePreference('theme', LOOK_CHOICES)

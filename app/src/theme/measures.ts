@@ -9,6 +9,15 @@ export const COLUMN = { narrow: 680, wide: 1280 } as const
 
 export const MOTION_MS = { press: 120, shift: 180, sheet: 240, fill: 360, breath: 1600 } as const
 
+const AT_REST = { x: 0, y: 0, opacity: 1, endless: false }
+
+/** Where each movement starts. An endless one goes back and forth. */
+export const MOTIONS = {
+  rise: { ...AT_REST, y: GAP.xl, ms: MOTION_MS.sheet },
+  arrive: { ...AT_REST, x: GAP.xl, ms: MOTION_MS.fill },
+  breathe: { ...AT_REST, opacity: 0.4, ms: MOTION_MS.breath / 2, endless: true },
+}
+
 export const FACES = {
   regular: 'IBMPlexSans_400Regular',
   medium: 'IBMPlexSans_500Medium',

@@ -1,68 +1,9 @@
-import { useEffect, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated'
-import Svg, { Circle } from 'react-native-svg'
 import { useInk } from '../theme/LookProvider'
-import { CORNER, MOTION_MS } from '../theme/measures'
+import { CORNER } from '../theme/measures'
 import { Line, Stack } from './Stack'
 import { Text } from './Text'
-
-const MovingCircle = Animated.createAnimatedComponent(Circle)
-const RADIUS = 45
-const LAP = 2 * Math.PI * RADIUS
-
-/** "98 of 140", as a ring that fills. */
-export function Ring({
-  value,
-  total,
-  size,
-  label,
-}: {
-  value: number
-  total: number
-  size: number
-  label: string
-}): ReactNode {
-  const ink = useInk()
-  const gap = LAP * (1 - (total > 0 ? value / total : 0))
-  const offset = useSharedValue(gap)
-  useEffect(() => offset.set(withTiming(gap, { duration: MOTION_MS.fill })), [offset, gap])
-  const fill = useAnimatedProps(() => ({ strokeDashoffset: offset.get() }))
-  const circle = { cx: 50, cy: 50, r: RADIUS, fill: 'none', strokeWidth: 9 }
-  const scaled = (share: number): object => ({
-    fontSize: size * share,
-    lineHeight: size * share * 1.25,
-  })
-  return (
-    <View
-      accessible
-      role="img"
-      aria-label={`${value} of ${total} ${label}`}
-      style={[styles.ring, { width: size, height: size }]}
-    >
-      <View style={[StyleSheet.absoluteFill, styles.fromTop]}>
-        <Svg width={size} height={size} viewBox="0 0 100 100">
-          <Circle {...circle} stroke={ink.tint} />
-          {value > 0 && (
-            <MovingCircle
-              {...circle}
-              stroke={ink.accent}
-              strokeLinecap="round"
-              strokeDasharray={`${LAP} ${LAP}`}
-              animatedProps={fill}
-            />
-          )}
-        </Svg>
-      </View>
-      <Text weight="bold" allowFontScaling={false} style={scaled(value > 9999 ? 0.19 : 0.24)}>
-        {value}
-      </Text>
-      <Text tone="muted" allowFontScaling={false} style={scaled(0.105)}>
-        of {total}
-      </Text>
-    </View>
-  )
-}
 
 /** A thin bar. The figure that it shows is always written beside it. */
 export function Meter({ share, mark }: { share: number; mark?: number }): ReactNode {
@@ -133,8 +74,6 @@ export function Figures({
 }
 
 const styles = StyleSheet.create({
-  ring: { alignItems: 'center', justifyContent: 'center' },
-  fromTop: { transform: [{ rotate: '-90deg' }] },
   track: { height: 8, borderRadius: CORNER.round },
   mark: { position: 'absolute', top: -3, width: 2, height: 14, marginLeft: -1 },
   figures: { flexDirection: 'row' },

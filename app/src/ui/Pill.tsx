@@ -1,14 +1,9 @@
-import { useEffect, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated'
 import { useInk } from '../theme/LookProvider'
-import { CORNER, GAP, MOTION_MS } from '../theme/measures'
+import { CORNER, GAP } from '../theme/measures'
 import { Icon, type IconName } from './Icon'
+import { Motion } from './Motion'
 import { Text } from './Text'
 
 const KINDS = {
@@ -25,22 +20,14 @@ export interface PillProps {
   icon?: IconName
 }
 
-function BreathingDot(): ReactNode {
-  const opacity = useSharedValue(1)
-  // Reanimated leaves this still when the device asks for reduced motion.
-  useEffect(
-    () => opacity.set(withRepeat(withTiming(0.4, { duration: MOTION_MS.breath / 2 }), -1, true)),
-    [opacity],
-  )
-  const breath = useAnimatedStyle(() => ({ opacity: opacity.get() }))
-  return <Animated.View style={[styles.dot, { backgroundColor: useInk().onAccent }, breath]} />
-}
-
 export function Pill({ label, kind = 'good', icon }: PillProps): ReactNode {
   const [tone, background] = KINDS[kind]
+  const ink = useInk()
   return (
-    <View style={[styles.pill, { backgroundColor: useInk()[background] }]}>
-      {kind === 'live' && <BreathingDot />}
+    <View style={[styles.pill, { backgroundColor: ink[background] }]}>
+      {kind === 'live' && (
+        <Motion kind="breathe" style={[styles.dot, { backgroundColor: ink.onAccent }]} />
+      )}
       {icon && <Icon name={icon} size={14} tone={tone} />}
       <Text size="caption" weight="bold" tone={tone} maxFontSizeMultiplier={1.4}>
         {label}

@@ -1,10 +1,10 @@
-import { useEffect, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Surface, useLook } from '../theme/LookProvider'
-import { CORNER, GAP, MOTION_MS } from '../theme/measures'
+import { CORNER, GAP } from '../theme/measures'
 import { IconButton } from './Button'
+import { Motion } from './Motion'
 import { Overlay, type OverlayProps } from './Overlay'
 import { SCROLLING } from './Page'
 import { Line } from './Stack'
@@ -17,9 +17,6 @@ export function SheetFrame({ label, onClose, children }: OverlayProps): ReactNod
   const { card, scrim } = useLook()
   const insets = useSafeAreaInsets()
   const roomy = useRoomy()
-  const lift = useSharedValue<number>(GAP.xl)
-  useEffect(() => lift.set(withTiming(0, { duration: MOTION_MS.sheet })), [lift])
-  const rise = useAnimatedStyle(() => ({ transform: [{ translateY: lift.get() }] }))
   useAnnouncement(label)
   return (
     <Overlay label={label} onClose={onClose}>
@@ -30,12 +27,12 @@ export function SheetFrame({ label, onClose, children }: OverlayProps): ReactNod
           onResponderRelease={onClose}
         />
         <Surface value="card">
-          <Animated.View
+          <Motion
+            kind="rise"
             style={[
               styles.sheet,
               roomy && styles.floating,
               { backgroundColor: card, paddingBottom: insets.bottom },
-              rise,
             ]}
           >
             <Line style={styles.title}>
@@ -47,7 +44,7 @@ export function SheetFrame({ label, onClose, children }: OverlayProps): ReactNod
             <ScrollView {...SCROLLING} contentContainerStyle={styles.content}>
               {children}
             </ScrollView>
-          </Animated.View>
+          </Motion>
         </Surface>
       </View>
     </Overlay>
