@@ -1,4 +1,4 @@
-import { z } from 'zod'
+import * as z from 'zod'
 
 export const charCount = (text: string): number => Array.from(text).length
 

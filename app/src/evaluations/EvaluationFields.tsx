@@ -9,7 +9,7 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useCallback, useEffect, useLayoutEffect, useState, type ReactNode } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
-import { z } from 'zod'
+import * as z from 'zod'
 import { useDraft } from '../api/useDraft'
 import { useOnline } from '../api/useOnline'
 import { useWriteActions } from '../api/useWrite'

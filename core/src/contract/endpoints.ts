@@ -1,4 +1,4 @@
-import { z } from 'zod'
+import * as z from 'zod'
 import * as accounts from './accounts'
 import * as classes from './classes'
 import * as comments from './comments'

@@ -1,4 +1,4 @@
-import { z } from 'zod'
+import * as z from 'zod'
 import { LIMITS, MIN_EVALUATORS } from '../limits'
 import { paragraphText, requiredLine } from '../text'
 import { named } from './classes'

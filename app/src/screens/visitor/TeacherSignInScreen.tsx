@@ -1,6 +1,6 @@
 import { ENDPOINTS, LIMITS, signInInput, signUpInput, type EndpointName } from '@classround/core'
 import { useState, type ReactNode } from 'react'
-import { z } from 'zod'
+import * as z from 'zod'
 import { EMAIL_INPUT, passwordInput } from '../../accounts/fields'
 import { useSession } from '../../api/SessionProvider'
 import { useSavingForm } from '../../api/useSavingForm'
