@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react'
 import { useInk, useLook } from '../theme/LookProvider'
-import { CORNER, FACES, GAP, TAP_SIZE, TEXT_SIZES } from '../theme/measures'
+import { CORNER, GAP, TAP_SIZE, TEXT_SIZES } from '../theme/measures'
+import { faceOf } from '../ui/Text'
 import type { DateTimeProps } from './DateTimeInput'
 import { instantOf, localText } from './localTime'
 
@@ -28,7 +29,8 @@ export function DateTimeInput({ label, value, invalid, onChange }: DateTimeProps
         background: ink.field,
         color: ink.text,
         colorScheme: dark ? 'dark' : 'light',
-        font: `${TEXT_SIZES.body.fontSize}px ${FACES.regular}`,
+        fontSize: TEXT_SIZES.body.fontSize,
+        ...faceOf('regular'),
       }}
     />
   )

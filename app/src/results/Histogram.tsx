@@ -28,7 +28,7 @@ export function Histogram({ bins, selected, onSelect }: HistogramProps): ReactNo
   const edges = [...bins.map(({ from }) => from), bins.at(-1)?.to ?? 0]
   const label = {
     fontSize: 12,
-    fontFamily: faceOf('regular'),
+    ...faceOf('regular'),
     fill: ink.muted,
     textAnchor: 'middle',
   } as const

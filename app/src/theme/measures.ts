@@ -24,6 +24,10 @@ export const FACES = {
   bold: 'IBMPlexSans_700Bold',
 } as const
 
+export const WEIGHTS = { regular: 400, medium: 500, bold: 700 } as const
+
+export const ICON_FACE = 'ionicons'
+
 export const TEXT_SIZES = {
   caption: { fontSize: 12, lineHeight: 17 },
   small: { fontSize: 14, lineHeight: 20 },

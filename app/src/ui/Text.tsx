@@ -6,14 +6,15 @@ import {
   type TextProps as NativeTextProps,
 } from 'react-native'
 import { useInk } from '../theme/LookProvider'
-import { FACES, TEXT_SIZES } from '../theme/measures'
+import { FACES, TEXT_SIZES, WEIGHTS } from '../theme/measures'
 
 export type Tone = 'text' | 'muted' | 'accent' | 'onAccent' | 'danger' | 'onDanger' | 'warning'
 type Size = keyof typeof TEXT_SIZES
+type Weight = keyof typeof FACES
 
 export interface TextProps extends NativeTextProps {
   size?: Size
-  weight?: keyof typeof FACES
+  weight?: Weight
   tone?: Tone
   centred?: boolean
   /** Takes the free width of a line, and wraps rather than pushing its neighbours out. */
@@ -22,8 +23,13 @@ export interface TextProps extends NativeTextProps {
 
 const BOLD_SIZES: Size[] = ['title', 'heading', 'figure']
 
-export const faceOf = (weight: keyof typeof FACES): string =>
-  Platform.OS === 'web' ? `${FACES[weight]}, system-ui, sans-serif` : FACES[weight]
+/** A browser shows its own font until ours arrives, and that one needs telling the weight. */
+export const faceOf = (
+  weight: Weight,
+): { fontFamily: string; fontWeight?: (typeof WEIGHTS)[Weight] } =>
+  Platform.OS === 'web'
+    ? { fontFamily: `${FACES[weight]}, system-ui, sans-serif`, fontWeight: WEIGHTS[weight] }
+    : { fontFamily: FACES[weight] }
 
 export function Text({
   size = 'body',
@@ -59,9 +65,9 @@ export const Hint = (props: TextProps): ReactNode => <Text size="small" tone="mu
 
 const sizes = StyleSheet.create({ ...TEXT_SIZES })
 const faces = StyleSheet.create({
-  regular: { fontFamily: faceOf('regular') },
-  medium: { fontFamily: faceOf('medium') },
-  bold: { fontFamily: faceOf('bold') },
+  regular: faceOf('regular'),
+  medium: faceOf('medium'),
+  bold: faceOf('bold'),
 })
 const styles = StyleSheet.create({
   centred: { textAlign: 'center' },

@@ -161,7 +161,7 @@ const styles = StyleSheet.create({
     borderRadius: CORNER.input,
     paddingHorizontal: GAP.md,
     paddingVertical: 10,
-    fontFamily: faceOf('regular'),
+    ...faceOf('regular'),
     fontSize: TEXT_SIZES.body.fontSize,
   },
   paragraph: { minHeight: 72, textAlignVertical: 'top' },
