@@ -1,45 +1,26 @@
 import type { ComponentType } from 'react'
-import { AddStudentScreen } from '../screens/teacher/AddStudentScreen'
-import { ClassDetailScreen } from '../screens/teacher/ClassDetailScreen'
-import { ClassesScreen } from '../screens/teacher/ClassesScreen'
-import { ClassFormScreen } from '../screens/teacher/ClassFormScreen'
-import { CodeEntryScreen } from '../screens/visitor/CodeEntryScreen'
-import { CommentReviewScreen } from '../screens/teacher/CommentReviewScreen'
-import { EditStudentScreen } from '../screens/teacher/EditStudentScreen'
 import { EvaluateListScreen } from '../screens/student/EvaluateListScreen'
 import { EvaluationFormScreen } from '../screens/student/EvaluationFormScreen'
-import { ImportRosterScreen } from '../screens/teacher/ImportRosterScreen'
-import { ImportRubricScreen } from '../screens/teacher/ImportRubricScreen'
-import { MarksScreen } from '../screens/teacher/MarksScreen'
-import { MonitorScreen } from '../screens/teacher/MonitorScreen'
 import { MyResultsScreen } from '../screens/student/MyResultsScreen'
-import { NewPasswordScreen } from '../screens/visitor/NewPasswordScreen'
-import { PeriodFormScreen } from '../screens/teacher/PeriodFormScreen'
-import { PeriodsScreen } from '../screens/teacher/PeriodsScreen'
-import { PresentersScreen } from '../screens/teacher/PresentersScreen'
-import { PrintCodesScreen } from '../screens/teacher/PrintCodesScreen'
-import { PrivacyScreen } from '../screens/visitor/PrivacyScreen'
-import { ProjectorScreen } from '../screens/teacher/ProjectorScreen'
-import { RegisterScreen } from '../screens/teacher/RegisterScreen'
-import { ReportScreen } from '../screens/teacher/ReportScreen'
-import { ResetPasswordScreen } from '../screens/visitor/ResetPasswordScreen'
-import { RubricEditorScreen } from '../screens/teacher/RubricEditorScreen'
-import { RubricsScreen } from '../screens/teacher/RubricsScreen'
-import { TalksScreen } from '../screens/student/TalksScreen'
-import { StudentRecordScreen } from '../screens/teacher/StudentRecordScreen'
-import { TermScreen } from '../screens/teacher/TermScreen'
 import { StudentHomeScreen } from '../screens/student/StudentHomeScreen'
-import { StudentReportScreen } from '../screens/teacher/StudentReportScreen'
+import { TalksScreen } from '../screens/student/TalksScreen'
+import { CodeEntryScreen } from '../screens/visitor/CodeEntryScreen'
+import { NewPasswordScreen } from '../screens/visitor/NewPasswordScreen'
+import { PrivacyScreen } from '../screens/visitor/PrivacyScreen'
+import { ResetPasswordScreen } from '../screens/visitor/ResetPasswordScreen'
 import { TeacherSignInScreen } from '../screens/visitor/TeacherSignInScreen'
-import { TeamsProjectorScreen } from '../screens/teacher/TeamsProjectorScreen'
-import { TeamsScreen } from '../screens/teacher/TeamsScreen'
 import { WelcomeScreen } from '../screens/visitor/WelcomeScreen'
-import { TeacherSettingsScreen } from '../screens/teacher/TeacherSettingsScreen'
+import { onDemand } from '../ui/onDemand'
+import { ComingScreen } from './ComingScreen'
 import type { RouteName, ScreenProps } from './routes'
 
 export type Audience = 'visitor' | 'teacher' | 'student'
 
 type ScreenTable = { [N in RouteName]?: [path: string, screen: ComponentType<ScreenProps<N>>] }
+
+const everyday = onDemand(() => import('../screens/teacher/everyday'), ComingScreen)
+const editor = onDemand(() => import('../screens/teacher/RubricEditorScreen'), ComingScreen)
+const importer = onDemand(() => import('../screens/teacher/importers'), ComingScreen)
 
 const CLASS = 'teacher/classes/:classId'
 const PERIOD = `${CLASS}/periods/:periodId`
@@ -59,31 +40,31 @@ export const SCREENS: Record<Audience, ScreenTable> = {
     ...FOR_EVERYONE,
   },
   teacher: {
-    Classes: ['teacher', ClassesScreen],
-    ClassForm: ['teacher/class-form', ClassFormScreen],
-    ClassDetail: [CLASS, ClassDetailScreen],
-    AddStudent: [`${CLASS}/add`, AddStudentScreen],
-    EditStudent: [`${CLASS}/students/:studentId`, EditStudentScreen],
-    Term: [`${CLASS}/term`, TermScreen],
-    StudentRecord: [`${CLASS}/records/:studentId`, StudentRecordScreen],
-    ImportRoster: [`${CLASS}/import`, ImportRosterScreen],
-    PrintCodes: [`${CLASS}/codes`, PrintCodesScreen],
-    Teams: [`${CLASS}/teams`, TeamsScreen],
-    TeamsProjector: [`${CLASS}/teams/projector`, TeamsProjectorScreen],
-    Periods: [`${CLASS}/periods`, PeriodsScreen],
-    PeriodForm: [`${CLASS}/periods/form`, PeriodFormScreen],
-    Monitor: [PERIOD, MonitorScreen],
-    Register: [`${PERIOD}/register`, RegisterScreen],
-    Presenters: [`${PERIOD}/presenters`, PresentersScreen],
-    Projector: [`${PERIOD}/projector`, ProjectorScreen],
-    CommentReview: [`${PERIOD}/comments`, CommentReviewScreen],
-    Report: [`${PERIOD}/report`, ReportScreen],
-    Marks: [`${PERIOD}/report/marks`, MarksScreen],
-    StudentReport: [`${PERIOD}/report/:studentId`, StudentReportScreen],
-    Rubrics: ['teacher/rubrics', RubricsScreen],
-    RubricEditor: ['teacher/rubrics/editor', RubricEditorScreen],
-    ImportRubric: ['teacher/rubrics/import', ImportRubricScreen],
-    Settings: ['teacher/settings', TeacherSettingsScreen],
+    Classes: ['teacher', everyday('ClassesScreen')],
+    ClassForm: ['teacher/class-form', everyday('ClassFormScreen')],
+    ClassDetail: [CLASS, everyday('ClassDetailScreen')],
+    AddStudent: [`${CLASS}/add`, everyday('AddStudentScreen')],
+    EditStudent: [`${CLASS}/students/:studentId`, everyday('EditStudentScreen')],
+    Term: [`${CLASS}/term`, everyday('TermScreen')],
+    StudentRecord: [`${CLASS}/records/:studentId`, everyday('StudentRecordScreen')],
+    ImportRoster: [`${CLASS}/import`, importer('ImportRosterScreen')],
+    PrintCodes: [`${CLASS}/codes`, everyday('PrintCodesScreen')],
+    Teams: [`${CLASS}/teams`, everyday('TeamsScreen')],
+    TeamsProjector: [`${CLASS}/teams/projector`, everyday('TeamsProjectorScreen')],
+    Periods: [`${CLASS}/periods`, everyday('PeriodsScreen')],
+    PeriodForm: [`${CLASS}/periods/form`, everyday('PeriodFormScreen')],
+    Monitor: [PERIOD, everyday('MonitorScreen')],
+    Register: [`${PERIOD}/register`, everyday('RegisterScreen')],
+    Presenters: [`${PERIOD}/presenters`, everyday('PresentersScreen')],
+    Projector: [`${PERIOD}/projector`, everyday('ProjectorScreen')],
+    CommentReview: [`${PERIOD}/comments`, everyday('CommentReviewScreen')],
+    Report: [`${PERIOD}/report`, everyday('ReportScreen')],
+    Marks: [`${PERIOD}/report/marks`, everyday('MarksScreen')],
+    StudentReport: [`${PERIOD}/report/:studentId`, everyday('StudentReportScreen')],
+    Rubrics: ['teacher/rubrics', everyday('RubricsScreen')],
+    RubricEditor: ['teacher/rubrics/editor', editor('RubricEditorScreen')],
+    ImportRubric: ['teacher/rubrics/import', importer('ImportRubricScreen')],
+    Settings: ['teacher/settings', everyday('TeacherSettingsScreen')],
     ...FOR_EVERYONE,
   },
   student: {

@@ -5,7 +5,7 @@ import { randomInt } from '../device/randomInt'
 import { Button, IconButton } from '../ui/Button'
 import { Card } from '../ui/Card'
 import { Icon } from '../ui/Icon'
-import { ReorderList } from '../ui/ReorderList'
+import { LateReorderList } from '../ui/LateReorderList'
 import { Rows, type RowProps } from '../ui/Row'
 import { useSheet } from '../ui/Sheets'
 import { Line, Stack } from '../ui/Stack'
@@ -150,7 +150,7 @@ export function OrderEditor({
             {listed.length > 0 ? 'Nobody here matches.' : 'Nobody is listed.'}
           </Hint>
         )}
-        <ReorderList
+        <LateReorderList
           ids={ids}
           onMove={(from, to) => onEdit(moving(rows[from]!.choice, listed.indexOf(rows[to]!)))}
           renderRow={(index, handle) => {

@@ -27,7 +27,7 @@ function StaleLine({ query }: { query: UseQueryResult }): ReactNode {
   )
 }
 
-function Waiting(): ReactNode {
+export function Waiting(): ReactNode {
   return (
     <Stack style={{ padding: GAP.xl }}>
       <ActivityIndicator color={useInk().accent} aria-label="Loading" />

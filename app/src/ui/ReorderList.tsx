@@ -131,7 +131,7 @@ function useEdgeScroll(lifted: boolean, { fingerY, scrolled }: Drag): void {
   }, [lifted, page, fingerY, scrolled])
 }
 
-interface ReorderListProps {
+export interface ReorderListProps {
   /** Keep the array stable between changes of order. */
   ids: string[]
   onMove: (from: number, to: number) => void

@@ -1,0 +1,3 @@
+// Loaded apart, because they bring the file readers.
+export * from './ImportRosterScreen'
+export * from './ImportRubricScreen'

@@ -1,0 +1,27 @@
+import { useEffect, useState, type ComponentType, type ReactNode } from 'react'
+
+/**
+ * Components that a browser downloads when one of them is first shown. Not `React.lazy`, whose
+ * fallback stays for 300 ms however soon they arrive.
+ */
+export function onDemand<Part, Props extends object = object>(
+  load: () => Promise<Part>,
+  StandIn: ComponentType<Props & { failed: boolean }>,
+): <N extends keyof Part>(name: N) => Part[N] {
+  let loaded: Part | undefined
+  return <N extends keyof Part>(name: N) =>
+    function OnDemand(props: Props): ReactNode {
+      const [part, setPart] = useState(loaded)
+      const [failed, setFailed] = useState(false)
+      useEffect(() => {
+        if (part) return
+        load().then(
+          (arrived) => setPart((loaded = arrived)),
+          () => setFailed(true),
+        )
+      }, [part])
+      if (!part) return <StandIn {...props} failed={failed} />
+      const Loaded = part[name] as ComponentType<Props>
+      return <Loaded {...props} />
+    } as Part[N]
+}
