@@ -1,4 +1,5 @@
-import { FILE_TOO_LARGE, LIMITS } from '@classround/core'
+import { LIMITS } from '@classround/core'
+import { FILE_TOO_LARGE } from '@classround/core/readers'
 import { getDocumentAsync } from 'expo-document-picker'
 import { openPicked } from './openPicked'
 

@@ -1,4 +1,5 @@
-import type { Answer, ImportPlan, PlannedRow } from '@classround/core'
+import type { Answer } from '@classround/core'
+import type { ImportPlan, PlannedRow } from '@classround/core/readers'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import { Button } from '../ui/Button'

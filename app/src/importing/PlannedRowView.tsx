@@ -1,4 +1,5 @@
-import { clipText, LIMITS, shownName, type PlannedRow } from '@classround/core'
+import { clipText, LIMITS, shownName } from '@classround/core'
+import type { PlannedRow } from '@classround/core/readers'
 import type { ReactNode } from 'react'
 import { Button } from '../ui/Button'
 import { Pill, type PillProps } from '../ui/Pill'

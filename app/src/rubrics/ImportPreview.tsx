@@ -1,4 +1,5 @@
-import { plural, type RubricFile, type RubricQuestion } from '@classround/core'
+import { plural } from '@classround/core'
+import type { RubricFile, RubricQuestion } from '@classround/core/readers'
 import type { ReactNode } from 'react'
 import { Card } from '../ui/Card'
 import { Notice } from '../ui/Notice'

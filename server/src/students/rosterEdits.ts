@@ -1,13 +1,6 @@
 import { randomUUID } from 'node:crypto'
-import {
-  ApiError,
-  CLASS_FULL,
-  LIMITS,
-  nameKey,
-  nextNamesake,
-  spelledAs,
-  studentInput,
-} from '@classround/core'
+import { ApiError, LIMITS, nameKey, nextNamesake, spelledAs, studentInput } from '@classround/core'
+import { CLASS_FULL } from '@classround/core/readers'
 import type { Answer, Body, SkipCode } from '@classround/core'
 import { stillThere } from '../access'
 import { instant, type TeacherCaller } from '../context'

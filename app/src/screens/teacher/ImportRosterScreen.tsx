@@ -1,4 +1,5 @@
-import { LIMITS, readRoster, type RosterChoices } from '@classround/core'
+import { LIMITS } from '@classround/core'
+import { readRoster, type RosterChoices } from '@classround/core/readers'
 import { useMemo, useState, type ReactNode } from 'react'
 import { useRead } from '../../api/useRead'
 import { ColumnChoice } from '../../importing/ColumnChoice'
