@@ -6,5 +6,5 @@ export const serverUrl = chooseServerUrl({
   setting: process.env.EXPO_PUBLIC_SERVER_URL,
   development: __DEV__,
   metroHost: Constants.expoConfig?.hostUri,
-  pageOrigin: Platform.OS === 'web' ? location.origin : undefined,
+  pageOrigin: Platform.OS === 'web' ? globalThis.location?.origin : undefined,
 })

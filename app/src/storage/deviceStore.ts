@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
+import { PREFERENCES, STORE_ROOT } from './keys'
 
-// The keys and values are a stored format: see docs/architecture.md before changing them.
-const ROOT = 'classround.'
 let inMemory = new Map<string, string>()
 
 const storedKeys = async (stem: string): Promise<string[]> =>
@@ -9,7 +8,7 @@ const storedKeys = async (stem: string): Promise<string[]> =>
 
 /** Reads everything once at start-up, so that a draft is there in a screen's first frame. */
 export async function loadDeviceStore(): Promise<void> {
-  const entries = await AsyncStorage.multiGet(await storedKeys(ROOT))
+  const entries = await AsyncStorage.multiGet(await storedKeys(STORE_ROOT))
   inMemory = new Map(entries.flatMap(([key, value]) => (value === null ? [] : [[key, value]])))
 }
 
@@ -24,7 +23,7 @@ export interface StoreArea {
 }
 
 export function storeArea(prefix: string): StoreArea {
-  const stem = ROOT + prefix
+  const stem = STORE_ROOT + prefix
   const shorten = (key: string): string => key.slice(stem.length)
   return {
     read(key) {
@@ -57,4 +56,4 @@ export async function emptyArea(area: StoreArea): Promise<void> {
 }
 
 /** Choices that belong to the device. */
-export const preferences = storeArea('1.preference.')
+export const preferences = storeArea(PREFERENCES)

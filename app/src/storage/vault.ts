@@ -1,6 +1,6 @@
 import * as SecureStore from 'expo-secure-store'
+import { PHONE_SESSION as KEY } from './keys'
 
-const KEY = 'classround.1.session'
 // Kept out of backups, so a session never moves to another phone.
 const OPTIONS = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY }
 

@@ -51,9 +51,9 @@ export function LookProvider({ children }: { children: ReactNode }): ReactNode {
   return <AppearanceContext value={value}>{children}</AppearanceContext>
 }
 
-/** For the screens that are green whatever the theme. */
-export function EmeraldLook({ children }: { children: ReactNode }): ReactNode {
+/** For a screen that has one look whatever the theme. */
+export function FixedLook({ look, children }: { look: Look; children: ReactNode }): ReactNode {
   const appearance = useAppearance()
-  const value = useMemo(() => ({ ...appearance, look: LOOKS.emerald }), [appearance])
+  const value = useMemo(() => ({ ...appearance, look }), [appearance, look])
   return <AppearanceContext value={value}>{children}</AppearanceContext>
 }

@@ -63,6 +63,8 @@ export function CodeCells({
         autoComplete="off"
         autoCorrect={false}
         caretHidden
+        // Lets the page's own styles tell that something has been typed.
+        placeholder=" "
         returnKeyType="go"
         submitBehavior="submit"
         style={[StyleSheet.absoluteFill, styles.input]}

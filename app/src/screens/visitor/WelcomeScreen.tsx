@@ -3,23 +3,25 @@ import { Image, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { DemoNotice } from '../../accounts/DemoNotice'
 import type { ScreenProps } from '../../navigation/routes'
-import { EmeraldLook } from '../../theme/LookProvider'
-import { FROSTED_TILE } from '../../theme/looks'
+import { FixedLook } from '../../theme/LookProvider'
+import { FROSTED_TILE, LOOKS } from '../../theme/looks'
 import { Button } from '../../ui/Button'
 import { Page } from '../../ui/Page'
 import { Screen } from '../../ui/Screen'
 import { Stack } from '../../ui/Stack'
 import { Text } from '../../ui/Text'
 
+const MARK = require('../../../assets/mark.png')
+
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
   const { top } = useSafeAreaInsets()
   return (
-    <EmeraldLook>
+    <FixedLook look={LOOKS.emerald}>
       <Screen>
         <Page centred>
           <Stack gap="md" style={[styles.column, { paddingTop: top }]}>
             <View style={styles.tile}>
-              <Image source={require('../../../assets/mark.png')} alt="" style={styles.mark} />
+              <Image source={MARK} defaultSource={MARK} alt="" style={styles.mark} />
             </View>
             <Text role="heading" size="figure" centred>
               Classround
@@ -42,7 +44,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
           </Stack>
         </Page>
       </Screen>
-    </EmeraldLook>
+    </FixedLook>
   )
 }
 
