@@ -1,51 +1,24 @@
 // Writes dist/cli.js and dist/web, skipping whichever has not changed since it was last built.
 
-import { createHash } from 'node:crypto'
-import {
-  existsSync,
-  readdirSync,
-  readFileSync,
-  renameSync,
-  rmSync,
-  statSync,
-  writeFileSync,
-} from 'node:fs'
-import { readFile, writeFile } from 'node:fs/promises'
-import { join } from 'node:path'
-import { promisify } from 'node:util'
-import { brotliCompress, gzip } from 'node:zlib'
+import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { build } from 'esbuild'
 import { dependencies } from '../package.json'
-import { expo } from './expo'
+import { digestOf, sourcesIn } from './files'
+import { buildWeb } from './web'
 
-const filesIn = (path: string): string[] =>
-  statSync(path).isDirectory()
-    ? readdirSync(path)
-        .sort()
-        .flatMap((name) => filesIn(join(path, name)))
-    : [path]
+const INPUTS_OF_BOTH = ['package.json', 'pnpm-lock.yaml', 'scripts/build.ts', 'core/src']
 
 async function unlessCurrent(
   output: string,
   inputs: string[],
-  make: () => Promise<void>,
+  make: (stamp: string) => Promise<void>,
 ): Promise<void> {
-  const hash = createHash('sha256')
-  for (const file of [
-    'package.json',
-    'pnpm-lock.yaml',
-    'scripts/build.ts',
-    'core/src',
-    ...inputs,
-  ].flatMap(filesIn)) {
-    if (!/\.test\.tsx?$/.test(file)) hash.update(file).update(readFileSync(file))
-  }
-  const [stampFile, stamp] = [`${output}.stamp`, hash.digest('hex')]
+  const [stampFile, stamp] = [`${output}.stamp`, digestOf(sourcesIn(...INPUTS_OF_BOTH, ...inputs))]
   if (existsSync(output) && existsSync(stampFile) && readFileSync(stampFile, 'utf8') === stamp)
     return
   console.log(`Building ${output}`)
   for (const path of [stampFile, output]) rmSync(path, { recursive: true, force: true })
-  await make()
+  await make(stamp)
   writeFileSync(stampFile, stamp)
 }
 
@@ -65,28 +38,9 @@ async function buildServer(): Promise<void> {
   })
 }
 
-async function precompress(file: string): Promise<void> {
-  const bytes = await readFile(file)
-  await Promise.all([
-    promisify(brotliCompress)(bytes).then((packed) => writeFile(`${file}.br`, packed)),
-    promisify(gzip)(bytes, { level: 9 }).then((packed) => writeFile(`${file}.gz`, packed)),
-  ])
-}
-
-async function buildWeb(): Promise<void> {
-  expo('app', 'export', '--platform', 'web', '--output-dir', 'dist')
-  renameSync('app/dist', 'dist/web')
-  rmSync('dist/web/metadata.json', { force: true })
-  await Promise.all(
-    filesIn('dist/web')
-      .filter((file) => /\.(js|css|html|ttf|ico)$/.test(file))
-      .map(precompress),
-  )
-}
-
 await unlessCurrent('dist/cli.js', ['server/src'], buildServer)
 await unlessCurrent(
   'dist/web',
-  ['app/src', 'app/assets', 'app/App.tsx', 'app/index.ts', 'app/app.json', 'app/metro.config.js'],
+  ['app/src', 'app/web', 'app/assets', 'app/app.json', 'scripts/web'],
   buildWeb,
 )

@@ -6,7 +6,7 @@ import { testApi, testFolder } from '../testing/harness'
 
 it('tells caches that a file depends on the encodings accepted', async () => {
   const webRoot = testFolder()
-  for (const name of ['index.html', 'app.js']) {
+  for (const name of ['teacher.html', 'app.js']) {
     writeFileSync(join(webRoot, name), name)
     writeFileSync(join(webRoot, `${name}.gz`), gzipSync(name))
   }

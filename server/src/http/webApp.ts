@@ -1,9 +1,10 @@
+import { pageFor } from '@classround/core'
 import fastifyStatic from '@fastify/static'
 import type { FastifyInstance } from 'fastify'
 
 const APP_PATHS = ['/', '/teacher', '/teacher/*', '/student', '/student/*']
-/** Files in these folders have a content hash in their names. */
-const HASHED = /^\/(_expo|assets)\//
+/** These files have a content hash in their names. */
+const HASHED = /^\/assets\//
 
 export async function serveWebApp(server: FastifyInstance, root: string): Promise<void> {
   await server.register(fastifyStatic, {
@@ -22,6 +23,8 @@ export async function serveWebApp(server: FastifyInstance, root: string): Promis
     void reply.header('vary', [reply.getHeader('vary') ?? [], 'Accept-Encoding'].flat().join(', '))
   })
   for (const path of APP_PATHS) {
-    server.get(path, { schema: { hide: true } }, (_request, reply) => reply.sendFile('index.html'))
+    server.get(path, { schema: { hide: true } }, ({ url }, reply) =>
+      reply.sendFile(`${pageFor(url.split('?')[0]!) ?? 'index'}.html`),
+    )
   }
 }
