@@ -1,3 +1,4 @@
+export * from './cardLinks'
 export * from './codes'
 export * from './comments/flags'
 export * from './contract/accounts'

@@ -15,6 +15,8 @@ export interface Context {
   log: (line: string) => void
 }
 
+export const linkOrigin = ({ publicUrl, ownUrl }: Context): string => publicUrl ?? ownUrl()
+
 /** The context of one request. */
 export interface Caller extends Context {
   /**

@@ -28,7 +28,11 @@ export const signInInput = z.object({ email, password })
 export const resetRequestInput = z.object({ email })
 export const resetLinkInput = z.object({ token: z.string().max(100) })
 export const newPasswordInput = resetLinkInput.extend({ password: newPassword })
-export const codeInput = z.object({ code: z.string().max(64) })
+export const codeInput = z.object({
+  code: z.string().max(64),
+  /** From a card's link. */
+  key: z.string().min(1).max(64).optional(),
+})
 
 export const teacherSessionAnswer = z.object({ token: z.string(), teacherId: z.string() })
 export const resetAnswer = z.object({ delivery: z.enum(['email', 'outbox']) })

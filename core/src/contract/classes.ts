@@ -85,6 +85,7 @@ export const studentAnswer = z.object({
   externalId: z.string().nullable(),
   team: z.string().nullable(),
   accessCode: z.string(),
+  joinLink: z.string(),
   codeActive: z.boolean(),
   createdAt: z.string(),
 })

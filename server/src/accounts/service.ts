@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { ApiError, hasCode, notFound, type Answer, type Body } from '@classround/core'
 import { hash, verify } from '@node-rs/argon2'
-import { DAY, describeFault, HOUR, instant } from '../context'
+import { DAY, describeFault, HOUR, instant, linkOrigin } from '../context'
 import type { Caller, Context, TeacherCaller, Visitor } from '../context'
 import type { Lock, Sql } from '../db/store'
 import * as allowances from './allowances'
@@ -103,8 +103,8 @@ export async function signInById(
   return signIn(visitor, { email: teacher.email, password })
 }
 
-function resetMail({ publicUrl, ownUrl }: Context, to: string, token: string): Mail {
-  const link = `${publicUrl ?? ownUrl()}/teacher/new-password?token=${token}`
+function resetMail(context: Context, to: string, token: string): Mail {
+  const link = `${linkOrigin(context)}/teacher/new-password?token=${token}`
   const text = `Open this link to choose a new Classround password:\n\n${link}\n\nIt works once, for one hour. If you did not ask for it, ignore this message.`
   return { to, subject: 'Reset your Classround password', text }
 }

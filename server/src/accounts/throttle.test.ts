@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { createApi, DEVICE_HEADER } from '@classround/core'
+import { createApi, DEVICE_HEADER, readCardLink } from '@classround/core'
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest'
 import { instant, MINUTE } from '../context'
 import { injectTransport } from '../http/injectTransport'
@@ -207,4 +207,12 @@ it.each([
     )
   }
   expect(statuses).toEqual([...Array(20).fill(401), last])
+})
+
+it("lets a card's link in while typed codes are shut out", async () => {
+  const { api, seats } = await testRoom()
+  await times(1000, () => caller(api).enterCode(WRONG))
+  const link = readCardLink(seats[0].joinLink)
+  expect(await outcome(caller(api).enterCode({ code: link.code }))).toMatch(/^429/)
+  expect(await outcome(caller(api).enterCode(link))).toBe('ok')
 })

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { copyFileSync, readFileSync } from 'node:fs'
 import { join } from 'node:path'
-import { LIMITS } from '@classround/core'
+import { LIMITS, readCardLink } from '@classround/core'
 import { expect, it, onTestFinished } from 'vitest'
 import { PASSWORD } from '../testing/classroom'
 import { dumpTables, freshPostgresUrl, POSTGRES_URL } from '../testing/databases'
@@ -75,6 +75,15 @@ it('carries its open period through to release, with the codes already printed',
     16,
     Array(4).fill(false),
   ])
+})
+
+it('gives each of its students a link with a key of their own', async () => {
+  const { api, teacher } = await upgraded()
+  const students = await teacher.listStudents((await teacher.getPeriod(openPeriod)).classId)
+  const links = students.map(({ joinLink }) => readCardLink(joinLink))
+  expect(new Set(links.map(({ key }) => key)).size).toBe(students.length)
+  expect(links.every(({ key }) => key.length === 32)).toBe(true)
+  expect((await api.client().enterCode(links[0])).studentId).toBe(students[0].id)
 })
 
 it('keeps students who share an ID, and an account that is over its limits', async () => {

@@ -6,6 +6,7 @@ import { formsBySeat } from './migrations/003-forms-by-seat'
 import { teams } from './migrations/004-teams'
 import { talksAndAbsences } from './migrations/005-talks-and-absences'
 import { feedback } from './migrations/006-feedback'
+import { linkKeys } from './migrations/007-link-keys'
 import type { Sql, Store } from './store'
 
 export type Migrations = Record<string, (dialect: Store['dialect']) => Migration>
@@ -17,6 +18,7 @@ export const MIGRATIONS: Migrations = {
   '004-teams': teams,
   '005-talks-and-absences': talksAndAbsences,
   '006-feedback': feedback,
+  '007-link-keys': linkKeys,
 }
 
 /** Stands in for the foreign keys that are off meanwhile: a broken one undoes the migration. */

@@ -54,6 +54,7 @@ export interface Tables {
     externalId: string | null
     team: string | null
     accessCode: string
+    linkKey: string
     codeActive: Flag
     createdAt: string
   }

@@ -1,12 +1,17 @@
-import type { Me, Student } from '@classround/core'
+import { cardLink, type Me, type Student } from '@classround/core'
 import { stillThere } from '../access'
+import { linkOrigin, type Context } from '../context'
 import { compiledOnce } from '../db/compiledOnce'
 import type { Sql } from '../db/store'
 import type { Tables } from '../db/tables'
 
 export type StudentRow = Tables['students']
 
-export const present = (row: StudentRow): Student => ({ ...row, codeActive: !!row.codeActive })
+export const present = (context: Context, row: StudentRow): Student => ({
+  ...row,
+  codeActive: !!row.codeActive,
+  joinLink: cardLink({ origin: linkOrigin(context), code: row.accessCode, key: row.linkKey }),
+})
 
 export const selectStudents = (sql: Sql, classId: string): Promise<StudentRow[]> =>
   sql.selectFrom('students').selectAll().where('classId', '=', classId).execute()

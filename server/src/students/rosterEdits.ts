@@ -8,7 +8,7 @@ import type { Sql } from '../db/store'
 import { flag } from '../db/tables'
 import { alignWithRoster } from '../participation'
 import { findOpenPeriod } from '../periods/queries'
-import { unusedCodes } from './codes'
+import { newCards } from './codes'
 import * as queries from './queries'
 import { present, type StudentRow } from './queries'
 
@@ -34,15 +34,15 @@ export async function enrol(
 ): Promise<Answer<'addStudents'>> {
   const parsed = students.map((student) => studentInput.safeParse(student))
   const known = roster.length
-  const codes = await unusedCodes(tx, Math.min(students.length, LIMITS.classSize - known))
+  const cards = await newCards(tx, Math.min(students.length, LIMITS.classSize - known))
   const reasons: Answer<'addStudents'>['reasons'] = []
   parsed.forEach(({ data, error }, index) => {
     const skip = (code: SkipCode, reason: string): void =>
       void reasons.push({ index, code, reason })
     if (error) return skip('invalid', error.issues[0]!.message)
     if (holdsId(roster, data.externalId)) return skip('id_taken', ID_TAKEN)
-    const accessCode = codes.pop()
-    if (!accessCode) return skip('class_full', CLASS_FULL)
+    const card = cards.pop()
+    if (!card) return skip('class_full', CLASS_FULL)
     roster.push({
       id: randomUUID(),
       classId,
@@ -50,14 +50,14 @@ export async function enrol(
       namesake: nextNamesake(data.displayName, roster),
       externalId: data.externalId || null,
       team: spelledAs(data.team, roster),
-      accessCode,
+      ...card,
       codeActive: 1,
       createdAt: instant(caller.now()),
     })
   })
   const added = roster.slice(known)
   if (added.length > 0) await queries.insertStudents(tx, added)
-  return { added: added.map(present), skipped: reasons.length, reasons }
+  return { added: added.map((row) => present(caller, row)), skipped: reasons.length, reasons }
 }
 
 export async function amend(

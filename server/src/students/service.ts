@@ -6,7 +6,7 @@ import type { Sql } from '../db/store'
 import { sweepClass } from '../deletion'
 import { markForErasure, moveToTeam } from '../participation'
 import { findOpenPeriod } from '../periods/queries'
-import { unusedCodes } from './codes'
+import { newCards } from './codes'
 import * as queries from './queries'
 import { present, type StudentRow } from './queries'
 import { amend, enrol, followRoster } from './rosterEdits'
@@ -21,11 +21,13 @@ async function changeRoster<T>(
 }
 
 export async function listStudents(caller: TeacherCaller, classId: string): Promise<Student[]> {
-  return (await queries.selectStudents(caller.store.sql, classId)).sort(byName).map(present)
+  return (await queries.selectStudents(caller.store.sql, classId))
+    .sort(byName)
+    .map((row) => present(caller, row))
 }
 
 export const getStudent = async (caller: TeacherCaller, id: string): Promise<Student> =>
-  present(await queries.readStudent(caller.store.sql, id))
+  present(caller, await queries.readStudent(caller.store.sql, id))
 
 export const addStudents = (
   caller: TeacherCaller,
@@ -75,17 +77,17 @@ export const updateStudent = (
       const open = await findOpenPeriod(tx, row.classId, caller.now())
       if (open && open.mode !== 'class') await moveToTeam(tx, open, id, saved.team)
     }
-    return present(saved)
+    return present(caller, saved)
   })
 
 export const regenerateCode = (caller: TeacherCaller, id: string): Promise<Student> =>
   changeRoster(caller, id, async (tx, row) => {
-    const [accessCode] = await unusedCodes(tx, 1)
-    const saved = await queries.changeStudent(tx, id, { accessCode, codeActive: 1 })
+    const [card] = await newCards(tx, 1)
+    const saved = await queries.changeStudent(tx, id, { ...card, codeActive: 1 })
     await queries.recordCodes(tx, [saved])
     await queries.endStudentSessions(tx, id)
     if (!row.codeActive) await followRoster(tx, row.classId, caller.now())
-    return present(saved)
+    return present(caller, saved)
   })
 
 export async function deleteStudent(caller: TeacherCaller, id: string): Promise<void> {

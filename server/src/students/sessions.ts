@@ -19,14 +19,18 @@ export async function identifyStudent(
   return session && { ...context, ...session, tokenHash }
 }
 
+const disabled = (): ApiError => new ApiError('code_disabled', 'Code disabled')
+
 async function holderOf(
   sql: Sql,
   code: string,
+  key: string | undefined,
 ): Promise<queries.StudentRow & { className: string }> {
-  const student = isWellFormedCode(code) && (await queries.findCodeHolder(sql, code))
+  const student = isWellFormedCode(code) ? await queries.findCodeHolder(sql, code) : undefined
+  // Links are not throttled, so a wrong key must say nothing about the code that came with it.
+  if (key && digest(key) !== digest(student?.linkKey ?? '')) throw disabled()
   if (!student) throw new ApiError('code_not_recognised', 'Code not recognised')
-  if (student.accessCode !== code || !student.codeActive)
-    throw new ApiError('code_disabled', 'Code disabled')
+  if (student.accessCode !== code || !student.codeActive) throw disabled()
   return student
 }
 
@@ -35,12 +39,15 @@ export async function enterCode(
   input: Body<'enterCode'>,
 ): Promise<Answer<'enterCode'>> {
   const { store } = visitor
-  const code = tidyCode(input.code)
-  const { classId } = await lookUp(visitor, wrongCodes(visitor), (tx) => holderOf(tx, code))
+  const find = (sql: Sql): ReturnType<typeof holderOf> =>
+    holderOf(sql, tidyCode(input.code), input.key)
+  const { classId } = await (input.key
+    ? find(store.sql)
+    : lookUp(visitor, wrongCodes(visitor), find))
   return visitor.commit(async (tx) => {
     // Looked up again under the lock, so that no session outlives a regenerated code.
     await store.lock(tx, classLock(classId, true))
-    const student = await holderOf(tx, code)
+    const student = await find(tx)
     const { token, row } = issueToken(visitor.now(), SESSION_LIFETIME)
     await insertToken(tx, 'student_sessions', { ...row, studentId: student.id })
     return { ...student, studentId: student.id, token }

@@ -33,7 +33,7 @@ export const setTeams = (
         )
         .execute()
     }
-    return roster.sort(byName).map(present)
+    return roster.sort(byName).map((row) => present(caller, row))
   })
 
 /** The class follows the correction, unless the student has been regrouped there since. */

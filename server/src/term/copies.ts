@@ -7,7 +7,7 @@ import { instant, type TeacherCaller } from '../context'
 import { classLock } from '../db/store'
 import { readPeriod } from '../periods/queries'
 import { addDraft, withPresenters } from '../periods/setup'
-import { unusedCodes } from '../students/codes'
+import { newCards } from '../students/codes'
 import { insertStudents, selectStudents } from '../students/queries'
 
 /** A draft with the same settings in each class, in all of them or in none. It has no close time. */
@@ -50,12 +50,12 @@ export const copyClass = (
   changeClass(caller, id, async (tx) => {
     const copy = await addClass(caller, tx, input)
     const students = (await selectStudents(tx, id)).filter(({ codeActive }) => codeActive)
-    const codes = await unusedCodes(tx, students.length)
+    const cards = await newCards(tx, students.length)
     const rows = students.map((student, index) => ({
       ...student,
       id: randomUUID(),
       classId: copy.id,
-      accessCode: codes[index]!,
+      ...cards[index]!,
       createdAt: instant(caller.now()),
     }))
     if (rows.length > 0) await insertStudents(tx, rows)
