@@ -1,8 +1,12 @@
 import '../src/noEval'
 import { createRoot } from 'react-dom/client'
+import { openCard } from '../src/accounts/openedCard'
 import { restoreSession } from '../src/api/session'
+import { watchOpenedLinks } from '../src/device/openedLinks'
 import { Root } from '../src/Root'
 import { handOver } from './handOver'
+
+watchOpenedLinks(openCard)
 
 const root = document.getElementById('root')!
 handOver(document.getElementById('first')!, root)

@@ -10,12 +10,14 @@ import type { EndpointName } from '@classround/core'
 import { QueryClientProvider } from '@tanstack/react-query'
 import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react'
 import { watchPresence } from '../device/presence'
+import { serverUrl } from '../device/serverUrl'
 import { storeArea, type StoreArea } from '../storage/deviceStore'
 import { createCache, type Cache } from './cache'
 import { deviceId } from './deviceId'
 import {
   forgetSession,
   personalArea,
+  personOf,
   storeSession,
   type Session,
   type StudentSession,
@@ -26,6 +28,8 @@ import { writersFor, type Call, type Writer } from './writer'
 interface SessionState {
   /** Counts sign-ins and sign-outs. Nothing on screen or in memory survives a change of it. */
   generation: number
+  /** The server's address. */
+  server: string
   session: Session | null
   /** Whose session the server has just ended, and the call that it turned away. */
   expired?: { role: Session['role']; during: EndpointName }
@@ -34,6 +38,7 @@ interface SessionState {
 interface SessionTools extends SessionState {
   /** This person's drafts and cached answers. It takes nothing more once the session has ended. */
   area: StoreArea
+  /** Signs out whoever else was signed in. */
   begin: (session: Session) => Promise<void>
   end: () => Promise<void>
 }
@@ -53,15 +58,18 @@ export const useStudent = (): StudentSession => useSession().session as StudentS
 
 function toolsFor(
   state: SessionState,
-  setState: (state: SessionState) => void,
+  setState: (change: (state: SessionState) => SessionState) => void,
 ): SessionTools & Connection {
   const { session } = state
   let current = true
-  async function leave(next: Omit<SessionState, 'generation'>, signedOut?: Session): Promise<void> {
+  async function leave(next: Pick<SessionState, 'session' | 'expired'>): Promise<void> {
     current = false
-    await forgetSession(signedOut)
+    const samePerson = session && next.session && personOf(session) === personOf(next.session)
+    // Nobody is asked before an expiry, or before another teacher's reset link.
+    const unasked = next.expired || next.session?.role === 'teacher'
+    if (!samePerson) await forgetSession(unasked ? null : session)
     if (next.session) await storeSession(next.session)
-    setState({ ...next, generation: state.generation + 1 })
+    setState(({ server, generation }) => ({ server, ...next, generation: generation + 1 }))
   }
 
   const transport = withConditionalReads(send)
@@ -91,17 +99,18 @@ function toolsFor(
     write: async (key, value) => (current ? stored.write(key, value) : undefined),
   }
   const cache = createCache(area)
+  async function changeTo(next: Session | null): Promise<void> {
+    const left = leave({ session: next })
+    // Not awaited: signing out of a shared device must work offline.
+    if (session) call(`${session.role}SignOut`, []).catch(() => {})
+    await left
+  }
   return {
     ...state,
     ...{ area, call, cache },
     newWriter: writersFor(call, cache),
-    begin: (next) => leave({ session: next }),
-    async end() {
-      const left = leave({ session: null }, session!)
-      // Not awaited: signing out of a shared device must work offline.
-      call(`${session!.role}SignOut`, []).catch(() => {})
-      await left
-    },
+    begin: changeTo,
+    end: () => changeTo(null),
   }
 }
 
@@ -112,7 +121,11 @@ export function SessionProvider({
   restored: Session | null
   children: ReactNode
 }): ReactNode {
-  const [state, setState] = useState<SessionState>({ generation: 0, session: restored })
+  const [state, setState] = useState<SessionState>({
+    generation: 0,
+    server: serverUrl ?? '',
+    session: restored,
+  })
   const tools = useMemo(() => toolsFor(state, setState), [state])
   const { queries } = tools.cache
   useEffect(watchPresence, [])

@@ -27,9 +27,12 @@ export const DRAFTS = 'draft.'
 const unowned = storeArea('1.private.')
 const everyStudent = storeArea('2.student.')
 
+export const personOf = (session: Session): string | undefined =>
+  session.role === 'student' ? session.studentId : session.teacherId
+
 /** Where one person's drafts and cached answers are, for one server. */
 export function personalArea(session: Session): StoreArea {
-  const id = session.role === 'student' ? session.studentId : session.teacherId
+  const id = personOf(session)
   return id ? storeArea(`2.${session.role}.${id}@${serverUrl}/`) : unowned
 }
 
@@ -41,7 +44,7 @@ export const storeSession = (session: Session): Promise<void> =>
  * Removes the token, exported files and what any student has left. A teacher's drafts wait for them
  * unless they have signed out. One step failing spares no other.
  */
-export async function forgetSession(signedOut?: Session): Promise<void> {
+export async function forgetSession(signedOut: Session | null): Promise<void> {
   const areas = [unowned, everyStudent, ...(signedOut ? [personalArea(signedOut)] : [])]
   await Promise.allSettled([
     ...areas.map(emptyArea),

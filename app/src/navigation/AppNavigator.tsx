@@ -1,6 +1,11 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
-import { useMemo, type ComponentType, type ReactNode } from 'react'
+import { useEffect, useMemo, useState, type ComponentType, type ReactNode } from 'react'
+import { useOpenedCard } from '../accounts/openedCard'
 import { useSession } from '../api/SessionProvider'
 import { useAppearance } from '../theme/LookProvider'
 import { SheetHost } from '../ui/Sheets'
@@ -18,8 +23,16 @@ export function AppNavigator(): ReactNode {
   const audience = session?.role ?? 'visitor'
   const linking = useMemo(() => webAddresses(audience), [audience])
   const firstScreens = [homeOf(audience), expired && SIGN_IN_SCREEN[expired.role]]
+  const navigation = useNavigationContainerRef()
+  const [ready, setReady] = useState(false)
+  const card = useOpenedCard()
+  useEffect(() => {
+    if (card && ready) navigation.navigate('Join')
+  }, [card, ready, navigation])
   return (
     <NavigationContainer
+      ref={navigation}
+      onReady={() => setReady(true)}
       linking={linking}
       // Only the app's first start follows the browser's address.
       initialState={

@@ -13,6 +13,7 @@ export type Routes = {
   ResetPassword: undefined
   NewPassword: { token?: string } | undefined
   CodeEntry: undefined
+  Join: undefined
   Privacy: undefined
 
   Classes: undefined

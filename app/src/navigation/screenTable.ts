@@ -5,6 +5,7 @@ import { MyResultsScreen } from '../screens/student/MyResultsScreen'
 import { StudentHomeScreen } from '../screens/student/StudentHomeScreen'
 import { TalksScreen } from '../screens/student/TalksScreen'
 import { CodeEntryScreen } from '../screens/visitor/CodeEntryScreen'
+import { JoinScreen } from '../screens/visitor/JoinScreen'
 import { NewPasswordScreen } from '../screens/visitor/NewPasswordScreen'
 import { PrivacyScreen } from '../screens/visitor/PrivacyScreen'
 import { ResetPasswordScreen } from '../screens/visitor/ResetPasswordScreen'
@@ -28,6 +29,7 @@ const PERIOD = `${CLASS}/periods/:periodId`
 const FOR_EVERYONE: ScreenTable = {
   ResetPassword: ['teacher/sign-in/reset', ResetPasswordScreen],
   NewPassword: ['teacher/new-password', NewPasswordScreen],
+  Join: ['student/join', JoinScreen],
   Privacy: ['student/privacy', PrivacyScreen],
 }
 

@@ -1,12 +1,7 @@
-import {
-  ApiError,
-  CODE_LENGTH,
-  hasCode,
-  isWellFormedCode,
-  shownName,
-  tidyCode,
-} from '@classround/core'
+import { ApiError, CODE_LENGTH, hasCode, isWellFormedCode, tidyCode } from '@classround/core'
 import { useState, type ReactNode } from 'react'
+import { openCard } from '../../accounts/openedCard'
+import { studentSession } from '../../accounts/studentSession'
 import { useSession } from '../../api/SessionProvider'
 import { useOnline } from '../../api/useOnline'
 import { useWrite } from '../../api/useWrite'
@@ -26,11 +21,10 @@ export function CodeEntryScreen(): ReactNode {
   const write = useWrite(async (api) => {
     if (code.length < CODE_LENGTH)
       throw new ApiError('invalid', `Enter all ${CODE_LENGTH} characters.`)
-    const { token, studentId, className, ...student } = await api.enterCode({ code })
-    await begin({ role: 'student', token, studentId, className, name: shownName(student) })
+    await begin(studentSession(await api.enterCode({ code })))
   })
   const type = (text: string): void => {
-    if (tidyCode(text).length > CODE_LENGTH) return
+    if (openCard(text) || tidyCode(text).length > CODE_LENGTH) return
     setTyped(text)
     write.reset()
   }
