@@ -1,6 +1,5 @@
 import { plural, type Progress } from '@classround/core'
-import { joinAddress } from '../api/joinAddress'
-import { useRead } from '../api/useRead'
+import { useJoining } from '../classes/useJoining'
 import { copyText } from '../device/clipboard'
 import { useSheet } from '../ui/Sheets'
 import { useAttempt, useToast } from '../ui/Toasts'
@@ -11,7 +10,7 @@ const PREVIEWED = 8
 
 export function useReminder({ period, students }: Progress): Step {
   // Read ahead, because a browser allows copying only straight after a tap.
-  const site = useRead('site', []).data
+  const joining = useJoining()
   const sheet = useSheet()
   const attempt = useAttempt()
   const toast = useToast()
@@ -20,7 +19,7 @@ export function useReminder({ period, students }: Progress): Step {
 
   function press(): void {
     const names = namesToFinish(students)
-    const message = site && reminderMessage(period, joinAddress(site))
+    const message = joining && reminderMessage(period, joining.address)
     sheet.menu(
       'Copy reminder',
       [
@@ -35,7 +34,7 @@ export function useReminder({ period, students }: Progress): Step {
         !!message && {
           icon: 'chatbox-outline',
           title: 'Message for the class',
-          meta: message,
+          meta: joining.warning ?? message,
           onPress: () => copy(message, 'the message'),
         },
       ],

@@ -1,9 +1,8 @@
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { useWindowDimensions, type TextStyle } from 'react-native'
-import { joinAddress } from '../../api/joinAddress'
-import { useRead } from '../../api/useRead'
 import type { ScreenProps } from '../../navigation/routes'
 import { headcount } from '../../periods/attention'
+import { JoinBoard } from '../../periods/JoinBoard'
 import { Countdown } from '../../periods/PeriodBadges'
 import { PollStatus } from '../../periods/PollStatus'
 import { TeamBoard } from '../../periods/TeamBoard'
@@ -19,18 +18,28 @@ import { Text } from '../../ui/Text'
 /** For the whole room to see, so it has no codes, and no names but the presenters'. */
 export function ProjectorScreen({ route }: ScreenProps<'Projector'>): ReactNode {
   const query = useMonitor(route.params.periodId)
-  const site = useRead('site', []).data
+  const [enlarged, setEnlarged] = useState(false)
   const { width, height } = useWindowDimensions()
   const ring = Math.min(width * 0.6, height * (query.data?.period.mode === 'teams' ? 0.28 : 0.46))
   const sized = (share: number): TextStyle => {
     const fontSize = Math.max(16, ring * share)
     return { fontSize, lineHeight: fontSize * 1.3 }
   }
+  const joinBoard = (
+    <JoinBoard
+      qrSize={enlarged ? Math.min(width * 0.85, height * 0.6) : height * 0.19}
+      lead={sized(0.07)}
+      address={sized(Math.min(0.11, width / ring / 22))}
+      enlarged={enlarged}
+      onToggle={() => setEnlarged(!enlarged)}
+    />
+  )
   return (
     <Screen wide title={query.data?.period.title ?? 'Period'}>
       <Loaded query={query} ownStaleLine>
         {(progress) => {
           const { period, received, expected, students } = progress
+          if (enlarged && period.state === 'open') return <Page centred>{joinBoard}</Page>
           return (
             <Page centred footer={<PollStatus query={query} />}>
               {period.mode === 'presentations' && period.state === 'open' ? (
@@ -65,21 +74,7 @@ export function ProjectorScreen({ route }: ScreenProps<'Projector'>): ReactNode 
                   <Countdown closesAt={period.closesAt} centred weight="bold" style={sized(0.14)} />
                 )
               )}
-              {site && period.state === 'open' && (
-                <Stack gap="none">
-                  <Text centred tone="muted" style={sized(0.07)}>
-                    Enter the code from your card at
-                  </Text>
-                  <Text
-                    centred
-                    weight="bold"
-                    tone="accent"
-                    style={sized(Math.min(0.11, width / ring / 22))}
-                  >
-                    {joinAddress(site).replace(/^https:\/\//, '')}
-                  </Text>
-                </Stack>
-              )}
+              {period.state === 'open' && joinBoard}
             </Page>
           )
         }}
