@@ -8,6 +8,8 @@ import { Notice } from '../ui/Notice'
 import { useSheet } from '../ui/Sheets'
 import { Hint, Text } from '../ui/Text'
 import { AccessCode } from './AccessCode'
+import { StudentLink } from './StudentLink'
+import { useJoiningNow } from './useJoining'
 
 interface StudentActions {
   showCode(student: Student, more?: ReactNode): void
@@ -19,6 +21,7 @@ export function useStudentActions(): StudentActions {
   const navigation = useNavigation()
   const sheet = useSheet()
   const readNow = useReadNow()
+  const joiningNow = useJoiningNow()
 
   const codeSheet = (student: Student): ReactNode => (
     <>
@@ -44,6 +47,12 @@ export function useStudentActions(): StudentActions {
         {more}
       </>,
     )
+
+  const showLink = ({ id }: Student): void =>
+    attempt(async () => {
+      const [student, joining] = await Promise.all([readNow('getStudent', id), joiningNow()])
+      sheet.show(`Link for ${shownName(student)}`, <StudentLink {...{ student, joining }} />)
+    })
 
   // Each question is put from what the server says now, because it states the effect.
   const regenerate = ({ id }: Student): void =>
@@ -131,6 +140,11 @@ export function useStudentActions(): StudentActions {
           icon: 'print-outline',
           title: 'Print this code',
           onPress: () => navigation.navigate('PrintCodes', ids),
+        },
+        student.codeActive && {
+          icon: 'link-outline',
+          title: 'Copy or share their link',
+          onPress: () => showLink(student),
         },
         { icon: 'refresh-outline', title: 'Regenerate code', onPress: () => regenerate(student) },
         student.codeActive
