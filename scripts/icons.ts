@@ -1,4 +1,4 @@
-// Draws the app's icon, splash mark and favicon from app/assets/mark.svg.
+// Draws the app's icon, splash mark and web icon from app/assets/mark.svg.
 import { readFileSync } from 'node:fs'
 import { chromium } from '@playwright/test'
 import { LOOKS } from '../app/src/theme/looks'
@@ -9,7 +9,7 @@ const green = `linear-gradient(${LOOKS.emerald.ground.join()})`
 const IMAGES = [
   { name: 'icon', size: 1024, background: green, zoom: 1.25 },
   { name: 'mark', size: 512, background: 'none', zoom: 1 },
-  { name: 'favicon', size: 64, background: green, zoom: 1.55 },
+  { name: 'homeIcon', size: 192, background: LOOKS.emerald.ground[0], zoom: 1.4 },
 ]
 
 const browser = await chromium.launch(CHROMIUM)

@@ -11,4 +11,7 @@ watchOpenedLinks(openCard)
 const root = document.getElementById('root')!
 handOver(document.getElementById('first')!, root)
 
+// Browsers allow this only under a certificate that they trust.
+addEventListener('load', () => navigator.serviceWorker?.register('/worker.js').catch(() => {}))
+
 void restoreSession().then((session) => createRoot(root).render(<Root session={session} />))

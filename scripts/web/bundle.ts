@@ -54,7 +54,7 @@ const withGlyphs = (glyphs: object): Plugin => ({
     })),
 })
 
-/** Gives the addresses of the files that modules need, starting with the first one's own. */
+/** Gives the addresses of the scripts that modules need, starting with the first one's own. */
 export type FilesOf = (...modules: string[]) => string[]
 
 export async function bundleApp(entry: string, glyphs: object): Promise<FilesOf> {
@@ -72,8 +72,8 @@ export async function bundleApp(entry: string, glyphs: object): Promise<FilesOf>
   const { outputs } = metafile
   const withImports = (file: string): string[] => [
     file,
-    ...outputs[file]!.imports.flatMap(({ kind, path, external }) =>
-      kind === 'dynamic-import' || external ? [] : withImports(path),
+    ...outputs[file]!.imports.flatMap(({ kind, path }) =>
+      kind === 'import-statement' ? withImports(path) : [],
     ),
   ]
   const fileOf = (module: string): string =>

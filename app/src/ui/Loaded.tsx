@@ -20,7 +20,7 @@ function StaleLine({ query }: { query: UseQueryResult }): ReactNode {
       <Notice
         kind="warning"
         icon="cloud-offline-outline"
-        text={`Could not refresh. Updated ${age}.`}
+        text={`${hasCode(query.error, 'network') ? 'Offline' : 'Could not refresh'}. Updated ${age}.`}
         action={{ label: 'Retry', onPress: () => void query.refetch() }}
       />
     </View>
