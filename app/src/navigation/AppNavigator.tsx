@@ -4,7 +4,14 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
-import { useEffect, useMemo, useState, type ComponentType, type ReactNode } from 'react'
+import {
+  useEffect,
+  useMemo,
+  useState,
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+} from 'react'
 import { useOpenedCard } from '../accounts/openedCard'
 import { useSession } from '../api/SessionProvider'
 import { useAppearance } from '../theme/LookProvider'
@@ -12,9 +19,17 @@ import { SheetHost } from '../ui/Sheets'
 import { ToastHost } from '../ui/Toasts'
 import type { RouteName, Routes } from './routes'
 import { SCREENS } from './screenTable'
+import { Upgrade } from './Upgrade'
 import { homeOf, SIGN_IN_SCREEN, webAddresses } from './webAddresses'
 
 const Stack = createNativeStackNavigator<Routes>()
+
+const withUpgrade = ({ children }: { children: ReactNode }): ReactElement => (
+  <>
+    {children}
+    <Upgrade />
+  </>
+)
 
 /** The one stack. It starts afresh whenever someone signs in or out. */
 export function AppNavigator(): ReactNode {
@@ -54,6 +69,7 @@ export function AppNavigator(): ReactNode {
       <ToastHost>
         <SheetHost>
           <Stack.Navigator
+            layout={withUpgrade}
             screenOptions={{ headerShown: false, animation: reducedMotion ? 'none' : 'default' }}
           >
             {Object.entries(SCREENS[audience]).map(([name, [, screen]]) => (

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react'
+import { useRead } from '../api/useRead'
 import { Waiting } from '../ui/Loaded'
 import { Message } from '../ui/Message'
 import { Page } from '../ui/Page'
@@ -6,6 +7,8 @@ import { Screen } from '../ui/Screen'
 
 /** In place of a screen that a browser is downloading. After a failure it asks again only on a reload. */
 export function ComingScreen({ failed }: { failed?: boolean }): ReactNode {
+  // If the server answers, the file has gone with an upgrade, and this lets `Upgrade` know.
+  const site = useRead('site', [], { skip: !failed })
   return (
     <Screen title={failed ? 'Classround' : undefined}>
       <Page centred>
@@ -14,8 +17,11 @@ export function ComingScreen({ failed }: { failed?: boolean }): ReactNode {
             failed
             icon="cloud-offline-outline"
             title="This could not be loaded"
-            text="Check your connection."
-            action={{ label: 'Retry', onPress: () => location.reload() }}
+            text={
+              site.error?.message ??
+              'Classround may have been updated. Go back and save any changes, then reload.'
+            }
+            action={{ label: 'Reload', onPress: () => location.reload() }}
           />
         ) : (
           <Waiting />

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query'
+import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { useRef } from 'react'
 
 export interface TaskState {
@@ -11,6 +11,12 @@ export interface Task<Input = void, Result = unknown> extends TaskState {
   reset: () => void
   input: Input | undefined
   result: Result | undefined
+}
+
+/** Gives a way to ask whether any task is running. */
+export function useIsBusy(): () => boolean {
+  const queries = useQueryClient()
+  return () => queries.isMutating() > 0
 }
 
 /** Slow work and its state. Starting it while it runs does nothing, even before the next render. */

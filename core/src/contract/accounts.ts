@@ -49,4 +49,8 @@ export const studentSessionAnswer = z.object({
   namesake: z.number(),
   className: z.string(),
 })
-export const siteAnswer = z.object({ publicUrl: z.string().nullable(), demo: z.boolean() })
+export const siteAnswer = z.object({
+  publicUrl: z.string().nullable(),
+  demo: z.boolean(),
+  webBuild: z.string().nullable(),
+})

@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs'
+import { existsSync, readFileSync } from 'node:fs'
 import type { AddressInfo } from 'node:net'
 import { join } from 'node:path'
 import { fileURLToPath } from 'node:url'
@@ -43,6 +43,7 @@ async function openStore({ dataDir, databaseUrl }: Config): Promise<Store> {
 export async function serve(config: Config, demo = false): Promise<Running> {
   const { host, port, dataDir, smtpUrl } = config
   const store = await openStore(config)
+  const webRoot = existsSync(WEB_ROOT) ? WEB_ROOT : undefined
   let url = ''
   const context: Context = {
     store,
@@ -51,12 +52,10 @@ export async function serve(config: Config, demo = false): Promise<Running> {
     publicUrl: config.publicUrl,
     ownUrl: () => url,
     demo,
+    webBuild: webRoot ? readFileSync(join(webRoot, 'build.txt'), 'utf8') : null,
     log: (line) => console.error(line),
   }
-  const server = await buildServer(context, {
-    ...config,
-    webRoot: existsSync(WEB_ROOT) ? WEB_ROOT : undefined,
-  })
+  const server = await buildServer(context, { ...config, webRoot })
   await server.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
     throw new SetupError(
       error.code === 'EADDRINUSE'

@@ -58,6 +58,7 @@ export async function createMemoryApi(
     publicUrl: null,
     ownUrl: () => 'http://127.0.0.1',
     demo: false,
+    webBuild: null,
     log: (line) => api.logs.push(line),
   }
   const server = await buildServer(context, http)
