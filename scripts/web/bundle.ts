@@ -1,13 +1,12 @@
 // Metro keeps whole libraries, and gives everyone whatever two lazy parts share. So the web build
 // is bundled by esbuild, from the same source and with the same `.web` twins.
 import { mkdtempSync, rmSync } from 'node:fs'
-import { readFile } from 'node:fs/promises'
 import { createRequire } from 'node:module'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
-import { transformAsync } from '@babel/core'
-import { build, type BuildOptions, type Plugin } from 'esbuild'
+import { build, type BuildOptions } from 'esbuild'
 import { WEB } from './output'
+import { narrowCore, withGlyphs, worklets } from './plugins'
 
 const EXTENSIONS = ['.tsx', '.ts', '.jsx', '.js']
 
@@ -29,31 +28,6 @@ const FOR_THE_WEB = {
   logLevel: 'warning',
 } satisfies BuildOptions
 
-/** Reanimated learns from this transform which values an animation depends on. */
-const worklets: Plugin = {
-  name: 'worklets',
-  setup: ({ onLoad }) =>
-    onLoad({ filter: /app.src.*\.tsx$/ }, async ({ path }) => {
-      const source = await readFile(path, 'utf8')
-      if (!source.includes('react-native-reanimated')) return
-      const result = await transformAsync(source, {
-        filename: path,
-        parserOpts: { plugins: ['typescript', 'jsx'] },
-        plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
-        envName: 'production',
-      })
-      return { contents: result!.code!, loader: 'tsx' }
-    }),
-}
-
-const withGlyphs = (glyphs: object): Plugin => ({
-  name: 'glyphs',
-  setup: ({ onLoad }) =>
-    onLoad({ filter: /theme.fontFiles\.ts$/ }, () => ({
-      contents: `export const GLYPHS = ${JSON.stringify(glyphs)}`,
-    })),
-})
-
 /** Gives the addresses of the scripts that modules need, starting with the first one's own. */
 export type FilesOf = (...modules: string[]) => string[]
 
@@ -67,7 +41,7 @@ export async function bundleApp(entry: string, glyphs: object): Promise<FilesOf>
     splitting: true,
     minify: true,
     metafile: true,
-    plugins: [worklets, withGlyphs(glyphs)],
+    plugins: [narrowCore, worklets, withGlyphs(glyphs)],
   })
   const { outputs } = metafile
   const withImports = (file: string): string[] => [

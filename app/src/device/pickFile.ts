@@ -1,5 +1,4 @@
-import { LIMITS } from '@classround/core'
-import { FILE_TOO_LARGE } from '@classround/core/readers'
+import { FILE_TOO_LARGE, LIMITS } from '@classround/core'
 import { getDocumentAsync } from 'expo-document-picker'
 import { openPicked } from './openPicked'
 

@@ -1,4 +1,4 @@
-import type { RosterColumns, RosterLayout } from '@classround/core/readers'
+import type { RosterColumns, RosterLayout } from '@classround/core'
 import { useState, type ReactNode } from 'react'
 import { Button } from '../ui/Button'
 import { Card } from '../ui/Card'

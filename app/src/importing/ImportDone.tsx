@@ -1,5 +1,4 @@
-import type { Answer } from '@classround/core'
-import type { ImportPlan, PlannedRow } from '@classround/core/readers'
+import type { Answer, ImportPlan, PlannedRow } from '@classround/core'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import { Button } from '../ui/Button'

@@ -1,5 +1,4 @@
-import { clipText, LIMITS, shownName } from '@classround/core'
-import type { PlannedRow } from '@classround/core/readers'
+import { clipText, LIMITS, shownName, type PlannedRow } from '@classround/core'
 import type { ReactNode } from 'react'
 import { Button } from '../ui/Button'
 import { Pill, type PillProps } from '../ui/Pill'

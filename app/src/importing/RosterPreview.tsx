@@ -1,7 +1,12 @@
-import { ApiError, plural, shownName } from '@classround/core'
-import { NO_DECISIONS, planImport } from '@classround/core/readers'
-import type { Answer, Student } from '@classround/core'
-import type { ImportPlan, PlannedRow, RosterLayout, RosterRow } from '@classround/core/readers'
+import { ApiError, NO_DECISIONS, planImport, plural, shownName } from '@classround/core'
+import type {
+  Answer,
+  ImportPlan,
+  PlannedRow,
+  RosterLayout,
+  RosterRow,
+  Student,
+} from '@classround/core'
 import { useMemo, useState, type ReactNode } from 'react'
 import { useReadNow } from '../api/useRead'
 import { useWrite } from '../api/useWrite'

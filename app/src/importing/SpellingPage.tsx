@@ -1,4 +1,4 @@
-import { loadEncodings, spellingsOf } from '@classround/core/readers'
+import { loadEncodings, spellingsOf } from '@classround/core'
 import { useEffect, useEffectEvent, type ReactNode } from 'react'
 import { Button } from '../ui/Button'
 import { Card } from '../ui/Card'

@@ -1,5 +1,4 @@
-import { plural } from '@classround/core'
-import type { RubricFile, RubricQuestion } from '@classround/core/readers'
+import { plural, type RubricFile, type RubricQuestion } from '@classround/core'
 import type { ReactNode } from 'react'
 import { Card } from '../ui/Card'
 import { Notice } from '../ui/Notice'

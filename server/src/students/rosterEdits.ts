@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto'
-import { ApiError, LIMITS, nameKey, nextNamesake, spelledAs, studentInput } from '@classround/core'
-import { CLASS_FULL } from '@classround/core/readers'
+import {
+  ApiError,
+  CLASS_FULL,
+  LIMITS,
+  nameKey,
+  nextNamesake,
+  spelledAs,
+  studentInput,
+} from '@classround/core'
 import type { Answer, Body, SkipCode } from '@classround/core'
 import { stillThere } from '../access'
 import { instant, type TeacherCaller } from '../context'

@@ -1,5 +1,4 @@
-import { LIMITS } from '@classround/core'
-import { readRoster, type RosterChoices } from '@classround/core/readers'
+import { LIMITS, readRoster, type RosterChoices } from '@classround/core'
 import { useMemo, useState, type ReactNode } from 'react'
 import { useRead } from '../../api/useRead'
 import { ColumnChoice } from '../../importing/ColumnChoice'

@@ -1,4 +1,4 @@
-import { readRubricCsv } from '@classround/core/readers'
+import { readRubricCsv } from '@classround/core'
 import { useMemo, useState, type ReactNode } from 'react'
 import { useDraft } from '../../api/useDraft'
 import { newId } from '../../device/newId'
