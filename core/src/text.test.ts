@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest'
 import { CODE_ALPHABET, tidyCode } from './codes'
 import { byName } from './names'
-import { firstProblem, paragraphText } from './text'
+import { firstProblem, paragraphText } from './contract/fields'
 
 it('sorts names naturally', () => {
   const names = ['Zoe', 'Student 10', 'émile', 'Student 2', 'Adam']

@@ -21,7 +21,7 @@ interface PagedRead<N extends PagedName> {
 export function usePagedRead<N extends PagedName>(
   name: N,
   id: string,
-  body: Body<N>,
+  body: Body<PagedName>,
 ): PagedRead<N> {
   const { call } = useConnection()
   const query = useInfiniteQuery({

@@ -1,6 +1,7 @@
 import * as z from 'zod'
 import { LIMITS } from '../limits'
-import { charCount, requiredLine } from '../text'
+import { charCount } from '../text'
+import { requiredLine } from './fields'
 
 const email = requiredLine('Email', LIMITS.email)
   .toLowerCase()

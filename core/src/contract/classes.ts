@@ -1,7 +1,7 @@
 import * as z from 'zod'
 import { LIMITS } from '../limits'
 import { isVisible } from '../names'
-import { boundedList, lineText, requiredLine } from '../text'
+import { boundedList, lineText, requiredLine } from './fields'
 
 export const OLD_ENCODING =
   'Some letters could not be read because the file is in an older encoding. Save it as "CSV UTF-8".'
@@ -77,6 +77,7 @@ export const classAnswer = z.object({
   studentCount: z.number(),
   openPeriod: z.object({ id: z.string(), title: z.string() }).nullable(),
 })
+export const classesAnswer = z.array(classAnswer)
 
 export const studentAnswer = z.object({
   id: z.string(),
@@ -89,6 +90,7 @@ export const studentAnswer = z.object({
   codeActive: z.boolean(),
   createdAt: z.string(),
 })
+export const studentsAnswer = z.array(studentAnswer)
 
 const skipCode = z.enum(['invalid', 'class_full', 'id_taken'])
 

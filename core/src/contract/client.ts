@@ -1,6 +1,6 @@
 import { ENDPOINT_NAMES, ENDPOINTS, routeOf } from './endpoints'
 import type { Answer, CallArgs, EndpointName, Method } from './endpoints'
-import { ApiError, errorBody, type ErrorCode } from './errors'
+import { ApiError, type ErrorCode } from './errors'
 
 export interface WireRequest {
   method: Method
@@ -35,8 +35,10 @@ function readAnswer({ status, text }: WireAnswer): unknown {
     throw new ApiError('unavailable', NOT_OURS)
   }
   if (status < 300) return json
-  const refusal = errorBody.safeParse(json).data
-  throw new ApiError((refusal?.code ?? 'unavailable') as ErrorCode, refusal?.message ?? NOT_OURS)
+  const { code, message } = Object(json)
+  throw typeof code === 'string' && typeof message === 'string'
+    ? new ApiError(code as ErrorCode, message)
+    : new ApiError('unavailable', NOT_OURS)
 }
 
 /** Only a path on the same server is followed, because the token goes with it. */

@@ -1,6 +1,6 @@
 import * as z from 'zod'
 import { LIMITS } from '../limits'
-import { boundedList, lineText } from '../text'
+import { boundedList, lineText } from './fields'
 import { named } from './classes'
 
 const commentStatus = z.enum(['approved', 'hidden'])

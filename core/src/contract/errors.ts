@@ -1,5 +1,3 @@
-import * as z from 'zod'
-
 export const ERROR_STATUS = {
   invalid: 400,
   https_required: 400,
@@ -30,8 +28,6 @@ export const ERROR_STATUS = {
 export type ServerErrorCode = keyof typeof ERROR_STATUS
 /** The last two are raised by the client when no answer arrives. */
 export type ErrorCode = ServerErrorCode | 'network' | 'timeout'
-
-export const errorBody = z.object({ code: z.string(), message: z.string() })
 
 /** A refusal whose message is written for the person using the app. */
 export class ApiError extends Error {

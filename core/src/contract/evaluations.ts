@@ -1,6 +1,6 @@
 import * as z from 'zod'
 import { LIMITS } from '../limits'
-import { paragraphText } from '../text'
+import { paragraphText } from './fields'
 import { me, named } from './classes'
 import { commentRule, periodMode, periodState } from './periods'
 import { rubricView } from './rubrics'

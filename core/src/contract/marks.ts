@@ -1,6 +1,6 @@
 import * as z from 'zod'
 import { LIMITS } from '../limits'
-import { boundedList, requiredLine } from '../text'
+import { boundedList, requiredLine } from './fields'
 
 function figure(label: string, least: number, most: number): z.ZodNumber {
   const rule = `${label} must be from ${least} to ${most}, with at most 2 decimals.`

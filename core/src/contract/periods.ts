@@ -1,6 +1,6 @@
 import * as z from 'zod'
 import { LIMITS, MIN_EVALUATORS } from '../limits'
-import { paragraphText, requiredLine } from '../text'
+import { paragraphText, requiredLine } from './fields'
 import { named } from './classes'
 import { presenterChoice, presenterList, presenterProgress } from './presenters'
 
@@ -62,6 +62,7 @@ export const periodAnswer = z.object({
   /** The number of the talk that is on, or 0 before the first. */
   turn: z.number(),
 })
+export const periodsAnswer = z.array(periodAnswer)
 
 export const periodSetupAnswer = periodAnswer.extend({ presenters: z.array(presenterChoice) })
 

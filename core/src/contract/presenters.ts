@@ -1,6 +1,6 @@
 import * as z from 'zod'
 import { LIMITS } from '../limits'
-import { boundedList, requiredLine } from '../text'
+import { boundedList, requiredLine } from './fields'
 import { named } from './classes'
 
 /** In the order of their talks. */

@@ -1,6 +1,6 @@
 import * as z from 'zod'
 import { LIMITS } from '../limits'
-import { boundedList } from '../text'
+import { boundedList } from './fields'
 import { me, named } from './classes'
 import { marksAnswer } from './marks'
 import { periodAnswer } from './periods'

@@ -1,6 +1,6 @@
 import * as z from 'zod'
 import { LIMITS } from '../limits'
-import { boundedList, lineText, paragraphText, requiredLine } from '../text'
+import { boundedList, lineText, paragraphText, requiredLine } from './fields'
 
 const POINT_RULE = `Use a whole number from 0 to ${LIMITS.scalePoint}.`
 const WEIGHT_RULE = `Weight must be from ${LIMITS.weightMin} to ${LIMITS.weight}, with at most 2 decimals.`
@@ -90,6 +90,7 @@ export const rubricAnswer = rubricView.extend({
     }),
   ),
 })
+export const rubricsAnswer = z.array(rubricAnswer)
 
 export type RubricContent = z.output<typeof rubricInput>
 export type CriterionContent = RubricContent['criteria'][number]

@@ -1,6 +1,6 @@
 import * as z from 'zod'
 import { LIMITS } from '../limits'
-import { boundedList } from '../text'
+import { boundedList } from './fields'
 import { named } from './classes'
 import { outcome } from './results'
 import { rubricView } from './rubrics'

@@ -1,5 +1,5 @@
-import { ApiError, ENDPOINTS, routeOf } from '@classround/core'
-import type { Body, Endpoint, EndpointName } from '@classround/core'
+import { ApiError, ENDPOINTS, routeOf, SHAPES } from '@classround/core'
+import type { Body, EndpointName } from '@classround/core'
 import { sql as raw } from 'kysely'
 import { findTeacherToken } from '../accounts/queries'
 import { signIn, signInById } from '../accounts/service'
@@ -118,7 +118,7 @@ export async function runOnce(
 ): Promise<unknown> {
   const { name, key } = write
   if (WITHOUT_RECEIPT.includes(name)) return run(caller)
-  const { answer: schema }: Endpoint = ENDPOINTS[name]
+  const schema = SHAPES[ENDPOINTS[name].answer]
   const teacherId = ENDS_SESSION.includes(name) ? undefined : caller.teacherId
   const id = key && receiptId(teacherId ?? caller.tokenHash ?? '', write)
 

@@ -1,4 +1,4 @@
-import { ApiError, DEVICE_HEADER, ENDPOINT_NAMES, ENDPOINTS, errorBody } from '@classround/core'
+import { ApiError, DEVICE_HEADER, ENDPOINT_NAMES, ENDPOINTS, SHAPES } from '@classround/core'
 import { IDEMPOTENCY_HEADER, notFound, routeOf } from '@classround/core'
 import type { Endpoint, EndpointName, Role } from '@classround/core'
 import type { FastifyInstance, FastifyRequest } from 'fastify'
@@ -69,7 +69,7 @@ export function registerRoutes(server: FastifyInstance, context: Context): void 
     const { method, path, takesId } = routeOf(name)
     const service = guardedService(name)
     const reader = (ANSWERED_BY as Partial<Record<string, EndpointName>>)[name]
-    const isList = answer instanceof z.ZodArray
+    const isList = SHAPES[answer] instanceof z.ZodArray
     server.route<{ Params: { id: string }; Querystring: { from: number } }>({
       method,
       url: path,
@@ -78,9 +78,9 @@ export function registerRoutes(server: FastifyInstance, context: Context): void 
         tags: [role],
         security: role === 'anyone' ? [] : [{ bearer: [] }],
         ...(takesId && { params: idParams }),
-        ...(body && { body }),
+        ...(body && { body: SHAPES[body] }),
         ...(isList && { querystring: pageQuery }),
-        response: { 200: answer, default: errorBody },
+        response: { 200: SHAPES[answer], default: SHAPES.errorBody },
       },
       // Before the body is read, so that a stranger cannot make the server parse anything.
       async onRequest(request, reply) {
