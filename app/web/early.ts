@@ -8,6 +8,15 @@ addEventListener('keydown', ({ target, key }) =>
   (target as Element).closest('#first input')?.toggleAttribute('data-pressed', key === 'Enter'),
 )
 
+// The line would be idle while the app starts up, so what it needs next is fetched then.
+document.addEventListener(
+  'load',
+  ({ target }) =>
+    (target as Element).matches('link[href*="/start-"]') &&
+    document.head.append(document.querySelector('template')!.content),
+  { capture: true },
+)
+
 const page = document.documentElement
 page.toggleAttribute('data-signed-in', WEB_SESSION in localStorage)
 page.dataset.look = JSON.parse(localStorage.getItem(`${STORE_ROOT}${PREFERENCES}theme`) ?? '""')

@@ -25,11 +25,9 @@ const UNMEASURED = {
   insets: { top: 0, right: 0, bottom: 0, left: 0 },
 }
 
-// The short wait lets early.ts hide a sign-in screen from someone who is signed in. Without a
-// script nothing can fill the code's cells, so the field over them shows what is typed.
+// Without a script nothing can fill the code's cells, so the field over them shows what is typed.
 const FIRST_RULES = `
-  #first { position: absolute; inset: 0; display: flex; animation: wait 100ms }
-  @keyframes wait { from, to { opacity: 0 } }
+  #first { position: absolute; inset: 0; display: flex }
   [data-signed-in] #first[data-signs-in] { display: none }
   #first [data-pressed] { opacity: 0.6; cursor: progress }
   #first input:not(:placeholder-shown) {

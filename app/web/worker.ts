@@ -18,5 +18,5 @@ async function openPage({ request }: { request: Request }): Promise<Response> {
   return answer && answer.status < 500 ? answer : ((await matchPrecache(OFFLINE_PAGE)) ?? fresh)
 }
 
-precacheAndRoute(KEPT_FILES)
+precacheAndRoute(KEPT_FILES, { cleanURLs: false })
 registerRoute(({ request, url }) => request.mode === 'navigate' && pageFor(url.pathname), openPage)

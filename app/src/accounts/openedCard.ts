@@ -30,5 +30,6 @@ export function dropCard(card: CardLink | undefined): boolean {
 }
 
 /** The card's link that has been opened, and neither used nor turned down yet. */
-export const useOpenedCard = (): CardLink | undefined =>
-  useSyncExternalStore(subscribe, () => opened)
+export const openedCard = (): CardLink | undefined => opened
+
+export const useOpenedCard = (): CardLink | undefined => useSyncExternalStore(subscribe, openedCard)

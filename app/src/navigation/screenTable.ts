@@ -1,15 +1,8 @@
 import type { ComponentType } from 'react'
 import { EvaluateListScreen } from '../screens/student/EvaluateListScreen'
-import { EvaluationFormScreen } from '../screens/student/EvaluationFormScreen'
-import { MyResultsScreen } from '../screens/student/MyResultsScreen'
 import { StudentHomeScreen } from '../screens/student/StudentHomeScreen'
-import { TalksScreen } from '../screens/student/TalksScreen'
 import { CodeEntryScreen } from '../screens/visitor/CodeEntryScreen'
 import { JoinScreen } from '../screens/visitor/JoinScreen'
-import { NewPasswordScreen } from '../screens/visitor/NewPasswordScreen'
-import { PrivacyScreen } from '../screens/visitor/PrivacyScreen'
-import { ResetPasswordScreen } from '../screens/visitor/ResetPasswordScreen'
-import { TeacherSignInScreen } from '../screens/visitor/TeacherSignInScreen'
 import { WelcomeScreen } from '../screens/visitor/WelcomeScreen'
 import { onDemand } from '../ui/onDemand'
 import { ComingScreen } from './ComingScreen'
@@ -19,25 +12,26 @@ export type Audience = 'visitor' | 'teacher' | 'student'
 
 type ScreenTable = { [N in RouteName]?: [path: string, screen: ComponentType<ScreenProps<N>>] }
 
+export const forms = onDemand(() => import('../screens/forms'), ComingScreen)
 const everyday = onDemand(() => import('../screens/teacher/everyday'), ComingScreen)
-const editor = onDemand(() => import('../screens/teacher/RubricEditorScreen'), ComingScreen)
+const editor = onDemand(() => import('../screens/teacher/editor'), ComingScreen)
 const importer = onDemand(() => import('../screens/teacher/importers'), ComingScreen)
 
 const CLASS = 'teacher/classes/:classId'
 const PERIOD = `${CLASS}/periods/:periodId`
 
 const FOR_EVERYONE: ScreenTable = {
-  ResetPassword: ['teacher/sign-in/reset', ResetPasswordScreen],
-  NewPassword: ['teacher/new-password', NewPasswordScreen],
+  ResetPassword: ['teacher/sign-in/reset', forms('ResetPasswordScreen')],
+  NewPassword: ['teacher/new-password', forms('NewPasswordScreen')],
   Join: ['student/join', JoinScreen],
-  Privacy: ['student/privacy', PrivacyScreen],
+  Privacy: ['student/privacy', forms('PrivacyScreen')],
 }
 
 /** Each audience's screens and their web addresses. The first is home; a path's prefixes are its way back. */
 export const SCREENS: Record<Audience, ScreenTable> = {
   visitor: {
     Welcome: ['', WelcomeScreen],
-    TeacherSignIn: ['teacher/sign-in', TeacherSignInScreen],
+    TeacherSignIn: ['teacher/sign-in', forms('TeacherSignInScreen')],
     CodeEntry: ['student/code', CodeEntryScreen],
     ...FOR_EVERYONE,
   },
@@ -72,9 +66,9 @@ export const SCREENS: Record<Audience, ScreenTable> = {
   student: {
     StudentHome: ['student', StudentHomeScreen],
     EvaluateList: ['student/periods/:periodId', EvaluateListScreen],
-    EvaluationForm: ['student/periods/:periodId/rate', EvaluationFormScreen],
-    Talks: ['student/talks/:periodId', TalksScreen],
-    MyResults: ['student/results/:periodId', MyResultsScreen],
+    EvaluationForm: ['student/periods/:periodId/rate', forms('EvaluationFormScreen')],
+    Talks: ['student/talks/:periodId', forms('TalksScreen')],
+    MyResults: ['student/results/:periodId', forms('MyResultsScreen')],
     ...FOR_EVERYONE,
   },
 }

@@ -1,5 +1,10 @@
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react'
 
+interface OnDemand<Part> {
+  <N extends keyof Part>(name: N): Part[N]
+  preload(): Promise<Part>
+}
+
 /**
  * Components that a browser downloads when one of them is first shown. Not `React.lazy`, whose
  * fallback stays for 300 ms however soon they arrive.
@@ -7,21 +12,19 @@ import { useEffect, useState, type ComponentType, type ReactNode } from 'react'
 export function onDemand<Part, Props extends object = object>(
   load: () => Promise<Part>,
   StandIn: ComponentType<Props & { failed: boolean }>,
-): <N extends keyof Part>(name: N) => Part[N] {
+): OnDemand<Part> {
   let loaded: Part | undefined
-  return <N extends keyof Part>(name: N) =>
+  const preload = async (): Promise<Part> => (loaded = await load())
+  const component = <N extends keyof Part>(name: N): Part[N] =>
     function OnDemand(props: Props): ReactNode {
       const [part, setPart] = useState(loaded)
       const [failed, setFailed] = useState(false)
       useEffect(() => {
-        if (part) return
-        load().then(
-          (arrived) => setPart((loaded = arrived)),
-          () => setFailed(true),
-        )
+        if (!part) preload().then(setPart, () => setFailed(true))
       }, [part])
       if (!part) return <StandIn {...props} failed={failed} />
       const Loaded = part[name] as ComponentType<Props>
       return <Loaded {...props} />
     } as Part[N]
+  return Object.assign(component, { preload })
 }

@@ -1,4 +1,6 @@
 // What a teacher loads on signing in.
+import '../../noEval'
+
 export * from './AddStudentScreen'
 export * from './ClassDetailScreen'
 export * from './ClassFormScreen'

@@ -1,0 +1,11 @@
+import { chooseServerUrl } from './chooseServerUrl'
+
+// There is no `location` while the build draws the first screens.
+const page: Partial<Location> = globalThis.location ?? {}
+
+export const serverUrl = chooseServerUrl({
+  setting: process.env.EXPO_PUBLIC_SERVER_URL,
+  development: __DEV__,
+  metroHost: page.host,
+  pageOrigin: page.origin,
+})
