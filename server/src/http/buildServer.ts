@@ -59,7 +59,18 @@ function requireProxyTls(server: FastifyInstance): void {
   })
 }
 
-async function serveApi(server: FastifyInstance, context: Context): Promise<void> {
+async function serveApi(
+  server: FastifyInstance,
+  context: Context,
+  { tls, proxies }: HttpOptions,
+): Promise<void> {
+  if (!tls && !proxies) {
+    await server.register(cors, {
+      origin: METRO_ORIGIN,
+      methods: '*',
+      exposedHeaders: ['date', 'link', 'etag'],
+    })
+  }
   await server.register(compress, {
     threshold: 2048,
     encodings: ['br', 'gzip'],
@@ -98,13 +109,6 @@ export async function buildServer(
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
   })
   if (proxies) requireProxyTls(server)
-  else if (!tls) {
-    await server.register(cors, {
-      origin: METRO_ORIGIN,
-      methods: '*',
-      exposedHeaders: ['date', 'link', 'etag'],
-    })
-  }
   await server.register(swagger, {
     openapi: {
       openapi: '3.1.0',
@@ -113,7 +117,7 @@ export async function buildServer(
     },
     transform: jsonSchemaTransform,
   })
-  await server.register((scope) => serveApi(scope, context))
+  await server.register((scope) => serveApi(scope, context, options))
   if (webRoot) await server.register((scope) => serveWebApp(scope, webRoot))
   return server
 }

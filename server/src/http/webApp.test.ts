@@ -16,7 +16,7 @@ it('tells caches that a file depends on the encodings accepted', async () => {
       const { headers } = await server.inject({ url, headers: { 'accept-encoding': encoding } })
       expect([headers['content-encoding'] ?? 'identity', headers.vary]).toEqual([
         encoding,
-        'Origin, Accept-Encoding',
+        'Accept-Encoding',
       ])
     }
   }
