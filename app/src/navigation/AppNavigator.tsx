@@ -1,6 +1,7 @@
 import {
   DefaultTheme,
   NavigationContainer,
+  useIsFocused,
   useNavigationContainerRef,
 } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
@@ -12,6 +13,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react'
+import { Platform } from 'react-native'
 import { useOpenedCard } from '../accounts/openedCard'
 import { useSession } from '../api/SessionProvider'
 import { useAppearance } from '../theme/LookProvider'
@@ -30,6 +32,14 @@ const withUpgrade = ({ children }: { children: ReactNode }): ReactElement => (
     <Upgrade />
   </>
 )
+
+/** An address opens with its whole way back, but those screens need not be drawn yet. */
+function OnceSeen({ children }: { children: ReactNode }): ReactNode {
+  const focused = useIsFocused()
+  const [seen, setSeen] = useState(focused || Platform.OS !== 'web')
+  if (focused && !seen) setSeen(true)
+  return seen && children
+}
 
 /** The one stack. It starts afresh whenever someone signs in or out. */
 export function AppNavigator(): ReactNode {
@@ -70,6 +80,7 @@ export function AppNavigator(): ReactNode {
         <SheetHost>
           <Stack.Navigator
             layout={withUpgrade}
+            screenLayout={({ children }) => <OnceSeen>{children}</OnceSeen>}
             screenOptions={{ headerShown: false, animation: reducedMotion ? 'none' : 'default' }}
           >
             {Object.entries(SCREENS[audience]).map(([name, [, screen]]) => (
