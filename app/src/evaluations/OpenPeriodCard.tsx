@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ComponentProps, ReactNode } from 'react'
+import { useRead } from '../api/useRead'
 import { Button } from '../ui/Button'
 import { Card } from '../ui/Card'
 import { Meter } from '../ui/Gauges'
@@ -16,6 +17,8 @@ export function OpenPeriodCard({
 }: ComponentProps<typeof TalkInvitation>): ReactNode {
   const { id, title, team, done, total, closesAt } = period
   const { navigate } = useNavigation()
+  // Read ahead, so that the list opens at once, and with no network.
+  useRead('myPeriod', [id], { skip: done >= total })
   return (
     <Card hero title={title} aside={<Pill kind="live" label="Open" />}>
       {team && <Text weight="medium">Your team: {team}</Text>}
