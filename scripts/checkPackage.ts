@@ -38,10 +38,9 @@ try {
     assert.equal(answer.status, 200, path)
     return answer.text()
   }
-  const script = await get(/<script src="([^"]+)"/.exec(await get('/student'))![1]!)
-  const assets = script.match(/\/assets\/[^"]+\.[0-9a-f]{32}\.(ttf|png)/g) ?? []
-  assert.ok(assets.length >= 5)
-  await Promise.all(assets.map(get))
+  const assets = (await get('/teacher')).match(/\/assets\/[\w.-]+/g) ?? []
+  assert.ok(assets.length >= 20)
+  await Promise.all([...assets, '/worker.js', '/app.webmanifest'].map(get))
 } finally {
   await server.stop()
 }

@@ -5,6 +5,7 @@ import { pageFor } from '../../core/src/webPages'
 
 declare const KEPT_FILES: PrecacheEntry[]
 declare const OFFLINE_PAGE: string
+declare function skipWaiting(): Promise<void>
 
 const PATIENCE_MS = 3000
 
@@ -18,5 +19,7 @@ async function openPage({ request }: { request: Request }): Promise<Response> {
   return answer && answer.status < 500 ? answer : ((await matchPrecache(OFFLINE_PAGE)) ?? fresh)
 }
 
+// Waiting for every tab to close would keep an old build on a laptop for a whole term.
+void skipWaiting()
 precacheAndRoute(KEPT_FILES, { cleanURLs: false })
 registerRoute(({ request, url }) => request.mode === 'navigate' && pageFor(url.pathname), openPage)
