@@ -12,13 +12,16 @@ import {
 } from 'fastify-type-provider-zod'
 import { version } from '../../../package.json'
 import { isLoopback } from '../addresses'
-import type { Context } from '../context'
+import { linkOrigin, type Context } from '../context'
+import { redirectPlainHttp } from './plainHttp'
 import { answerError, answerUnknownRoute } from './refusals'
 import { registerRoutes } from './routes'
 import { serveWebApp } from './webApp'
 
 export interface HttpOptions {
   tls?: { cert: Buffer; key: Buffer }
+  /** Browsers must be able to pass its warning, and its address will be typed without "https". */
+  selfSigned?: boolean
   /** Addresses or ranges of the TLS proxies in front. Only they may forward an address. */
   proxies?: string[]
   webRoot?: string
@@ -90,7 +93,7 @@ export async function buildServer(
   context: Context,
   options: HttpOptions = {},
 ): Promise<FastifyInstance> {
-  const { tls, proxies, webRoot } = options
+  const { tls, selfSigned, proxies, webRoot } = options
   const server = Fastify({
     ...(tls && { https: tls }),
     trustProxy: proxies ?? false,
@@ -107,7 +110,9 @@ export async function buildServer(
 
   await server.register(helmet, {
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
+    strictTransportSecurity: !selfSigned,
   })
+  if (selfSigned) redirectPlainHttp(server.server, () => linkOrigin(context))
   if (proxies) requireProxyTls(server)
   await server.register(swagger, {
     openapi: {
