@@ -4,15 +4,17 @@ import { version } from '../../package.json'
 import { backUp } from './commands/backup'
 import { serveDemo } from './commands/demo'
 import { serve, type Running } from './commands/serve'
+import { serveLan } from './commands/serveLan'
 import { readConfig } from './config'
 import { SetupError } from './context'
 
 const HELP = `Classround: anonymous classroom peer evaluation
 
 Usage:
-  classround                 Serve the API and the web app
-  classround demo [--lan]    Serve a throwaway sample class; --lan lets phones nearby open it
-  classround backup <file>   Copy the SQLite database, even while the server runs
+  classround                          Serve the API and the web app
+  classround --lan [--address <ip>]   The same for a room, over HTTPS with its own certificate
+  classround demo [--lan]             Serve a throwaway sample class; --lan lets phones open it
+  classround backup <file>            Copy the SQLite database, even while the server runs
   classround --help | --version
 
 Settings, from the environment:
@@ -47,18 +49,20 @@ async function main(): Promise<void> {
       help: { type: 'boolean', short: 'h' },
       version: { type: 'boolean', short: 'v' },
       lan: { type: 'boolean' },
+      address: { type: 'string' },
     },
   })
   const [command = 'serve', file] = positionals
   if (values.help) return console.log(HELP)
   if (values.version) return console.log(version)
-  if (command === 'demo') return runUntilSignalled(await serveDemo(process.env, !!values.lan))
-  if (values.lan)
-    throw new SetupError('--lan is only for the demo. Real data needs HTTPS: see --help.')
-  if (command === 'serve') return runUntilSignalled(await serve(readConfig(process.env)))
+  if (values.address && !values.lan) throw new SetupError('--address goes with --lan.')
+  if (command === 'demo') return runUntilSignalled(await serveDemo(process.env, values))
+  const config = readConfig(process.env, values.lan)
+  if (command === 'serve')
+    return runUntilSignalled(await (values.lan ? serveLan(config, values) : serve(config)))
   if (command !== 'backup') throw new SetupError(`Unknown command "${command}". See --help.`)
   if (!file) throw new SetupError('Name the file to write: classround backup <file>')
-  backUp(readConfig(process.env), file)
+  backUp(config, file)
   console.log(`Backed up to ${file}`)
 }
 

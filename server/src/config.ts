@@ -7,7 +7,7 @@ import { isLoopback } from './addresses'
 import { SetupError } from './context'
 import type { HttpOptions } from './http/buildServer'
 
-export interface Config extends Pick<HttpOptions, 'tls' | 'proxies'> {
+export interface Config extends Pick<HttpOptions, 'tls' | 'selfSigned' | 'proxies'> {
   port: number
   host: string
   dataDir: string
@@ -36,7 +36,7 @@ const settings = z.object({
     .transform(Number)
     .pipe(z.number().max(65535, PORT_RULE))
     .default(3000),
-  HOST: z.string().default('127.0.0.1'),
+  HOST: z.string().optional(),
   DATA_DIR: z.string().default('data'),
   DATABASE_URL: z
     .string()
@@ -76,7 +76,8 @@ function readTls(certFile?: string, keyFile?: string): Config['tls'] {
   }
 }
 
-export function readConfig(environment: NodeJS.ProcessEnv): Config {
+/** With `lan`, the caller adds the certificate and the public address. */
+export function readConfig(environment: NodeJS.ProcessEnv, lan = false): Config {
   const parsed = settings.safeParse(
     Object.fromEntries(Object.entries(environment).filter(([, value]) => value)),
   )
@@ -85,16 +86,23 @@ export function readConfig(environment: NodeJS.ProcessEnv): Config {
     throw new SetupError(`${String(issue?.path[0])} ${issue?.message}.`)
   }
   const env = parsed.data
-  const tls = readTls(env.TLS_CERT, env.TLS_KEY)
-  if (!isLoopback(env.HOST) && !tls && !env.TLS_PROXY) {
+  const clash =
+    lan && ['PUBLIC_URL', 'TLS_CERT', 'TLS_KEY', 'TLS_PROXY'].find((name) => name in env)
+  if (clash)
     throw new SetupError(
-      `HOST=${env.HOST} would serve plain HTTP to the network. Set TLS_CERT and TLS_KEY, or TLS_PROXY if an HTTPS proxy is in front.`,
+      `--lan finds its own address and certificate. Unset ${clash}, or leave --lan out.`,
+    )
+  const host = env.HOST ?? (lan ? '0.0.0.0' : '127.0.0.1')
+  const tls = readTls(env.TLS_CERT, env.TLS_KEY)
+  if (!isLoopback(host) && !tls && !env.TLS_PROXY && !lan) {
+    throw new SetupError(
+      `HOST=${host} would serve plain HTTP to the network. Use --lan, or set TLS_CERT and TLS_KEY, or TLS_PROXY if an HTTPS proxy is in front.`,
     )
   }
   const publicUrl = env.PUBLIC_URL ? new URL(env.PUBLIC_URL) : null
   return {
     port: env.PORT,
-    host: env.HOST,
+    host,
     dataDir: resolve(env.DATA_DIR),
     databaseUrl: env.DATABASE_URL,
     smtpUrl: env.SMTP_URL,

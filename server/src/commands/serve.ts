@@ -15,6 +15,7 @@ import { buildServer } from '../http/buildServer'
 
 export interface Running {
   server: FastifyInstance
+  context: Context
   url: string
   /** Finishes the requests in flight, then closes the database. */
   stop: () => Promise<void>
@@ -67,6 +68,7 @@ export async function serve(config: Config, demo = false): Promise<Running> {
   const stopHousekeeping = scheduleHousekeeping(context)
   return {
     server,
+    context,
     url,
     async stop() {
       // A connection that goes idle after its last answer would otherwise hold up the close.
