@@ -31,3 +31,12 @@ it.each([
 ])('names the setting when %s is %s', (name, value) => {
   expect(() => readConfig({ [name]: value })).toThrow(new RegExp(`^[^\\n]*${name}[^\\n]*$`))
 })
+
+it.each(['100%', '%zz', '%E9', 'a/b', '12/b', 'a#b', '?b'])(
+  'says how to write the mail password %s',
+  (password) => {
+    const withIt = (written) => readConfig({ SMTP_URL: `smtps://me:${written}@mail.example` })
+    expect(() => withIt(password)).toThrow(/^SMTP_URL .*% as %25/)
+    expect(withIt(encodeURIComponent(password)).smtpUrl).toContain('@mail.example')
+  },
+)

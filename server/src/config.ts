@@ -20,6 +20,19 @@ export interface Config extends Pick<HttpOptions, 'tls' | 'selfSigned' | 'proxie
 const PORT_RULE = 'must be a whole number from 0 to 65535'
 const PUBLIC_RULE = 'must be an https address with no path, like https://peer.school.example'
 
+const ENCODING_RULE =
+  'could not be read. In its user name and password, write % as %25, / as %2F, ? as %3F and # as %23'
+
+/** An unencoded "/", "?" or "#" ends the host early, which can leave an address that parses. */
+function isEncoded(text: string): boolean {
+  try {
+    const { username, password } = new URL(text)
+    return !!decodeURIComponent(`${username}${password}`) || !/^[^=]*@/.test(text)
+  } catch {
+    return false
+  }
+}
+
 const isSafeOrigin = (text: string): boolean => {
   const url = URL.parse(text)
   return (
@@ -43,7 +56,9 @@ const settings = z.object({
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
     .optional(),
   SMTP_URL: z
-    .url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' })
+    .string()
+    .regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://')
+    .refine(isEncoded, ENCODING_RULE)
     .optional(),
   MAIL_FROM: z.string().includes('@', 'must be an email address').optional(),
   PUBLIC_URL: z.string().refine(isSafeOrigin, PUBLIC_RULE).optional(),
