@@ -24,6 +24,7 @@ Settings, from the environment:
   PUBLIC_URL          The address people open, for code cards and reset links
   TLS_CERT, TLS_KEY   PEM files, to serve HTTPS
   TLS_PROXY           Addresses of an HTTPS proxy in front, instead of the two above
+  SIGNUP_CODE         Lets only those who know it create a teacher account
   SMTP_URL, MAIL_FROM Mail server and sender for password resets`
 
 const SHUTDOWN_LIMIT_MS = 20_000

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs'
 import { resolve } from 'node:path'
 import { createSecureContext } from 'node:tls'
+import { LIMITS } from '@classround/core'
 import ipaddr from 'ipaddr.js'
 import { z } from 'zod'
 import { isLoopback } from './addresses'
@@ -14,10 +15,12 @@ export interface Config extends Pick<HttpOptions, 'tls' | 'selfSigned' | 'proxie
   databaseUrl?: string
   smtpUrl?: string
   mailFrom: string
+  signupCode?: string
   publicUrl: string | null
 }
 
 const PORT_RULE = 'must be a whole number from 0 to 65535'
+const SIGNUP_RULE = `must have 1 to ${LIMITS.password} characters`
 const PUBLIC_RULE = 'must be an https address with no path, like https://peer.school.example'
 
 const ENCODING_RULE =
@@ -61,6 +64,7 @@ const settings = z.object({
     .refine(isEncoded, ENCODING_RULE)
     .optional(),
   MAIL_FROM: z.string().includes('@', 'must be an email address').optional(),
+  SIGNUP_CODE: z.string().trim().min(1, SIGNUP_RULE).max(LIMITS.password, SIGNUP_RULE).optional(),
   PUBLIC_URL: z.string().refine(isSafeOrigin, PUBLIC_RULE).optional(),
   TLS_CERT: z.string().optional(),
   TLS_KEY: z.string().optional(),
@@ -121,6 +125,7 @@ export function readConfig(environment: NodeJS.ProcessEnv, lan = false): Config 
     dataDir: resolve(env.DATA_DIR),
     databaseUrl: env.DATABASE_URL,
     smtpUrl: env.SMTP_URL,
+    signupCode: env.SIGNUP_CODE,
     mailFrom: env.MAIL_FROM ?? `Classround <no-reply@${publicUrl?.hostname ?? 'localhost'}>`,
     publicUrl: publicUrl?.origin ?? null,
     tls,

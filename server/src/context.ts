@@ -11,6 +11,8 @@ export interface Context {
   /** Where the server listens; links fall back to it. Never taken from a request. */
   ownUrl: () => string
   demo: boolean
+  /** When set, only those who know it can make a teacher's account. */
+  signupCode?: string
   /** Names the build of the web app that is served, if one is. */
   webBuild: string | null
   /** Takes fixed text only: never a body, token, code, name or address. */

@@ -6,8 +6,14 @@ export async function health({ store }: Visitor): Promise<void> {
   await raw`select 1`.execute(store.sql)
 }
 
-export const site = async ({ publicUrl, demo, webBuild }: Visitor): Promise<Answer<'site'>> => ({
+export const site = async ({
   publicUrl,
   demo,
   webBuild,
+  signupCode,
+}: Visitor): Promise<Answer<'site'>> => ({
+  publicUrl,
+  demo,
+  webBuild,
+  needsSignupCode: !!signupCode,
 })

@@ -1,6 +1,6 @@
 import type { TextInputProps } from 'react-native'
 
-const VERBATIM: TextInputProps = { autoCapitalize: 'none', autoCorrect: false }
+export const VERBATIM: TextInputProps = { autoCapitalize: 'none', autoCorrect: false }
 
 export const EMAIL_INPUT: TextInputProps = {
   ...VERBATIM,

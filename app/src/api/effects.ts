@@ -10,7 +10,7 @@ const COMMENTS: ReadName[] = ['searchComments', 'countComments', 'getSheets']
 
 /** What each write makes stale. A screen that is covered fetches again anyway on coming back. */
 export const OUTDATES: Record<WriteName, ReadName[]> = {
-  signUp: [],
+  signUp: ['site'],
   signIn: [],
   requestReset: [],
   setNewPassword: [],

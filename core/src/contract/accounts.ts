@@ -1,7 +1,7 @@
 import * as z from 'zod'
 import { LIMITS } from '../limits'
 import { charCount } from '../text'
-import { requiredLine } from './fields'
+import { lineText, requiredLine } from './fields'
 
 const email = requiredLine('Email', LIMITS.email)
   .toLowerCase()
@@ -24,6 +24,7 @@ export const signUpInput = z.object({
   displayName: requiredLine('Your name', LIMITS.teacherName),
   email,
   password: newPassword,
+  signupCode: lineText('Sign-up code', LIMITS.password).optional(),
 })
 export const signInInput = z.object({ email, password })
 export const resetRequestInput = z.object({ email })
@@ -53,5 +54,6 @@ export const studentSessionAnswer = z.object({
 export const siteAnswer = z.object({
   publicUrl: z.string().nullable(),
   demo: z.boolean(),
+  needsSignupCode: z.boolean(),
   webBuild: z.string().nullable(),
 })

@@ -6,6 +6,7 @@ export const ERROR_STATUS = {
   wrong_password: 401,
   unknown_email: 401,
   code_disabled: 403,
+  wrong_signup_code: 403,
   code_not_recognised: 404,
   not_found: 404,
   not_assigned: 404,

@@ -81,6 +81,11 @@ export const takenEmails = (visitor: Visitor): Allowance[] => [
   allow(200, 4.5, 'taken email', networkOf(visitor.address)),
 ]
 
+export const wrongSignupCodes = (visitor: Visitor): Allowance[] => [
+  ...onDevice(visitor, 10, 'sign-up code'),
+  allow(100, 9, 'sign-up code', networkOf(visitor.address)),
+]
+
 export const newAccounts = (visitor: Visitor): Allowance[] => [
   allow(2000, 30, 'new account', networkOf(visitor.address)),
 ]

@@ -44,7 +44,20 @@ export async function identifyTeacher(
   return session && { ...context, ...session, tokenHash }
 }
 
+async function checkSignupCode(visitor: Visitor, given: string | undefined): Promise<void> {
+  const { signupCode } = visitor
+  if (!signupCode) return
+  const refusal = (cause: string): ApiError =>
+    new ApiError('wrong_signup_code', `${cause} Ask whoever runs this server.`)
+  if (!given) throw refusal('A sign-up code is needed.')
+  await throttle.lookUp(visitor, allowances.wrongSignupCodes(visitor), async () => {
+    if (digest(given.normalize()) !== digest(signupCode.normalize()))
+      throw refusal('That is not the sign-up code.')
+  })
+}
+
 export async function signUp(visitor: Visitor, input: Body<'signUp'>): Promise<Answer<'signUp'>> {
+  await checkSignupCode(visitor, input.signupCode)
   const [ifNew, ifTaken] = [allowances.newAccounts(visitor), allowances.takenEmails(visitor)]
   await throttle.spend(visitor, [...ifNew, ...ifTaken])
   const passwordHash = await hashPassword(input.password)

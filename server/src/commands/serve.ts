@@ -53,6 +53,7 @@ export async function serve(config: Config, demo = false): Promise<Running> {
     publicUrl: config.publicUrl,
     ownUrl: () => url,
     demo,
+    signupCode: config.signupCode,
     webBuild: webRoot ? readFileSync(join(webRoot, 'build.txt'), 'utf8') : null,
     log: (line) => console.error(line),
   }

@@ -40,9 +40,11 @@ const REMADE: Partial<
   requestReset: ({ mailer }) => ({ delivery: mailer.delivery }),
 }
 
-/** One-way, and without the password: a quick hash of that could be guessed against. */
+const NO_SECRETS = { password: undefined, signupCode: undefined }
+
+/** One-way, and without secrets: a quick hash of one could be guessed against. */
 const receiptId = (sender: string, { name, key, id, body }: Write): string =>
-  digest(JSON.stringify([sender, name, key, id, { ...(body as object), password: undefined }]))
+  digest(JSON.stringify([sender, name, key, id, { ...(body as object), ...NO_SECRETS }]))
 
 const findReceipt = (
   { store, now }: Context,

@@ -1,8 +1,9 @@
 import { ENDPOINTS, LIMITS, signInInput, signUpInput, type EndpointName } from '@classround/core'
 import { useState, type ReactNode } from 'react'
 import * as z from 'zod'
-import { EMAIL_INPUT, passwordInput } from '../../accounts/fields'
+import { EMAIL_INPUT, passwordInput, VERBATIM } from '../../accounts/fields'
 import { useSession } from '../../api/SessionProvider'
+import { useRead } from '../../api/useRead'
 import { useSavingForm } from '../../api/useSavingForm'
 import type { ScreenProps } from '../../navigation/routes'
 import { Button } from '../../ui/Button'
@@ -17,7 +18,10 @@ const MODES = [
   { value: false, label: 'I have an account' },
   { value: true, label: "I'm new here" },
 ]
-const returningInput = signInInput.extend({ displayName: z.string() })
+const returningInput = signInInput.extend({
+  displayName: z.string(),
+  signupCode: z.string().optional(),
+})
 
 function afterExpiry(during: EndpointName): string {
   if (during === 'deleteAccount') return 'Your account was not deleted. Sign in to try again.'
@@ -29,9 +33,10 @@ function afterExpiry(during: EndpointName): string {
 export function TeacherSignInScreen({ navigation }: ScreenProps<'TeacherSignIn'>): ReactNode {
   const { begin, expired } = useSession()
   const [isNew, setIsNew] = useState(false)
+  const site = useRead('site', []).data
   const { control, write, submit, clearErrors } = useSavingForm(
     isNew ? signUpInput : returningInput,
-    { displayName: '', email: '', password: '' },
+    { displayName: '', email: '', password: '', signupCode: '' },
     async (api, values) => {
       const session = await (isNew ? api.signUp(values) : api.signIn(values))
       await begin({ role: 'teacher', ...session })
@@ -59,6 +64,15 @@ export function TeacherSignInScreen({ navigation }: ScreenProps<'TeacherSignIn'>
         )}
         <Choices label="Account" options={MODES} value={isNew} onChange={switchMode} />
         <Card>
+          {isNew && site?.needsSignupCode && (
+            <FormField
+              control={control}
+              name="signupCode"
+              label="Sign-up code"
+              hint="From whoever runs this server."
+              {...VERBATIM}
+            />
+          )}
           {isNew && (
             <FormField
               control={control}
