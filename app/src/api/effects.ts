@@ -15,6 +15,8 @@ export const OUTDATES: Record<WriteName, ReadName[]> = {
   requestReset: [],
   setNewPassword: [],
   teacherSignOut: [],
+  updateAccount: ['getAccount'],
+  changePassword: [],
   deleteAccount: [],
   createClass: ['listClasses'],
   updateClass: CLASSES,

@@ -27,6 +27,8 @@ export const signUpInput = z.object({
   signupCode: lineText('Sign-up code', LIMITS.password).optional(),
 })
 export const signInInput = z.object({ email, password })
+export const accountChange = signUpInput.pick({ displayName: true })
+export const passwordChange = z.object({ currentPassword: password, password: newPassword })
 export const resetRequestInput = z.object({ email })
 export const resetLinkInput = z.object({ token: z.string().max(100) })
 export const newPasswordInput = resetLinkInput.extend({ password: newPassword })

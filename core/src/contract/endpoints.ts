@@ -30,6 +30,8 @@ export const ENDPOINTS = {
   setNewPassword:  { role: 'anyone',  kind: 'write', route: 'POST /auth/reset/confirm', body: 'newPasswordInput', answer: 'teacherSessionAnswer' },
   teacherSignOut:  { role: 'teacher', kind: 'write', route: 'POST /auth/logout', answer: 'done' },
   getAccount:      { role: 'teacher', kind: 'read',  route: 'GET /account', answer: 'accountAnswer' },
+  updateAccount:   { role: 'teacher', kind: 'write', route: 'PATCH /account', body: 'accountChange', answer: 'done' },
+  changePassword:  { role: 'teacher', kind: 'write', route: 'POST /account/password', body: 'passwordChange', answer: 'done' },
   deleteAccount:   { role: 'teacher', kind: 'write', route: 'DELETE /account', answer: 'done' },
 
   listClasses:     { role: 'teacher', kind: 'read',  route: 'GET /classes', answer: 'classesAnswer' },

@@ -7,6 +7,7 @@ export const ERROR_STATUS = {
   unknown_email: 401,
   code_disabled: 403,
   wrong_signup_code: 403,
+  wrong_current_password: 403,
   code_not_recognised: 404,
   not_found: 404,
   not_assigned: 404,

@@ -59,6 +59,10 @@ export function wrongPasswords(visitor: Visitor, target: Target): Allowance[] {
   ]
 }
 
+export const wrongCurrentPasswords = (session: string): Allowance[] => [
+  allow(5, 30, 'current password', session),
+]
+
 export function resetRequests(visitor: Visitor, target: Target): Allowance[] {
   const account = ['reset', target.email, target.teacher?.passwordHash]
   const own = onDeviceAgainst(visitor, 2, account)

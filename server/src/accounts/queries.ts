@@ -48,8 +48,16 @@ export async function deleteSession(
   await sql.deleteFrom(table).where('tokenHash', '=', tokenHash).execute()
 }
 
-export async function deleteTeacherTokens(sql: Sql, teacherId: string): Promise<void> {
-  await sql.deleteFrom('teacher_sessions').where('teacherId', '=', teacherId).execute()
+export async function deleteTeacherTokens(
+  sql: Sql,
+  teacherId: string,
+  keptTokenHash = '',
+): Promise<void> {
+  await sql
+    .deleteFrom('teacher_sessions')
+    .where('teacherId', '=', teacherId)
+    .where('tokenHash', '!=', keptTokenHash)
+    .execute()
   await sql.deleteFrom('password_resets').where('teacherId', '=', teacherId).execute()
 }
 

@@ -1,22 +1,18 @@
 import { randomUUID } from 'node:crypto'
 import { ApiError, hasCode, notFound, type Answer, type Body } from '@classround/core'
-import { hash, verify } from '@node-rs/argon2'
-import { DAY, describeFault, HOUR, instant, linkOrigin } from '../context'
+import { DAY, HOUR, instant, linkOrigin } from '../context'
 import type { Caller, Context, TeacherCaller, Visitor } from '../context'
-import type { Lock, Sql } from '../db/store'
+import type { Sql } from '../db/store'
 import * as allowances from './allowances'
 import { rememberDevice, targetOf } from './devices'
 import { describeMailFault, type Mail } from './mailer'
+import { accountLock, hashPassword, isPassword, replacePassword } from './passwords'
 import * as queries from './queries'
 import * as throttle from './throttle'
 import { digest, issueToken } from './tokens'
 
 const SESSION_LIFETIME = 90 * DAY
 export const RESET_LIFETIME = HOUR
-
-// Keyboards compose accents differently; the same password must work from any of them.
-const hashPassword = (password: string): Promise<string> => hash(password.normalize())
-const accountLock = (teacherId: string): Lock => ({ key: `teacher:${teacherId}` })
 
 async function openSession(
   visitor: Visitor,
@@ -92,7 +88,7 @@ export async function signIn(
     const { teacher } = target
     if (!teacher)
       throw new ApiError('unknown_email', 'Unknown email. Check it, or create an account.')
-    const matches = await verify(teacher.passwordHash, password.normalize())
+    const matches = await isPassword(teacher.passwordHash, password)
     return visitor.commit(async (tx) => {
       // A reset may have replaced the password while it was being checked.
       await visitor.store.lock(tx, accountLock(teacher.id))
@@ -183,36 +179,10 @@ export async function setNewPassword(
   return visitor.commit(async (tx) => {
     await visitor.store.lock(tx, accountLock(teacherId))
     if (!(await findLink(visitor, tx, input.token))) throw linkExpired()
-    await queries.updateTeacher(tx, teacherId, { passwordHash })
-    await queries.deleteTeacherTokens(tx, teacherId)
+    await replacePassword(tx, teacherId, passwordHash)
     return openSession(visitor, tx, teacherId)
   })
 }
 
 export const teacherSignOut = (caller: TeacherCaller): Promise<void> =>
   caller.commit((tx) => queries.deleteSession(tx, 'teacher_sessions', caller.tokenHash))
-
-export async function getAccount(caller: TeacherCaller): Promise<Answer<'getAccount'>> {
-  const teacher = await queries.findTeacher(caller.store.sql, 'id', caller.teacherId)
-  if (!teacher) throw notFound('account')
-  return teacher
-}
-
-/** The mark ends the teacher's and their students' access; housekeeping then purges the rows. */
-export async function deleteAccount(caller: TeacherCaller): Promise<void> {
-  const { store, mailer, teacherId, now, log } = caller
-  const { email } = await getAccount(caller)
-  await caller.commit(async (tx) => {
-    await store.lock(tx, accountLock(teacherId))
-    // Giving up the address lets it sign up again before the purge.
-    await queries.updateTeacher(tx, teacherId, {
-      deletionRequestedAt: instant(now()),
-      email: teacherId,
-    })
-    await queries.deleteTeacherTokens(tx, teacherId)
-  })
-  // The account is gone whatever happens here, and the outbox empties itself within the hour.
-  await mailer
-    .discardTo(email)
-    .catch((error) => log(`The outbox was not cleared: ${describeFault(error)}`))
-}

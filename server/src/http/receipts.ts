@@ -40,7 +40,7 @@ const REMADE: Partial<
   requestReset: ({ mailer }) => ({ delivery: mailer.delivery }),
 }
 
-const NO_SECRETS = { password: undefined, signupCode: undefined }
+const NO_SECRETS = { password: undefined, currentPassword: undefined, signupCode: undefined }
 
 /** One-way, and without secrets: a quick hash of one could be guessed against. */
 const receiptId = (sender: string, { name, key, id, body }: Write): string =>

@@ -6,6 +6,7 @@ import type {
   ServiceArgs,
   WriteName,
 } from '@classround/core'
+import * as ownAccount from '../accounts/ownAccount'
 import * as accounts from '../accounts/service'
 import * as classes from '../classes/service'
 import * as review from '../comments/reading'
@@ -53,6 +54,7 @@ type Services = {
 export const SERVICES: Services = {
   ...site,
   ...accounts,
+  ...ownAccount,
   ...classes,
   ...students,
   ...departure,

@@ -100,6 +100,8 @@ const ARGUMENTS: { [N in EndpointName]: (room: Room) => CallArgs<N> | Promise<Ca
   setNewPassword: async (room) => [{ token: await resetToken(room), password: 'a new password' }],
   teacherSignOut: none,
   getAccount: none,
+  updateAccount: () => [{ displayName: 'N' }],
+  changePassword: () => [{ currentPassword: PASSWORD, password: 'a new password' }],
   deleteAccount: none,
 
   listClasses: none,
