@@ -65,6 +65,21 @@ describe('the command line', () => {
     )
   })
 
+  it('resets a password while the server runs, and ends its sessions', async () => {
+    const settings = await testSettings()
+    const { client } = await testServer(settings)
+    const { email, teacher } = await setUpClassroom(client)
+    const runs = [email.toUpperCase(), 'x@y.z'].map((to) =>
+      launch(settings, ['reset-password', to]),
+    )
+    expect(await Promise.all(runs.map((run) => run.exited))).toEqual([0, 1])
+    expect(runs[1].output()).toBe('classround: No account has the email x@y.z.\n')
+    const [, password] = /password is (\S+)/.exec(runs[0].output())
+    expect(await outcome(client().signIn({ email, password }))).toBe('ok')
+    expect(await outcome(client().signIn({ email, password: PASSWORD }))).toMatch(/^401/)
+    expect(await outcome(teacher.getAccount())).toMatch(/^401/)
+  })
+
   it('catches up on closing and the purge after downtime', async () => {
     const DATA_DIR = testFolder()
     const first = await testServer({ DATA_DIR })

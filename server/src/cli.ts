@@ -3,6 +3,7 @@ import { setFlagsFromString } from 'node:v8'
 import { version } from '../../package.json'
 import { backUp } from './commands/backup'
 import { serveDemo } from './commands/demo'
+import { resetPassword } from './commands/resetPassword'
 import { serve, type Running } from './commands/serve'
 import { serveLan } from './commands/serveLan'
 import { readConfig } from './config'
@@ -15,6 +16,7 @@ Usage:
   classround --lan [--address <ip>]   The same for a room, over HTTPS with its own certificate
   classround demo [--lan]             Serve a throwaway sample class; --lan lets phones open it
   classround backup <file>            Copy the SQLite database, even while the server runs
+  classround reset-password <email>   Give a teacher a new password, with no mail server
   classround --help | --version
 
 Settings, from the environment:
@@ -53,7 +55,7 @@ async function main(): Promise<void> {
       address: { type: 'string' },
     },
   })
-  const [command = 'serve', file] = positionals
+  const [command = 'serve', subject] = positionals
   if (values.help) return console.log(HELP)
   if (values.version) return console.log(version)
   if (values.address && !values.lan) throw new SetupError('--address goes with --lan.')
@@ -61,10 +63,15 @@ async function main(): Promise<void> {
   const config = readConfig(process.env, values.lan)
   if (command === 'serve')
     return runUntilSignalled(await (values.lan ? serveLan(config, values) : serve(config)))
+  if (command === 'reset-password') {
+    if (!subject) throw new SetupError('Name the account: classround reset-password <email>')
+    const password = await resetPassword(config, subject)
+    return console.log(`The new password is ${password}\nSign in, and change it under Settings.`)
+  }
   if (command !== 'backup') throw new SetupError(`Unknown command "${command}". See --help.`)
-  if (!file) throw new SetupError('Name the file to write: classround backup <file>')
-  backUp(config, file)
-  console.log(`Backed up to ${file}`)
+  if (!subject) throw new SetupError('Name the file to write: classround backup <file>')
+  backUp(config, subject)
+  console.log(`Backed up to ${subject}`)
 }
 
 main().catch((error: Error) => {

@@ -1,4 +1,4 @@
-import { chmodSync, closeSync, mkdirSync, openSync } from 'node:fs'
+import { chmodSync, closeSync, existsSync, mkdirSync, openSync } from 'node:fs'
 import { join } from 'node:path'
 import Database from 'better-sqlite3'
 import { SetupError } from '../context'
@@ -6,6 +6,12 @@ import { openSqlite } from './sqlite'
 import type { Store } from './store'
 
 export const databaseFile = (dataDir: string): string => join(dataDir, 'app.sqlite')
+
+export function existingDatabase(dataDir: string): string {
+  const file = databaseFile(dataDir)
+  if (!existsSync(file)) throw new SetupError(`There is no database at ${file}. Check DATA_DIR.`)
+  return file
+}
 
 /** SQLite gives its journal files the mode of the database file. */
 export function privateFile(path: string): string {
@@ -16,7 +22,7 @@ export function privateFile(path: string): string {
 
 /**
  * The operating system drops this lock however the process ends. It is on a file of its own so
- * that `backup` can still read the database.
+ * that the other commands can still use the database.
  */
 function claim(dataDir: string): Database.Database {
   const lock = new Database(join(dataDir, 'server.lock'), { timeout: 0 })

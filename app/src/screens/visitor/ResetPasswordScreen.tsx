@@ -17,7 +17,7 @@ const SENT = {
   },
   outbox: {
     title: 'Ask whoever runs the server',
-    text: 'This server sends no email. If that address has an account, a link is in its outbox folder for one hour.',
+    text: 'This server sends no email. If that address has an account, a link is in its outbox folder for one hour. If you run it yourself, use its reset-password command.',
   },
 }
 
