@@ -2,6 +2,7 @@ import { useFonts } from 'expo-font'
 import * as SplashScreen from 'expo-splash-screen'
 import { useEffect, useState, type ReactNode } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { openCard } from './src/accounts/openedCard'
 import { restoreSession, type Session } from './src/api/session'
 import { watchOpenedLinks } from './src/device/openedLinks'
@@ -25,7 +26,9 @@ export default function App(): ReactNode {
 
   return (
     <GestureHandlerRootView>
-      <Root session={restored.session} />
+      <KeyboardProvider preload={false}>
+        <Root session={restored.session} />
+      </KeyboardProvider>
     </GestureHandlerRootView>
   )
 }

@@ -14,6 +14,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 )
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+)
 
 // A phone has no Buffer. Seeing Node's, the decoder would trust Expo's UTF-8-only TextDecoder.
 const nodeBuffer = globalThis.Buffer

@@ -2,6 +2,7 @@ import { memo, useCallback, type ReactNode } from 'react'
 import { FlatList, StyleSheet, View, type FlatListProps, type ListRenderItem } from 'react-native'
 import { Surface, useLook } from '../theme/LookProvider'
 import { CORNER, GAP } from '../theme/measures'
+import { listScroller } from './keyboard'
 import { Footer, SCROLLING } from './Page'
 import { useColumn } from './Screen'
 import { Divider, Stack } from './Stack'
@@ -79,6 +80,7 @@ export function CardList<T>({
     <>
       <FlatList
         {...SCROLLING}
+        renderScrollComponent={listScroller}
         {...rest}
         data={items}
         keyExtractor={keyOf}

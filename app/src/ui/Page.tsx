@@ -1,7 +1,8 @@
 import { useImperativeHandle, useLayoutEffect, type ReactNode, type Ref } from 'react'
-import { Platform, ScrollView, StyleSheet, type ScrollViewProps } from 'react-native'
+import { Platform, StyleSheet, type ScrollViewProps } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { GAP } from '../theme/measures'
+import { AboveKeyboard, FieldScrollView } from './keyboard'
 import { PageScrollContext, useScrollWiring, type PageScroll } from './pageScroll'
 import { useColumn } from './Screen'
 import { Stack } from './Stack'
@@ -20,7 +21,11 @@ export function Footer({ children }: { children: ReactNode }): ReactNode {
   const padding = children
     ? { paddingTop: GAP.sm, paddingBottom: Math.max(bottom, GAP.gutter) }
     : { paddingBottom: bottom }
-  return <Stack style={[useColumn(), padding]}>{children}</Stack>
+  return (
+    <AboveKeyboard>
+      <Stack style={[useColumn(), padding]}>{children}</Stack>
+    </AboveKeyboard>
+  )
 }
 
 interface PageProps extends Pick<ScrollViewProps, 'stickyHeaderIndices'> {
@@ -41,7 +46,7 @@ export function Page({ footer, centred, subject, ref, children, ...rest }: PageP
   }, [control, subject])
   return (
     <PageScrollContext value={control}>
-      <ScrollView
+      <FieldScrollView
         {...SCROLLING}
         {...rest}
         ref={scroller}
@@ -50,7 +55,7 @@ export function Page({ footer, centred, subject, ref, children, ...rest }: PageP
         contentContainerStyle={[useColumn(), styles.content, centred && styles.centred]}
       >
         {children}
-      </ScrollView>
+      </FieldScrollView>
       <Footer>{footer}</Footer>
     </PageScrollContext>
   )

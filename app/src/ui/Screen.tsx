@@ -2,12 +2,13 @@ import { useIsFocused, useNavigation } from '@react-navigation/native'
 import { LinearGradient } from 'expo-linear-gradient'
 import { StatusBar } from 'expo-status-bar'
 import { createContext, use, useEffect, type ReactNode } from 'react'
-import { KeyboardAvoidingView, StyleSheet, View, type ViewStyle } from 'react-native'
+import { StyleSheet, View, type ViewStyle } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Surface, useLook } from '../theme/LookProvider'
 import { COLUMN, GAP } from '../theme/measures'
 import { IconButton } from './Button'
 import { Icon, type IconName } from './Icon'
+import { KeyboardFrame } from './keyboard'
 import { Line } from './Stack'
 import { Text } from './Text'
 import { useHardwareBack } from './useHardwareBack'
@@ -83,13 +84,12 @@ export function Screen({
         style={[styles.fill, { backgroundColor: look.ground[0] }]}
       >
         {useIsFocused() && <StatusBar style={darkIcons ? 'dark' : 'light'} />}
-        {/* Android draws edge to edge, so it needs the padding just as iOS does. */}
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <KeyboardFrame>
           {title !== undefined && <Header title={title} {...header} />}
           <View role="main" style={styles.fill}>
             {children}
           </View>
-        </KeyboardAvoidingView>
+        </KeyboardFrame>
       </LinearGradient>
     </ColumnWidth>
   )

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { FlatList, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native'
 import { COLUMN, GAP } from '../theme/measures'
+import { listScroller } from './keyboard'
 import { Footer, SCROLLING } from './Page'
 import { useColumn } from './Screen'
 import { Stack } from './Stack'
@@ -44,6 +45,7 @@ export function TileGrid<T extends { id: string }>({
     <>
       <FlatList
         {...SCROLLING}
+        renderScrollComponent={listScroller}
         data={lines}
         keyExtractor={([first]) => first!.key}
         renderItem={({ item: line }) => (
