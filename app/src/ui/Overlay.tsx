@@ -16,7 +16,7 @@ export function Overlay({ onClose, children }: OverlayProps): ReactNode {
   useEffect(() => Keyboard.dismiss(), [])
   useHardwareBack(onClose)
   return (
-    <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+    <View accessibilityViewIsModal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
       {children}
     </View>
   )

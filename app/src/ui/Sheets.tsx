@@ -79,7 +79,8 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   useEffect(() => navigation.addListener('state', control.close), [navigation, control])
   return (
     <SheetContext value={control}>
-      <View style={styles.fill} aria-hidden={!!sheet && Platform.OS !== 'web'}>
+      {/* A flattened view would be made anew when it is hidden, and the whole stack attached again. */}
+      <View style={styles.fill} collapsable={false} aria-hidden={!!sheet && Platform.OS !== 'web'}>
         {children}
       </View>
       {sheet && (

@@ -1,10 +1,10 @@
 import { useEffect } from 'react'
 import { AccessibilityInfo, Platform } from 'react-native'
 
-/** iOS has no live regions, so text that has `aria-live` for the others is spoken through this. */
+/** Speaks on a phone. `aria-live` does so only in a browser: Android drops it from text and plain views. */
 export function useAnnouncement(text: string | undefined): void {
   useEffect(() => {
-    if (text && Platform.OS === 'ios')
+    if (text && Platform.OS !== 'web')
       AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true })
   }, [text])
 }
