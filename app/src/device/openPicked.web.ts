@@ -4,5 +4,5 @@ import type { OpenFile } from './openPicked'
 export const openPicked = ({ file, uri }: DocumentPickerAsset): OpenFile => ({
   size: file!.size,
   bytes: async () => new Uint8Array(await file!.arrayBuffer()),
-  delete: () => URL.revokeObjectURL(uri),
+  close: () => URL.revokeObjectURL(uri),
 })

@@ -14,7 +14,9 @@ const unreadable = (): never => {
 /** Null when the person cancels. */
 export async function pickFile(): Promise<PickedFile | null> {
   // Android labels CSV files inconsistently, so any file can be picked and the content decides.
-  const { assets } = await getDocumentAsync({ type: '*/*', base64: false }).catch(unreadable)
+  // Expo Go would not let the module's own copy be read.
+  const options = { type: '*/*', base64: false, copyToCacheDirectory: false }
+  const { assets } = await getDocumentAsync(options).catch(unreadable)
   const asset = assets?.[0]
   if (!asset) return null
   const file = openPicked(asset)
@@ -22,7 +24,6 @@ export async function pickFile(): Promise<PickedFile | null> {
     if (file.size > LIMITS.fileBytes) throw new Error(FILE_TOO_LARGE)
     return { name: asset.name, bytes: await file.bytes().catch(unreadable) }
   } finally {
-    // The picker's copy may hold columns, such as emails, that the app must not keep.
-    file.delete()
+    file.close()
   }
 }
