@@ -6,7 +6,7 @@ const TESTS = ['**/*.test.{ts,tsx}', 'e2e/**', 'app/testing/**']
 
 const NATIVE_MODULES = {
   regex:
-    '^(expo-(clipboard|constants|crypto|document-picker|file-system|print|secure-store|sharing)|@react-native-(async-storage|community)/.*)$',
+    '^(expo-(clipboard|constants|crypto|document-picker|file-system|keep-awake|localization|print|secure-store|sharing)|@react-native-(async-storage|community)/.*)$',
   message: 'Use its wrapper in src/device or src/storage, which has a web twin.',
 }
 const UNTHEMED = {

@@ -26,7 +26,8 @@ const project = (platform) => ({
     pattern.replace('(?!(', '(?!(uuid|@exodus|'),
   ),
   moduleNameMapper: {
-    '^expo-(clipboard|document-picker|file-system|print|secure-store|sharing)$': fake('$1'),
+    '^expo-(clipboard|document-picker|file-system|keep-awake|localization|print|secure-store|sharing)$':
+      fake('$1'),
     '^@react-native-community/(netinfo|datetimepicker)$': fake('$1'),
     '^@react-native-async-storage/async-storage$':
       '@react-native-async-storage/async-storage/jest/async-storage-mock',

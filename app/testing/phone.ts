@@ -5,6 +5,10 @@ const untouched = () => ({
   folders: new Set(['file:///cache']),
   clipboard: '',
   printed: [],
+  paper: null,
+  region: 'GB',
+  /** As in Expo Go on Android. */
+  moduleCacheClosed: false,
   shared: [],
   /** What the person will do in the next system dialog. */
   pick: null,

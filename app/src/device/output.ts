@@ -1,12 +1,22 @@
 import { Directory, File, Paths } from 'expo-file-system'
-import { printAsync, printToFileAsync } from 'expo-print'
+import { getLocales } from 'expo-localization'
+import { printAsync, printToFileAsync, type FilePrintOptions } from 'expo-print'
 import { shareAsync } from 'expo-sharing'
 
 // iOS ignores the page margins in CSS; Android ignores these.
 const margins = { top: 36, right: 36, bottom: 36, left: 36 }
 
-// Android's large-text setting would otherwise overrun pages that are laid out in advance.
-const layout = { margins, textZoom: 100 }
+const A4 = { width: 595, height: 842 }
+const LETTER = { width: 612, height: 792 }
+/** As Unicode's CLDR lists them. */
+const LETTER_REGIONS = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ')
+
+const layout = (): FilePrintOptions => ({
+  ...(LETTER_REGIONS.includes(getLocales()[0].regionCode ?? '') ? LETTER : A4),
+  margins,
+  // Android's large-text setting would otherwise overrun pages that are laid out in advance.
+  textZoom: 100,
+})
 
 const exportFolder = (): Directory => new Directory(Paths.cache, 'exports')
 
@@ -26,6 +36,7 @@ async function share(
     exportFolder().create({ idempotent: true })
     const file = new File(exportFolder(), name)
     if (file.exists) file.delete()
+    file.create()
     await fill(file)
     await shareAsync(file.uri, { mimeType, UTI, dialogTitle: name })
   } catch (cause) {
@@ -36,20 +47,22 @@ async function share(
 }
 
 export const shareCsv = (name: string, text: string): Promise<void> =>
-  share(name, 'text/csv', 'public.comma-separated-values-text', (file) => {
-    file.create()
-    file.write(text)
-  })
+  share(name, 'text/csv', 'public.comma-separated-values-text', (file) => file.write(text))
 
 export const sharePdf = (name: string, html: string): Promise<void> =>
   share(name, 'application/pdf', 'com.adobe.pdf', async (file) => {
-    const { uri } = await printToFileAsync({ html, ...layout })
-    await new File(uri).move(file)
+    const { uri, base64 } = await printToFileAsync({ html, ...layout(), base64: true })
+    try {
+      new File(uri).delete()
+    } catch {
+      // Expo Go on Android keeps the module's copy out of reach.
+    }
+    file.write(base64!, { encoding: 'base64' })
   })
 
 export async function printHtml(html: string): Promise<void> {
   try {
-    await printAsync({ html, ...layout })
+    await printAsync({ html, ...layout() })
   } catch (cause) {
     // How iOS reports that the person closed the dialog.
     if ((cause as { code?: string }).code === 'ERR_PRINT_INCOMPLETE') return

@@ -38,10 +38,11 @@ export function PrintButtons({
   warning,
 }: PrintButtonsProps): ReactNode {
   const readNow = useReadNow()
-  const [sides, setSides] = usePreference('print-sides', ['double', 'single'])
-  // iOS always asks its printer for both sides.
-  const choosable = handedOut && Platform.OS !== 'ios'
-  const paper = { oneSided: !!choosable && sides === 'single' }
+  const remembered = usePreference('print-sides', ['double', 'single'])
+  const thisTime = useState<'double' | 'single'>('double')
+  // The print dialog of iOS starts on double-sided every time.
+  const [sides, setSides] = Platform.OS === 'ios' ? thisTime : remembered
+  const paper = { oneSided: !!handedOut && sides === 'single' }
   const [progress, setProgress] = useState<{ done: number; total: number }>()
   const showing = useRef(false)
   useEffect(() => {
@@ -64,13 +65,13 @@ export function PrintButtons({
   })
   return (
     <>
-      {choosable && (
+      {handedOut && (
         <>
           <Choices label="Printer" options={SIDES} value={sides} onChange={setSides} />
           <Hint>
             {paper.oneSided
-              ? 'No blank pages. Printed double-sided, two students would share a leaf.'
-              : 'Blank pages keep each student on leaves of their own.'}
+              ? 'No blank pages. Turn double-sided off in the print dialog, or two students share a leaf.'
+              : 'Blank backs keep two students from being printed back to back.'}
           </Hint>
         </>
       )}
