@@ -6,6 +6,7 @@ const untouched = () => ({
   clipboard: '',
   printed: [],
   paper: null,
+  awake: false,
   region: 'GB',
   /** As in Expo Go on Android. */
   moduleCacheClosed: false,

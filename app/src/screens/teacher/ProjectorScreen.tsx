@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react'
 import { useWindowDimensions, type TextStyle } from 'react-native'
+import { useKeepAwake } from '../../device/keepAwake'
 import type { ScreenProps } from '../../navigation/routes'
 import { headcount } from '../../periods/attention'
 import { JoinBoard } from '../../periods/JoinBoard'
@@ -17,6 +18,7 @@ import { Text } from '../../ui/Text'
 
 /** For the whole room to see, so it has no codes, and no names but the presenters'. */
 export function ProjectorScreen({ route }: ScreenProps<'Projector'>): ReactNode {
+  useKeepAwake()
   const query = useMonitor(route.params.periodId)
   const [enlarged, setEnlarged] = useState(false)
   const { width, height } = useWindowDimensions()

@@ -3,6 +3,7 @@ import { useMemo, type ReactNode } from 'react'
 import { StyleSheet, useWindowDimensions } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useRead, WATCHED } from '../../api/useRead'
+import { useKeepAwake } from '../../device/keepAwake'
 import type { ScreenProps } from '../../navigation/routes'
 import { BOARD_GAP, boardLayout, cardWidth, LINE_HEIGHT, linesOf } from '../../teams/boardLayout'
 import { activeOf, hasTeams } from '../../teams/grouping'
@@ -45,6 +46,7 @@ function Board({ roster }: { roster: Student[] }): ReactNode {
 
 /** For the whole room to see. It follows changes made on the teacher's phone. */
 export function TeamsProjectorScreen({ route }: ScreenProps<'TeamsProjector'>): ReactNode {
+  useKeepAwake()
   const { classId } = route.params
   const className = useRead('getClass', [classId]).data?.name
   return (

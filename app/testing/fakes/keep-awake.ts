@@ -1,0 +1,9 @@
+import { useEffect } from 'react'
+import { phone } from '../phone'
+
+export function useKeepAwake() {
+  useEffect(() => {
+    phone.awake = true
+    return () => void (phone.awake = false)
+  }, [])
+}
