@@ -47,7 +47,10 @@ export async function type(label, text) {
 /** Starts the whole app, as after a cold start. */
 export function launch(session) {
   running?.unmount()
-  if (session) phone.keychain.set('classround.1.session', JSON.stringify(session))
+  if (session) {
+    phone.keychain.set('classround.1.session', JSON.stringify(session))
+    AsyncStorage.setItem('classround.1.preference.installed', 'true')
+  }
   running = render(<App />)
 }
 

@@ -82,7 +82,7 @@ test('acceptance check 12: a regenerated code returns to code entry and clears t
   await room.teacher.regenerateCode(room.seats[0].id)
   await tap('Submit', 'Yes, submit')
   await sees('Enter your code')
-  expect(await AsyncStorage.getAllKeys()).toEqual([])
+  expect(await AsyncStorage.getAllKeys()).toEqual(['classround.1.preference.installed'])
 })
 
 test('a slow submit cannot be taken back, and does not offer to be', async () => {
