@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { PASSWORD } from '../server/src/testing/classroom'
+import { PASSWORD } from '../server/src/testing/classroom'
 import {
   button,
   chooseFile,
@@ -188,4 +189,30 @@ test('a teacher resets a forgotten password, then deletes the account', async ({
   await tap(page, 'Settings', 'Delete my account and data', 'Delete everything')
   await expect(button(page, "I'm a teacher")).toBeVisible()
   await expect(room.seats[0].api.myPeriods()).rejects.toMatchObject({ status: 401 })
+})
+
+test('a teacher changes her name and password, even when the answer is lost', async ({
+  classroom,
+  server,
+}) => {
+  const room = await classroom()
+  const page = await room.asTeacher('/teacher/settings')
+  await tap(page, 'Change name')
+  await field(page, 'Your name').fill('Dr Lund')
+  await tap(page, 'Save')
+  await expect(text(page, 'Dr Lund')).toBeVisible()
+
+  await tap(page, 'Change password')
+  await field(page, 'Current password').fill('a guess')
+  await field(page, 'New password').fill('a new password')
+  await tap(page, 'Save password')
+  await expect(text(page, 'That is not your current password.')).toBeVisible()
+  await field(page, 'Current password').fill(PASSWORD)
+  await page.route('**/account/password', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  })
+  await tap(page, 'Save password', 'Retry')
+  await expect(text(page, 'Your password has been changed.')).toBeVisible()
+  const session = await server.client().signIn({ email: room.email, password: 'a new password' })
+  expect(session.teacherId).toBe(room.rubric.teacherId)
 })

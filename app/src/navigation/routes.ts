@@ -43,6 +43,8 @@ export type Routes = {
   RubricEditor: { rubricId?: string; starter?: string; imported?: string } | undefined
   ImportRubric: undefined
   Settings: undefined
+  ChangeName: undefined
+  ChangePassword: undefined
 
   StudentHome: undefined
   EvaluateList: { periodId: string }

@@ -61,6 +61,8 @@ export const SCREENS: Record<Audience, ScreenTable> = {
     RubricEditor: ['teacher/rubrics/editor', editor('RubricEditorScreen')],
     ImportRubric: ['teacher/rubrics/import', importer('ImportRubricScreen')],
     Settings: ['teacher/settings', everyday('TeacherSettingsScreen')],
+    ChangeName: ['teacher/settings/name', everyday('ChangeNameScreen')],
+    ChangePassword: ['teacher/settings/password', everyday('ChangePasswordScreen')],
     ...FOR_EVERYONE,
   },
   student: {

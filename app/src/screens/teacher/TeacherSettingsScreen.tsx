@@ -33,6 +33,16 @@ export function TeacherSettingsScreen({ navigation }: ScreenProps<'Settings'>): 
               <Row icon="person-circle-outline" title={account.displayName} meta={account.email} />
             )}
             <Row
+              icon="create-outline"
+              title="Change name"
+              onPress={() => navigation.navigate('ChangeName')}
+            />
+            <Row
+              icon="key-outline"
+              title="Change password"
+              onPress={() => navigation.navigate('ChangePassword')}
+            />
+            <Row
               icon="shield-checkmark-outline"
               title="Privacy"
               onPress={() => navigation.navigate('Privacy')}

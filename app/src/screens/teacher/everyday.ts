@@ -2,6 +2,8 @@
 import '../../noEval'
 
 export * from './AddStudentScreen'
+export * from './ChangeNameScreen'
+export * from './ChangePasswordScreen'
 export * from './ClassDetailScreen'
 export * from './ClassFormScreen'
 export * from './ClassesScreen'

@@ -1,6 +1,6 @@
-import { hasCode, LIMITS, newPasswordInput } from '@classround/core'
+import { hasCode, newPasswordInput } from '@classround/core'
 import type { ReactNode } from 'react'
-import { passwordInput } from '../../accounts/fields'
+import { REPLACEMENT_PASSWORD } from '../../accounts/fields'
 import { useSession } from '../../api/SessionProvider'
 import { useRead } from '../../api/useRead'
 import { useSavingForm } from '../../api/useSavingForm'
@@ -47,9 +47,7 @@ export function NewPasswordScreen({ route, navigation }: ScreenProps<'NewPasswor
           <FormField
             control={control}
             name="password"
-            label="New password"
-            hint={`At least ${LIMITS.passwordMin} characters. Your other devices will be signed out.`}
-            {...passwordInput(true)}
+            {...REPLACEMENT_PASSWORD}
             onSubmitEditing={submit}
           />
         </Card>

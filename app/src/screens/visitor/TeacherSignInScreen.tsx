@@ -1,7 +1,7 @@
 import { ENDPOINTS, LIMITS, signInInput, signUpInput, type EndpointName } from '@classround/core'
 import { useState, type ReactNode } from 'react'
 import * as z from 'zod'
-import { EMAIL_INPUT, passwordInput, VERBATIM } from '../../accounts/fields'
+import { EMAIL_INPUT, NAME_INPUT, passwordInput, VERBATIM } from '../../accounts/fields'
 import { useSession } from '../../api/SessionProvider'
 import { useRead } from '../../api/useRead'
 import { useSavingForm } from '../../api/useSavingForm'
@@ -74,13 +74,7 @@ export function TeacherSignInScreen({ navigation }: ScreenProps<'TeacherSignIn'>
             />
           )}
           {isNew && (
-            <FormField
-              control={control}
-              name="displayName"
-              label="Your name"
-              autoComplete="name"
-              autoCapitalize="words"
-            />
+            <FormField control={control} name="displayName" label="Your name" {...NAME_INPUT} />
           )}
           <FormField control={control} name="email" label="Email" {...EMAIL_INPUT} />
           <FormField
