@@ -21,7 +21,7 @@ const IN_TEXT = new RegExp(`(https?://[^\\s/]+)${JOIN_PATH}/?(?:\\?[^\\s#]*)?#(\
 /** Finds the link in a text, such as a pasted message. Mail programs may have added a query. */
 export function readCardLink(text: string): CardLink | undefined {
   const [, origin, code, key] = IN_TEXT.exec(text) ?? []
-  return origin && code && key ? { origin, code, key } : undefined
+  return origin && code && key ? { origin: origin.toLowerCase(), code, key } : undefined
 }
 
 /** For a mail merge. With its hyphen, no code is a number to a spreadsheet. */

@@ -10,10 +10,10 @@ import type { EndpointName } from '@classround/core'
 import { QueryClientProvider } from '@tanstack/react-query'
 import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react'
 import { watchPresence } from '../device/presence'
-import { serverUrl } from '../device/serverUrl'
 import { storeArea, type StoreArea } from '../storage/deviceStore'
 import { createCache, type Cache } from './cache'
 import { deviceId } from './deviceId'
+import { currentServer, rememberServer } from './server'
 import {
   forgetSession,
   personalArea,
@@ -22,13 +22,13 @@ import {
   type Session,
   type StudentSession,
 } from './session'
-import { send } from './transport'
+import { sendTo } from './transport'
 import { writersFor, type Call, type Writer } from './writer'
 
 interface SessionState {
   /** Counts sign-ins and sign-outs. Nothing on screen or in memory survives a change of it. */
   generation: number
-  /** The server's address. */
+  /** The server's address, or empty while none has been chosen. */
   server: string
   session: Session | null
   /** Whose session the server has just ended, and the call that it turned away. */
@@ -41,6 +41,8 @@ interface SessionTools extends SessionState {
   /** Signs out whoever else was signed in. */
   begin: (session: Session) => Promise<void>
   end: () => Promise<void>
+  /** Signs out, and uses this server from now on. */
+  moveTo: (server: string) => Promise<void>
 }
 
 /** For the hooks in this folder. Screens reach the server through those. */
@@ -62,17 +64,21 @@ function toolsFor(
 ): SessionTools & Connection {
   const { session } = state
   let current = true
-  async function leave(next: Pick<SessionState, 'session' | 'expired'>): Promise<void> {
+  async function leave(
+    next: Pick<SessionState, 'session' | 'expired'>,
+    server?: string,
+  ): Promise<void> {
     current = false
     const samePerson = session && next.session && personOf(session) === personOf(next.session)
     // Nobody is asked before an expiry, or before another teacher's reset link.
     const unasked = next.expired || next.session?.role === 'teacher'
     if (!samePerson) await forgetSession(unasked ? null : session)
+    if (server) await rememberServer(server)
     if (next.session) await storeSession(next.session)
-    setState(({ server, generation }) => ({ server, ...next, generation: generation + 1 }))
+    setState(({ generation }) => ({ ...next, server: currentServer(), generation: generation + 1 }))
   }
 
-  const transport = withConditionalReads(send)
+  const transport = withConditionalReads(sendTo(state.server))
   const call: Call = async (name, args, key) => {
     const extra = {
       // A key that reached a log beside a submit would name its giver.
@@ -99,8 +105,8 @@ function toolsFor(
     write: async (key, value) => (current ? stored.write(key, value) : undefined),
   }
   const cache = createCache(area)
-  async function changeTo(next: Session | null): Promise<void> {
-    const left = leave({ session: next })
+  async function changeTo(next: Session | null, server?: string): Promise<void> {
+    const left = leave({ session: next }, server)
     // Not awaited: signing out of a shared device must work offline.
     if (session) call(`${session.role}SignOut`, []).catch(() => {})
     await left
@@ -111,6 +117,7 @@ function toolsFor(
     newWriter: writersFor(call, cache),
     begin: changeTo,
     end: () => changeTo(null),
+    moveTo: (server) => changeTo(null, server),
   }
 }
 
@@ -123,7 +130,7 @@ export function SessionProvider({
 }): ReactNode {
   const [state, setState] = useState<SessionState>({
     generation: 0,
-    server: serverUrl ?? '',
+    server: currentServer(),
     session: restored,
   })
   const tools = useMemo(() => toolsFor(state, setState), [state])

@@ -2,12 +2,13 @@ import { createApi } from '@classround/core'
 import { dropCard, openedCard } from '../accounts/openedCard'
 import { studentSession } from '../accounts/studentSession'
 import { createCache } from './cache'
+import { currentServer } from './server'
 import { forgetSession, personalArea, restoreSession, storeSession, type Session } from './session'
-import { send } from './transport'
+import { sendTo } from './transport'
 
 /** Stores a student's first answers on the device, where the app looks before it asks. */
 async function fetchAhead(session: Session): Promise<void> {
-  const api = createApi(send, session.token)
+  const api = createApi(sendTo(currentServer()), session.token)
   const { queries } = createCache(personalArea(session))
   const { periods } = await queries.fetchQuery({
     queryKey: ['myHome'],
@@ -25,7 +26,7 @@ export async function arrive(): Promise<Session | null> {
   const [restored, card] = [await restoreSession(), openedCard()]
   if (restored || !card) return restored
   try {
-    const session = studentSession(await createApi(send).enterCode(card))
+    const session = studentSession(await createApi(sendTo(currentServer())).enterCode(card))
     await forgetSession(null)
     await storeSession(session)
     dropCard(card)

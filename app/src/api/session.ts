@@ -1,9 +1,9 @@
 import { createApi } from '@classround/core'
 import { discardExports } from '../device/output'
-import { serverUrl } from '../device/serverUrl'
 import { emptyArea, loadDeviceStore, storeArea, type StoreArea } from '../storage/deviceStore'
 import { emptyVault, readVault, writeVault } from '../storage/vault'
-import { send } from './transport'
+import { currentServer } from './server'
+import { sendTo } from './transport'
 
 export interface StudentSession {
   role: 'student'
@@ -33,7 +33,7 @@ export const personOf = (session: Session): string | undefined =>
 /** Where one person's drafts and cached answers are, for one server. */
 export function personalArea(session: Session): StoreArea {
   const id = personOf(session)
-  return id ? storeArea(`2.${session.role}.${id}@${serverUrl}/`) : unowned
+  return id ? storeArea(`2.${session.role}.${id}@${currentServer()}/`) : unowned
 }
 
 /** If the token cannot be stored, the session still lasts until the app closes. */
@@ -55,7 +55,7 @@ export async function forgetSession(signedOut: Session | null): Promise<void> {
 
 async function convertFirstFormat(session: Session): Promise<void> {
   if (session.role === 'teacher' && !session.teacherId) {
-    session.teacherId = (await createApi(send, session.token).getAccount()).id
+    session.teacherId = (await createApi(sendTo(currentServer()), session.token).getAccount()).id
     await storeSession(session)
   }
   const area = personalArea(session)
@@ -68,8 +68,9 @@ export async function restoreSession(): Promise<Session | null> {
   try {
     await loadDeviceStore()
     const session: Session | null = JSON.parse((await readVault()) ?? 'null')
+    if (!session || !currentServer()) return null
     // Whatever stops this, it is tried again at the next start.
-    if (session) await convertFirstFormat(session).catch(() => {})
+    await convertFirstFormat(session).catch(() => {})
     return session
   } catch {
     // The keystore can lose its key, after a restore for instance. Signing in again mends that.

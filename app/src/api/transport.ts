@@ -1,16 +1,14 @@
-import { ApiError, type Transport } from '@classround/core'
-import { serverUrl } from '../device/serverUrl'
+import { ApiError, type Transport, type WireAnswer, type WireRequest } from '@classround/core'
 import { noteServerDate } from '../time/serverClock'
 
 const TIMEOUT_MS = 15_000
 
 /** The app's only use of the network. */
-export const send: Transport = async ({ path, ...init }) => {
-  if (!serverUrl) throw new Error('This app was built without an https server address.')
+async function send(server: string, { path, ...init }: WireRequest): Promise<WireAnswer> {
   const controller = new AbortController()
   const timer = setTimeout(() => controller.abort(), TIMEOUT_MS)
   try {
-    const response = await fetch(serverUrl + path, { ...init, signal: controller.signal })
+    const response = await fetch(server + path, { ...init, signal: controller.signal })
     noteServerDate(response.headers.get('date'))
     return {
       status: response.status,
@@ -26,3 +24,8 @@ export const send: Transport = async ({ path, ...init }) => {
     clearTimeout(timer)
   }
 }
+
+export const sendTo =
+  (server: string): Transport =>
+  (request) =>
+    send(server, request)

@@ -8,7 +8,7 @@ export interface Build {
 
 const SERVER_PORT = 3000
 
-/** Null when a phone release was built without an https address. */
+/** Null when a phone release was built without an https address, and must ask for one. */
 export function chooseServerUrl({
   setting,
   development,

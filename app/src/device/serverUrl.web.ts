@@ -1,7 +1,7 @@
 import { chooseServerUrl } from './chooseServerUrl'
 
 // There is no `location` while the build draws the first screens.
-const page: Partial<Location> = globalThis.location ?? {}
+const page = globalThis.location ?? new URL('https://localhost')
 
 export const serverUrl = chooseServerUrl({
   setting: process.env.EXPO_PUBLIC_SERVER_URL,

@@ -43,10 +43,10 @@ function OnceSeen({ children }: { children: ReactNode }): ReactNode {
 
 /** The one stack. It starts afresh whenever someone signs in or out. */
 export function AppNavigator(): ReactNode {
-  const { session, generation, expired } = useSession()
+  const { server, session, generation, expired } = useSession()
   const { look, reducedMotion } = useAppearance()
-  const audience = session?.role ?? 'visitor'
-  const linking = useMemo(() => webAddresses(audience), [audience])
+  const audience = session?.role ?? (server ? 'visitor' : 'serverless')
+  const linking = useMemo(() => webAddresses(audience, server), [audience, server])
   const firstScreens = [homeOf(audience), expired && SIGN_IN_SCREEN[expired.role]]
   const navigation = useNavigationContainerRef()
   const [ready, setReady] = useState(false)

@@ -8,6 +8,7 @@ export interface InPeriod extends InClass {
 }
 
 export type Routes = {
+  Server: undefined
   Welcome: undefined
   TeacherSignIn: undefined
   ResetPassword: undefined

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react'
+import { CAN_CHOOSE_SERVER } from '../api/server'
 import { EvaluateListScreen } from '../screens/student/EvaluateListScreen'
 import { StudentHomeScreen } from '../screens/student/StudentHomeScreen'
 import { CodeEntryScreen } from '../screens/visitor/CodeEntryScreen'
@@ -8,7 +9,7 @@ import { onDemand } from '../ui/onDemand'
 import { ComingScreen } from './ComingScreen'
 import type { RouteName, ScreenProps } from './routes'
 
-export type Audience = 'visitor' | 'teacher' | 'student'
+export type Audience = 'serverless' | 'visitor' | 'teacher' | 'student'
 
 type ScreenTable = { [N in RouteName]?: [path: string, screen: ComponentType<ScreenProps<N>>] }
 
@@ -20,19 +21,24 @@ const importer = onDemand(() => import('../screens/teacher/importers'), ComingSc
 const CLASS = 'teacher/classes/:classId'
 const PERIOD = `${CLASS}/periods/:periodId`
 
+const JOIN: ScreenTable = { Join: ['student/join', JoinScreen] }
+const SERVER: ScreenTable = CAN_CHOOSE_SERVER ? { Server: ['server', forms('ServerScreen')] } : {}
+
 const FOR_EVERYONE: ScreenTable = {
   ResetPassword: ['teacher/sign-in/reset', forms('ResetPasswordScreen')],
   NewPassword: ['teacher/new-password', forms('NewPasswordScreen')],
-  Join: ['student/join', JoinScreen],
+  ...JOIN,
   Privacy: ['student/privacy', forms('PrivacyScreen')],
 }
 
 /** Each audience's screens and their web addresses. The first is home; a path's prefixes are its way back. */
 export const SCREENS: Record<Audience, ScreenTable> = {
+  serverless: { ...SERVER, ...JOIN },
   visitor: {
     Welcome: ['', WelcomeScreen],
     TeacherSignIn: ['teacher/sign-in', forms('TeacherSignInScreen')],
     CodeEntry: ['student/code', CodeEntryScreen],
+    ...SERVER,
     ...FOR_EVERYONE,
   },
   teacher: {

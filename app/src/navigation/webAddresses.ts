@@ -1,5 +1,6 @@
+import { JOIN_PATH } from '@classround/core'
 import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native'
-import { Platform } from 'react-native'
+import { hostOf } from '../api/server'
 import type { RouteName, Routes } from './routes'
 import { SCREENS, type Audience } from './screenTable'
 
@@ -11,14 +12,15 @@ export const SIGN_IN_SCREEN: Record<string, RouteName | undefined> = {
 export const homeOf = (audience: Audience): RouteName =>
   Object.keys(SCREENS[audience])[0] as RouteName
 
-/** Ties the stack to the browser's address, so that reload and Back work. */
-export function webAddresses(audience: Audience): LinkingOptions<Routes> {
+/** Ties the stack to a browser's address, and opens the server's links on a phone. */
+export function webAddresses(audience: Audience, server: string): LinkingOptions<Routes> {
   const screens = Object.fromEntries(
     Object.entries(SCREENS[audience]).map(([name, [path]]) => [name, path]),
   )
   return {
-    enabled: Platform.OS === 'web',
-    prefixes: [],
+    prefixes: ['https', 'classround'].map((scheme) => `${scheme}://${hostOf(server)}/`),
+    // A card's link must leave the open screens alone until it has been accepted.
+    filter: (url) => !url.includes(JOIN_PATH),
     config: { screens },
     getStateFromPath(address, config) {
       const segments = address.split('/').filter(Boolean)

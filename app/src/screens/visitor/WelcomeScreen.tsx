@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { Image, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { ChangeServerButton } from '../../accounts/ChangeServerButton'
 import { DemoNotice } from '../../accounts/DemoNotice'
 import type { ScreenProps } from '../../navigation/routes'
 import { FixedLook } from '../../theme/LookProvider'
@@ -40,6 +41,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
               onPress={() => navigation.navigate('TeacherSignIn')}
             />
             <Button kind="bare" label="Privacy" onPress={() => navigation.navigate('Privacy')} />
+            <ChangeServerButton />
             <DemoNotice />
           </Stack>
         </Page>
