@@ -35,9 +35,10 @@ for (const platform of ['android', 'ios']) {
 }
 
 // Prebuild rewrites package.json, so it runs on a copy.
-for (const name of ['app.json', 'package.json', 'assets'])
+for (const name of ['app.json', 'app.config.js', 'package.json', 'assets'])
   cpSync(join('app', name), join(scratch, name), { recursive: true })
 symlinkSync(resolve('node_modules'), join(scratch, 'node_modules'))
+process.env.APP_LINK_HOSTS = 'peer.school.example'
 expo(scratch, 'prebuild', '--no-install')
 
 const manifest = read('android/app/src/main/AndroidManifest.xml')
@@ -56,8 +57,12 @@ for (const name of permissions(manifest, true)) asked.delete(name)
 assert.deepEqual([...asked].sort(), ['ACCESS_NETWORK_STATE', 'INTERNET'])
 assert.match(manifest, /android:allowBackup="false"/)
 assert.match(manifest, /android:usesCleartextTraffic="false"/)
+assert.match(manifest, /android:scheme="classround"/)
+assert.match(manifest, /android:host="peer.school.example" android:pathPrefix="\/student"/)
 
+assert.match(read('ios/Classround/Classround.entitlements'), /applinks:peer.school.example/)
 const plist = read('ios/Classround/Info.plist')
+assert.match(plist, /CFBundleURLSchemes<\/key>\s*<array>\s*<string>classround</)
 assert.doesNotMatch(plist, /UsageDescription/)
 assert.match(plist, /NSAllowsArbitraryLoads<\/key>\s*<false\/>/)
 console.log('Both bundles export, and the native projects ask only for the network.')
