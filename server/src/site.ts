@@ -1,4 +1,4 @@
-import type { Answer } from '@classround/core'
+import { PROTOCOL, type Answer } from '@classround/core'
 import { sql as raw } from 'kysely'
 import type { Visitor } from './context'
 
@@ -15,5 +15,6 @@ export const site = async ({
   publicUrl,
   demo,
   webBuild,
+  protocol: PROTOCOL,
   needsSignupCode: !!signupCode,
 })

@@ -16,6 +16,7 @@ import {
 import { Platform } from 'react-native'
 import { useOpenedCard } from '../accounts/openedCard'
 import { useSession } from '../api/SessionProvider'
+import { useMismatch } from '../api/useMismatch'
 import { useAppearance } from '../theme/LookProvider'
 import { SheetHost } from '../ui/Sheets'
 import { ToastHost } from '../ui/Toasts'
@@ -45,7 +46,9 @@ function OnceSeen({ children }: { children: ReactNode }): ReactNode {
 export function AppNavigator(): ReactNode {
   const { server, session, generation, expired } = useSession()
   const { look, reducedMotion } = useAppearance()
-  const audience = session?.role ?? (server ? 'visitor' : 'serverless')
+  const audience = useMismatch()
+    ? 'mismatched'
+    : (session?.role ?? (server ? 'visitor' : 'serverless'))
   const linking = useMemo(() => webAddresses(audience, server), [audience, server])
   const firstScreens = [homeOf(audience), expired && SIGN_IN_SCREEN[expired.role]]
   const navigation = useNavigationContainerRef()
@@ -79,6 +82,7 @@ export function AppNavigator(): ReactNode {
       <ToastHost>
         <SheetHost>
           <Stack.Navigator
+            key={audience}
             layout={withUpgrade}
             screenLayout={({ children }) => <OnceSeen>{children}</OnceSeen>}
             screenOptions={{ headerShown: false, animation: reducedMotion ? 'none' : 'default' }}

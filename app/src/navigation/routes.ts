@@ -9,6 +9,7 @@ export interface InPeriod extends InClass {
 
 export type Routes = {
   Server: undefined
+  Mismatch: undefined
   Welcome: undefined
   TeacherSignIn: undefined
   ResetPassword: undefined

@@ -9,7 +9,7 @@ import { onDemand } from '../ui/onDemand'
 import { ComingScreen } from './ComingScreen'
 import type { RouteName, ScreenProps } from './routes'
 
-export type Audience = 'serverless' | 'visitor' | 'teacher' | 'student'
+export type Audience = 'serverless' | 'mismatched' | 'visitor' | 'teacher' | 'student'
 
 type ScreenTable = { [N in RouteName]?: [path: string, screen: ComponentType<ScreenProps<N>>] }
 
@@ -34,6 +34,7 @@ const FOR_EVERYONE: ScreenTable = {
 /** Each audience's screens and their web addresses. The first is home; a path's prefixes are its way back. */
 export const SCREENS: Record<Audience, ScreenTable> = {
   serverless: { ...SERVER, ...JOIN },
+  mismatched: { Mismatch: ['', forms('MismatchScreen')], ...SERVER, ...JOIN },
   visitor: {
     Welcome: ['', WelcomeScreen],
     TeacherSignIn: ['teacher/sign-in', forms('TeacherSignInScreen')],

@@ -56,6 +56,7 @@ export const studentSessionAnswer = z.object({
 export const siteAnswer = z.object({
   publicUrl: z.string().nullable(),
   demo: z.boolean(),
+  protocol: z.number(),
   needsSignupCode: z.boolean(),
   webBuild: z.string().nullable(),
 })

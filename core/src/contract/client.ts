@@ -16,6 +16,9 @@ export interface WireAnswer {
   etag?: string | null
 }
 
+/** Raise this when a phone app and a server from either side of a change cannot work together. */
+export const PROTOCOL = 2
+
 /** On a write: sent again with the same key and body, it changes nothing more. */
 export const IDEMPOTENCY_HEADER = 'idempotency-key'
 /** On calls made before signing in: a random id that the app keeps, for the throttles. */

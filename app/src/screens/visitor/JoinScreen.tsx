@@ -10,10 +10,12 @@ import { Screen } from '../../ui/Screen'
 
 /** Where a card's link leads, whoever is signed in. */
 export function JoinScreen({ navigation }: ScreenProps<'Join'>): ReactNode {
-  const { session, server } = useSession()
+  const { server } = useSession()
   const card = useOpenedCard()
   const leave = (): void =>
-    session || !server ? navigation.goBack() : navigation.replace('CodeEntry')
+    navigation.getState().routeNames.includes('CodeEntry')
+      ? navigation.popTo('CodeEntry')
+      : navigation.goBack()
   // After a reload, or from a link that was cut short, there is no card.
   const arrive = useEffectEvent(() => void (card ?? leave()))
   useEffect(() => arrive(), [])
