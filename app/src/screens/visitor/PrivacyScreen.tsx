@@ -15,7 +15,7 @@ const SECTIONS = {
     'If every rater gives the top score, or every rater the bottom one, the mean shows it.',
     'The wording of a comment can give away who wrote it.',
     "Raters who compare notes, or a teacher who signs in with students' codes, can work out what another rater gave.",
-    "Whoever runs the server can read its database's log of recent changes.",
+    "Whoever runs the server can read its database's log of recent changes. When Classround runs on the teacher's laptop, that is the teacher.",
   ],
   'Deleting your data': [
     'Students: ask your teacher to delete you from the class. That erases your name, your code and the ratings you received. Ratings you gave stay, without your name.',
