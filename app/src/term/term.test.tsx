@@ -70,6 +70,8 @@ test('a period is copied into several classes once, through a lost answer and a 
 test('a class is copied into a new term', async () => {
   await term()
   await tap('Class actions', 'Copy to a new term')
+  await tap('Save class')
+  await sees('to tell the two apart')
   await type('Term (optional)', 'Summer')
   backend.api.failNext(/copy$/, 'lost')
   await tap('Save class', 'Retry')

@@ -11,11 +11,17 @@ import { Notice } from '../../ui/Notice'
 import { Screen } from '../../ui/Screen'
 import { FormField } from '../../ui/TextField'
 
+const differingFrom = (source: SchoolClass): typeof classInput =>
+  classInput.refine(
+    ({ name, termLabel }) => name !== source.name || termLabel !== (source.termLabel ?? ''),
+    { path: ['termLabel'], error: 'Name the new term or rename the class, to tell the two apart.' },
+  )
+
 function ClassFields({ stored, copy }: { stored?: SchoolClass; copy?: boolean }): ReactNode {
   const navigation = useNavigation<ScreenProps<'ClassForm'>['navigation']>()
   const existing = copy ? undefined : stored
   const { control, write, submit } = useSavingForm(
-    classInput,
+    copy ? differingFrom(stored!) : classInput,
     { name: stored?.name ?? '', termLabel: existing?.termLabel ?? '' },
     async (api, values, leave) => {
       const saved = existing ?? (await api.settle(copy ? 'copyClass' : 'createClass'))
