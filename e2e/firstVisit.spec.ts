@@ -53,6 +53,16 @@ test('typing goes on across the arrival of the script', async ({ classroom, devi
   await expect(text(page, 'Signed in as Adam Rask')).toBeVisible()
 })
 
+test('a download that is cut off says so, and can be tried again', async ({ classroom, page }) => {
+  const { seats } = await classroom()
+  await page.route('**/assets/start-*', (route) => route.abort())
+  await page.goto(seats[0].joinLink)
+  await expect(page).toHaveURL(/\/student$/)
+  await page.unrouteAll()
+  await page.getByRole('link', { name: 'This could not be loaded' }).click()
+  await expect(text(page, 'Signed in as Adam Rask')).toBeVisible()
+})
+
 test('nothing waits for the fonts', async ({ device }) => {
   const page = await device()
   await page.route('**/*.woff2', () => {})

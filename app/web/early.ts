@@ -1,6 +1,8 @@
 // A few lines that arrive long before the app, and tend the first screen until it has.
 import { PREFERENCES, STORE_ROOT, WEB_SESSION } from '../src/storage/keys'
 
+const page = document.documentElement
+
 addEventListener('click', ({ target }) =>
   (target as Element).closest('#first button')?.setAttribute('data-pressed', ''),
 )
@@ -17,6 +19,13 @@ document.addEventListener(
   { capture: true },
 )
 
-const page = document.documentElement
+document.addEventListener(
+  'error',
+  ({ target }) =>
+    (target as Element).matches('script, [rel=modulepreload]') &&
+    page.setAttribute('data-cut-off', ''),
+  { capture: true },
+)
+
 page.toggleAttribute('data-signed-in', WEB_SESSION in localStorage)
 page.dataset.look = JSON.parse(localStorage.getItem(`${STORE_ROOT}${PREFERENCES}theme`) ?? '""')

@@ -29,6 +29,11 @@ const UNMEASURED = {
 const FIRST_RULES = `
   #first { position: absolute; inset: 0; display: flex }
   [data-signed-in] #first[data-signs-in] { display: none }
+  #first > a { display: none }
+  [data-cut-off] #first > a {
+    display: block; position: absolute; inset: auto 0 0; z-index: 1; padding: 28px 14px; text-align: center;
+    font: 700 16px system-ui; background: var(--inks-card-dangerTint); color: var(--inks-card-danger);
+  }
   #first [data-pressed] { opacity: 0.6; cursor: progress }
   #first input:not(:placeholder-shown) {
     opacity: 1; outline: 0; border: 2px solid var(--inks-card-accent); border-radius: 10px;
@@ -64,6 +69,7 @@ export function drawFirstScreen(page: WebPage): { styles: string; screen: string
     screen: renderToStaticMarkup(
       <div id="first" data-signs-in={signsIn}>
         {element}
+        <a href="">This could not be loaded. Check your connection, and tap to try again.</a>
       </div>,
     ),
     styles: `${renderToStaticMarkup(getStyleElement())}<style>${LOOK_RULES}${FIRST_RULES}</style>`,
