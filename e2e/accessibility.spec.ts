@@ -39,6 +39,8 @@ for (const [theme, width] of [
       ...[
         '',
         '/settings',
+        '/settings/name',
+        '/settings/password',
         '/class-form',
         '/rubrics',
         '/rubrics/import',
@@ -52,6 +54,11 @@ for (const [theme, width] of [
     )
     await tap(page, 'Close period')
     await audit(page, 'a sheet')
+    await page.goto(inClass)
+    await tap(page, 'Actions for Adam Rask', 'Copy or share their link')
+    await expect(text(page, 'Link for Adam Rask')).toBeVisible()
+    await audit(page, "a student's link")
+    await visit(page, room.seats[0].joinLink)
     await page.goto('/teacher/rubrics/editor')
     await radio(page, 'Custom').click()
     await tap(page, /^Labels/, /^Level descriptions/, 'Save rubric')
