@@ -31,18 +31,26 @@ export const listComments = async (
 
 const isHidden = ({ status }: Pick<ReviewComment, 'status'>): boolean => status === 'hidden'
 
+interface Survey {
+  everyone: Awaited<ReturnType<typeof recipientsIn>>
+  /** The comments that are flagged or hidden, and the same by recipient. */
+  marked: queries.Marked[]
+  markedFor: Map<string, queries.Marked[]>
+}
+
+async function survey(caller: TeacherCaller, id: string): Promise<Survey> {
+  const everyone = await recipientsIn(caller, id)
+  const ids = everyone.map((one) => one.id)
+  const marked = await queries.selectMarked(caller.store.sql, id, ids)
+  return { everyone, marked, markedFor: groupBy(marked, (one) => one.targetStudentId) }
+}
+
 export async function countComments(
   caller: TeacherCaller,
   id: string,
 ): Promise<Answer<'countComments'>> {
   const { sql } = caller.store
-  const everyone = await recipientsIn(caller, id)
-  const marked = await queries.selectMarked(
-    sql,
-    id,
-    everyone.map((one) => one.id),
-  )
-  const markedFor = groupBy(marked, ({ targetStudentId }) => targetStudentId)
+  const { everyone, marked, markedFor } = await survey(caller, id)
   const pace = pacer()
   const recipients = []
   for (const one of everyone) {
@@ -72,13 +80,7 @@ export async function searchComments(
   { show = 'all', text = '', about, from }: Body<'searchComments'>,
 ): Promise<Answer<'searchComments'>> {
   const { sql } = caller.store
-  const everyone = await recipientsIn(caller, id)
-  const marked = await queries.selectMarked(
-    sql,
-    id,
-    everyone.map((one) => one.id),
-  )
-  const markedFor = groupBy(marked, ({ targetStudentId }) => targetStudentId)
+  const { everyone, markedFor } = await survey(caller, id)
   const words = foldText(text).split(/\s+/).filter(Boolean)
 
   const groups = [true, false].flatMap((flagged) =>
