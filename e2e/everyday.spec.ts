@@ -1,7 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { PASSWORD } from '../server/src/testing/classroom'
-import { PASSWORD } from '../server/src/testing/classroom'
 import {
   button,
   chooseFile,
