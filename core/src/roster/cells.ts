@@ -10,6 +10,7 @@ const FORMULA_ERROR = /^#(N\/A|[A-Z/0]+[!?])$/
 const UNSPACED_SCRIPT = /[\u0e00-\u0e7f\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/
 
 export const tidy = (cell = ''): string =>
+  cell &&
   cell
     .trim()
     .slice(0, LONGEST_CELL)

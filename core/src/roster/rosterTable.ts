@@ -99,7 +99,7 @@ function mendCommas(table: Table): Table {
     // Under a lone heading, an email beside the name is dropped and shifts nothing.
     const cells = row.cells.filter((cell, index) => !alone || index <= at || !hasEmail(tidy(cell)))
     const count = Math.max(1, cells.length - mended.cells.length + 1)
-    const joins = cells.slice(at + 1, at + count).every((cell) => !/\d/.test(cell))
+    const joins = !cells.slice(at + 1, at + count).some((cell) => cell && /\d/.test(cell))
     return joins ? joinCells({ line: row.line, cells }, at, count) : row
   }
   return { ...table, header: mended, body: body.map(mend) }
