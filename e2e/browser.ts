@@ -18,6 +18,10 @@ export async function tap(page: Page, ...names: (string | RegExp)[]): Promise<vo
   for (const name of names) await button(page, name).click()
 }
 
+/** No timer that is set from now on fires, until the page is loaded again. */
+export const stopTimers = (page: Page): Promise<void> =>
+  page.evaluate(() => void Object.assign(window, { setTimeout: () => 0 }))
+
 export const periodPath = ({
   classId,
   periodId,

@@ -7,6 +7,7 @@ import {
   periodPath,
   printed,
   radio,
+  stopTimers,
   tap,
   test,
   text,
@@ -51,10 +52,6 @@ test('marks are typed with Enter between teams, outlive a reload and are downloa
   await expect(text(page, 'A mark can be at most 100.')).toBeInViewport()
   await expect(field(page, 'Mark for Yaks')).toBeFocused()
   await field(page, 'Mark for Yaks').clear()
-  // The draft is stored at the next pause.
-  await expect
-    .poll(() => page.evaluate(() => Object.values(localStorage).join()))
-    .not.toContain('"700"')
   await page.reload()
   await expect(text(page, '70.00 × (0.5 + 0.5 × 0.57) = 54.95')).toBeVisible()
   await tap(page, 'Save marks')
@@ -69,6 +66,17 @@ test('marks are typed with Enter between teams, outlive a reload and are downloa
   expect((await download(page, 'Download CSV')).content).toContain('Adam Rask,,8B Science,80.15')
   await tap(page, 'Print or share as PDF', /^Class report/)
   await expect(await printed(page)).toContainText(/Wrens.*Noor Haddad.*no factor7\.50team mark/s)
+})
+
+test('a mark outlives a reload that comes before any pause in typing', async ({ classroom }) => {
+  const room = await released(classroom)
+  const page = await room.asTeacher(`${periodPath(room)}/report`)
+  await tap(page, 'Enter marks')
+  await field(page, 'Mark for Wrens').click()
+  await stopTimers(page)
+  await page.keyboard.type('64')
+  await page.reload()
+  await expect(field(page, 'Mark for Wrens')).toHaveValue('64')
 })
 
 for (const theme of ['light', 'dark']) {

@@ -8,6 +8,7 @@ import {
   field,
   printed,
   radio,
+  stopTimers,
   tap,
   test,
   text,
@@ -165,8 +166,11 @@ test('loses no work to leaving, a restart, a failed save or another device', asy
   const room = await classroom({ draft: true })
   const page = await room.asTeacher('/teacher/rubrics')
   await tap(page, /^Group work/)
-  await field(page, 'Rubric name').fill('From the phone')
+  await field(page, 'Rubric name').fill('From')
   await tap(page, 'Back', 'Keep editing')
+  await expect(page.getByRole('dialog')).toHaveCount(0)
+  await stopTimers(page)
+  await field(page, 'Rubric name').fill('From the phone')
   await room.teacher.updateRubric(room.rubric.id, { ...room.rubric, name: 'From the laptop' })
   await page.goto('/teacher/rubrics')
   await tap(page, 'Continue')

@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { AppState } from 'react-native'
 import {
   backend,
   choose,
@@ -101,6 +102,17 @@ test('marks survive a failed save and a restart, and keep those saved elsewhere 
   await tap('Save marks')
   await sees('Marks saved.')
   expect(await savedMarks(room)).toEqual([8.02, 7.49, 7, 5.5, 1, 9, 9, 9])
+})
+
+test('a mark is stored as the app leaves the foreground, without waiting for a pause', async () => {
+  const become = (state) =>
+    act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)))
+  await openReport(await teamPeriod())
+  await tap('Enter marks')
+  fireEvent.changeText(await screen.findByLabelText('Mark for Otters'), '70')
+  become('background')
+  expect(await storedDrafts()).toHaveLength(1)
+  become('active')
 })
 
 test('marks can be entered before scores are shown', async () => {

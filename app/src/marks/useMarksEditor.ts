@@ -28,7 +28,9 @@ export function useMarksEditor({ period, marks: saved }: Report): MarksEditor {
   useEffect(
     () =>
       typing.subscribe(() =>
-        Object.keys(typing.texts()).length > 0 ? draft.keepSoon(typing.texts()) : draft.discard(),
+        Object.keys(typing.texts()).length > 0
+          ? draft.atPause(() => draft.keep(typing.texts()))
+          : draft.discard(),
       ),
     [typing, draft],
   )

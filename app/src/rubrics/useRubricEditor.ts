@@ -1,6 +1,6 @@
 import { hasCode, type ApiError } from '@classround/core'
 import { toNestErrors } from '@hookform/resolvers'
-import { useEffect, useRef, useState, type Dispatch, type SetStateAction } from 'react'
+import { useEffect, useState, type Dispatch, type SetStateAction } from 'react'
 import { useForm, type FieldPath, type Resolver } from 'react-hook-form'
 import { useDraft } from '../api/useDraft'
 import { useRead } from '../api/useRead'
@@ -14,9 +14,6 @@ import { problemsIn, toContent, type RubricValues } from './rubricForm'
 import type { RubricForm } from './ScaleCard'
 
 type SaveAs = 'update' | 'overwrite' | 'copy'
-
-/** After the first change, the draft is stored at a pause in typing rather than at each key. */
-const PAUSE_MS = 150
 
 const resolver: Resolver<RubricValues> = (values, _context, options) => {
   const problems = problemsIn(values)
@@ -57,7 +54,6 @@ export function useRubricEditor({
   const [openId, setOpenId] = useState(first?.title ? undefined : first?.id)
 
   const [changed, setChanged] = useState(!!draft.restored)
-  const pause = useRef<ReturnType<typeof setTimeout>>(undefined)
   useEffect(() => {
     const opened = JSON.stringify(getValues())
     let kept = opened
@@ -69,18 +65,11 @@ export function useRubricEditor({
       draft.keep({ source, values, version })
       setChanged(true)
     }
-    const unsubscribe = subscribe({
+    return subscribe({
       formState: { values: true },
-      callback() {
-        clearTimeout(pause.current)
-        if (kept === opened) keep()
-        else pause.current = setTimeout(keep, PAUSE_MS)
-      },
+      // The first change is stored at once, so that leaving asks about it.
+      callback: () => (kept === opened ? keep() : draft.atPause(keep)),
     })
-    return () => {
-      clearTimeout(pause.current)
-      unsubscribe()
-    }
   }, [subscribe, getValues, draft, source, version])
 
   // An import is checked at once, as after a refused save: its faults are marked until they are fixed.
@@ -113,13 +102,9 @@ export function useRubricEditor({
       throw error
     }),
   )
-  const leave = useLeaveGuard({ changed, write, onDiscard: discard })
-  function discard(): void {
-    clearTimeout(pause.current)
-    draft.discard()
-  }
+  const leave = useLeaveGuard({ changed, write, onDiscard: draft.discard })
   function finish(): void {
-    discard()
+    draft.discard()
     leave()
   }
 
