@@ -72,3 +72,23 @@ test('an order of 200 is dragged, searched and shuffled', async ({ classroom }) 
   await tap(page, 'Undo')
   await expect.poll(() => toCome(room)).toEqual(before)
 })
+
+test('a press on a presenter counts although the drag handles arrive during it', async ({
+  classroom,
+}) => {
+  const room = await classroom({ draft: true, names: NAMES })
+  const path = `/teacher/classes/${room.classId}/periods/form`
+  const page = await room.asTeacher(path, { serviceWorkers: 'block' })
+  await field(page, 'Title').waitFor()
+  let letThrough
+  const pressed = new Promise((resolve) => (letThrough = resolve))
+  await page.route('**/assets/*.js', (route) => pressed.then(() => route.continue()))
+  await radio(page, 'Presenters').click()
+  await button(page, 'Options for Ines Vale').hover()
+  await page.mouse.down()
+  letThrough()
+  await page.waitForTimeout(1500)
+  await page.mouse.up()
+  await expect(button(page, 'Move to the top')).toBeVisible()
+  await expect(page.getByTestId('handle-0')).toBeAttached()
+})
