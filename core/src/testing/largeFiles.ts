@@ -27,11 +27,13 @@ export const ROSTER_SHAPES: Shape[] = [
   ...fc.sample(fc.tuple(rosterText(8), rosterText(8)), { seed: 20270106, numRuns: 12 }),
 ]
 
-const RUBRIC_STARTS = [
-  '',
-  'Criteria,1,2\nA',
-  'Rubric Name,Criteria Name,Criteria Description,Rating Name,Rating Description,Rating Points\nEssay,Ideas,,Yes,,1,No,,0\n',
-]
+/** Canvas's template with two rubrics, so that the reader has to ask. */
+export const CANVAS = `Rubric Name,Criteria Name,Criteria Description${',Rating Name,Rating Description,Rating Points'.repeat(2)}
+Essay,Ideas,,Full,Rich,50,Most,Sound,36,Some,Thin,20,None,Absent,0
+Essay,Style,,Yes,Clear,9,No,Muddled,0
+Talk,Voice,,Loud,,2,Soft,,1`
+
+const RUBRIC_STARTS = ['', 'Criteria,1,2\nA', `${CANVAS}\n`]
 const RANGES = `${'1 - '.repeat(25)}x,`.repeat(19) + '\n'
 
 export const RUBRIC_SHAPES: Shape[] = RUBRIC_STARTS.flatMap((start) =>

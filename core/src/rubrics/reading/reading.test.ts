@@ -3,7 +3,8 @@ import { readdirSync, readFileSync } from 'node:fs'
 import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
 import { rubricInput } from '../../contract/rubrics'
-import { filledText, RUBRIC_SHAPES } from '../../testing/largeFiles'
+import { CANVAS, filledText, RUBRIC_SHAPES } from '../../testing/largeFiles'
+import { rubricReadings } from '../../testing/rubricReadings'
 import { readLevelHeading } from './headings'
 import { readRubricCsv } from './readRubricCsv'
 
@@ -93,11 +94,6 @@ it('names a pasted table by its title', () => {
   expect(read('Area,1,2\nA', {}, '').rubric.name).toBe('Pasted rubric')
 })
 
-const CANVAS = `Rubric Name,Criteria Name,Criteria Description${',Rating Name,Rating Description,Rating Points'.repeat(2)}
-Essay,Ideas,,Full,Rich,50,Most,Sound,36,Some,Thin,20,None,Absent,0
-Essay,Style,,Yes,Clear,9,No,Muddled,0
-Talk,Voice,,Loud,,2,Soft,,1`
-
 describe('questions', () => {
   it('asks which rubric, and lays uneven points in order', () => {
     expect(read(CANVAS).questions[0].options.map(({ label }) => label)).toEqual(['Essay', 'Talk'])
@@ -167,17 +163,11 @@ it('keeps all that is too long or too many, with an error for each', () => {
 })
 
 describe('any input', () => {
-  /** Answers each question in turn, as a teacher might. */
-  function settle(text, pick = 0) {
-    const answers = {}
-    for (let asked = 0; asked < 8; asked++) {
-      const result = read(text, answers)
+  function settle(text, pick) {
+    for (const { result } of rubricReadings(new TextEncoder().encode(text), pick)) {
       if (result.rubric) {
         expect(rubricInput.safeParse(result.rubric).success).toBe(result.errors.length === 0)
       } else expect(result.problem).toBeTruthy()
-      const open = result.ask && result.questions?.at(-1)
-      if (!open) return
-      answers[open.id] = open.options[(pick + asked) % open.options.length].value
     }
   }
   const pieces = [
